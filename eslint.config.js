@@ -1,0 +1,92 @@
+import expo from 'eslint-config-expo/flat.js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+
+const folders = (...names) => `(^|/)(${names.join('|')})(/|$)`;
+const NEVER_SHIPPED = {
+  regex: `^(\\.\\./)+(dev|test|bench)/|^@wingcall/dev`,
+  message: 'A release holds nothing from dev/, test/ or bench/.',
+};
+const NOT_THE_SERVER = {
+  regex: folders('backend'),
+  message: 'The app and the server share only rules/.',
+};
+
+const mayNotImport = (files, ...patterns) => ({
+  files,
+  rules: { 'no-restricted-imports': ['error', { patterns: [NEVER_SHIPPED, ...patterns] }] },
+});
+
+/** A layer of the app, and the layers that it must not reach. */
+const layer = (names, above, ...patterns) =>
+  mayNotImport(
+    names.map((name) => `app/src/${name}/**`),
+    NOT_THE_SERVER,
+    {
+      regex: `^(\\.\\./)+(${above.join('|')})/`,
+      message: `${names.join(' and ')} may not import this layer.`,
+    },
+    {
+      regex: '^lucide-react-native$',
+      message: 'Import icons one by one: the whole set is 2.4 MB.',
+    },
+    ...patterns
+  );
+
+const UI = ['components', 'screens', 'navigation'];
+const REACT = ['contexts', 'hooks', ...UI];
+
+export default defineConfig([
+  globalIgnores(['**/dist/', '**/dist-phones/', '**/.expo/', 'test-results/']),
+  expo,
+  {
+    languageOptions: { ecmaVersion: 'latest' },
+    settings: { 'import/ignore': ['node_modules'] },
+    rules: {
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-empty-pattern': 'error',
+      'prefer-const': 'error',
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-named-as-default': 'off',
+      'import/no-named-as-default-member': 'off',
+      'import/namespace': 'off',
+    },
+  },
+  {
+    files: ['{backend,dev,test,bench}/**', 'app/{scripts,plugins}/**', '*.js'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
+
+  mayNotImport(['rules/**'], {
+    regex: `^(node:|react|expo)|${folders('app', 'backend')}`,
+    message: 'Rules are pure: no React and no I/O.',
+  }),
+  {
+    files: ['rules/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Rules take the time as an argument.' },
+      ],
+    },
+  },
+  mayNotImport(['backend/**'], {
+    regex: `^(\\.\\./)+app/|^@wingcall/app`,
+    message: 'The app and the server share only rules/.',
+  }),
+  mayNotImport(['backend/src/{sync,models,http,realtime,services}/**'], {
+    regex: `^(\\.\\./)+(app|features)/|^@wingcall/app`,
+    message: 'Plumbing knows no feature, and nothing of the app.',
+  }),
+  mayNotImport(['app/**'], NOT_THE_SERVER),
+  layer(['constants', 'utils'], ['services', 'stores', ...REACT]),
+  layer(['services'], ['stores', ...REACT]),
+  layer(['stores'], ['services', ...REACT], {
+    regex: '^(react|expo)',
+    message: 'Stores get services as arguments.',
+  }),
+  layer(['contexts', 'hooks'], UI),
+  layer(['components'], ['services', 'stores', 'screens', 'navigation']),
+  layer(['screens', 'navigation'], ['services', 'stores']),
+]);
