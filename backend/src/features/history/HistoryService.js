@@ -1,0 +1,109 @@
+import { groupBy, omit } from '@wingcall/rules/collections.js';
+import { parseOrRefuse, Refusal } from '@wingcall/rules/errors.js';
+import { childResourcesOf, RESOURCES } from '@wingcall/rules/resources.js';
+import { byOrder } from '@wingcall/rules/sync/order.js';
+import { Op } from 'sequelize';
+
+const PAGE_SIZE = 500;
+
+/** Lost and deleted values, for those who could see them then and can see their row now. */
+export function createHistoryService({ database, sync }) {
+  const { HistoryEntry } = database.models;
+
+  /** Each row as it stands, or as it was when last deleted. */
+  async function latestRows(productionId, entries, transaction) {
+    const latest = new Map();
+    for (const [kind, ofKind] of groupBy(entries, (entry) => entry.kind)) {
+      const ids = [...new Set(ofKind.map(({ rowId }) => rowId))];
+      const where = { productionId, kind, rowId: ids, reason: ['deleted', 'cascade'] };
+      const deletions = await HistoryEntry.findAll({
+        where,
+        order: ['seq'],
+        transaction,
+        raw: true,
+      });
+      for (const { rowId, values } of deletions) latest.set(rowId, { row: values, exists: false });
+      const rows = await sync.tables[kind].select({ productionId, id: ids }, transaction);
+      for (const row of rows) latest.set(row.id, { row, exists: true });
+    }
+    return latest;
+  }
+
+  async function read(viewer, where, transaction) {
+    const { productionId } = viewer;
+    const entries = await HistoryEntry.findAll({
+      where: { ...where, productionId },
+      order: [['seq', 'DESC']],
+      limit: PAGE_SIZE,
+      transaction,
+      raw: true,
+    });
+    const latest = await latestRows(productionId, entries, transaction);
+
+    return entries.flatMap(({ audience, values, ...entry }) => {
+      const { canSee, redact, canCreate, canUpdate, canDelete } = RESOURCES[entry.kind];
+      const { row, exists } = latest.get(entry.rowId) ?? {};
+      if (!row || !canSee(viewer, audience) || !canSee(viewer, row)) return [];
+      const canRestore =
+        entry.reason === 'conflict'
+          ? exists && canUpdate?.(viewer, row, values)
+          : !exists && canCreate?.(viewer, values) && canDelete?.(viewer, values);
+      return { ...entry, values: redact(viewer, values), canRestore: Boolean(canRestore) };
+    });
+  }
+
+  async function restoreChildren(change, kind, parentIds, seq) {
+    const { productionId, transaction } = change;
+    for (const child of parentIds.length > 0 ? childResourcesOf(kind) : []) {
+      if (!child.canCreate) continue;
+      const where = { productionId, seq, kind: child.kind, parentId: parentIds, reason: 'cascade' };
+      const entries = await HistoryEntry.findAll({ where, transaction, raw: true });
+      const rows = await change.insertMany(
+        child.kind,
+        entries.map(({ values }) => values).sort(byOrder)
+      );
+      await restoreChildren(
+        change,
+        child.kind,
+        rows.map(({ id }) => id),
+        seq
+      );
+    }
+  }
+
+  async function undelete(change, { kind, values, seq }) {
+    const { parent, parentIdOf, ordered } = RESOURCES[kind];
+    if (parent) await change.load(parent.kind, parentIdOf(values));
+    const siblings =
+      ordered && (await change.list(kind, parent && { [parent.field]: parentIdOf(values) }));
+    const afterId = ordered ? (siblings.slice(0, values.order).at(-1)?.id ?? null) : undefined;
+    await change.insert(kind, omit(values, ['order']), { afterId });
+    await restoreChildren(change, kind, [values.id], seq);
+  }
+
+  return {
+    list(viewer, { beforeSeq, ...ids }) {
+      const matches = Object.entries(ids).map(([column, id]) => ({ [column]: id }));
+      return read(viewer, {
+        ...(matches.length > 0 && { [Op.or]: matches }),
+        ...(beforeSeq && { seq: { [Op.lt]: beforeSeq } }),
+      });
+    },
+
+    async restore(change, id) {
+      const [entry] = await read(change.viewer, { id }, change.transaction);
+      if (!entry) throw new Refusal('not_found');
+      if (!entry.canRestore)
+        throw new Refusal('forbidden', { message: 'You cannot restore that now.' });
+      if (entry.reason !== 'conflict') return undelete(change, entry);
+
+      const { kind, rowId, values } = entry;
+      const patch = parseOrRefuse(RESOURCES[kind].patchSchema, values);
+      // What a restore replaces can be restored in turn.
+      const row = await change.load(kind, rowId);
+      const replaced = Object.fromEntries(Object.keys(patch).map((field) => [field, row[field]]));
+      await change.remember(kind, [{ row, values: replaced, reason: 'conflict', authorId: null }]);
+      await sync.edits.update(change, kind, rowId, patch);
+    },
+  };
+}

@@ -1,0 +1,31 @@
+import { randomUUID } from 'node:crypto';
+import { Refusal } from '@wingcall/rules/errors.js';
+import { createCodeService } from './CodeService.js';
+
+export function createSignInService(context) {
+  const { database, identity, bus, clock } = context;
+  const { User, Device } = database.models;
+  const codes = createCodeService(context, { purpose: 'sign-in', action: 'sign in to Wingcall' });
+
+  return {
+    sendCode: codes.send,
+
+    async withCode({ email, code, deviceName, platform }) {
+      await codes.check(email, code);
+      const newcomer = { id: randomUUID(), email, createdAt: new Date(clock.now()) };
+      await User.bulkCreate([newcomer], { ignoreDuplicates: true });
+      const user = await User.findOne({ where: { email }, raw: true });
+      return {
+        ...(await identity.addDevice({ userId: user.id, name: deviceName, platform })),
+        user,
+      };
+    },
+
+    /** Signs one of a person's devices out and closes its sockets. */
+    async revoke({ userId, deviceId }) {
+      if (!(await Device.destroy({ where: { id: deviceId, userId } })))
+        throw new Refusal('not_found');
+      await bus.publish('device-revoked', { deviceId });
+    },
+  };
+}

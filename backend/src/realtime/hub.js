@@ -1,0 +1,91 @@
+import { CLOSE_SIGNED_OUT } from '@wingcall/rules/link.js';
+
+const CLOSE_RESTART = 1012;
+const NOBODY = new Set();
+
+/** This process's sockets, in named channels. Each is in `user:<id>` and `device:<id>`. */
+export function createHub({ bus, identity, clock }) {
+  const connections = new Set();
+  const channels = new Map();
+  const closeListeners = [];
+  const inChannel = (channel) => channels.get(channel) ?? NOBODY;
+
+  function connect(socket, actor) {
+    const joined = new Set();
+    const viewers = new Map();
+    const connection = {
+      ...actor,
+      socket,
+      lastHeardAt: clock.now(),
+      /** Takes a frame, or one that `encode` prepared for many sockets. */
+      send: (frame) =>
+        socket.send(Buffer.isBuffer(frame) ? frame : JSON.stringify(frame), { binary: false }),
+      join(channel) {
+        if (!connections.has(connection)) return;
+        if (!channels.has(channel)) channels.set(channel, new Set());
+        channels.get(channel).add(connection);
+        joined.add(channel);
+      },
+      leave(channel) {
+        joined.delete(channel);
+        channels.get(channel)?.delete(connection);
+        if (inChannel(channel).size === 0) channels.delete(channel);
+      },
+      /** Cached until the person's membership changes, so that most frames cost no query. */
+      viewerOf(productionId) {
+        if (!viewers.has(productionId)) {
+          viewers.set(productionId, identity.viewerOf(actor, productionId));
+          viewers.get(productionId).catch(() => viewers.delete(productionId));
+        }
+        return viewers.get(productionId);
+      },
+      forgetViewer: (productionId) => viewers.delete(productionId),
+    };
+
+    connections.add(connection);
+    connection.join(`user:${actor.userId}`);
+    connection.join(`device:${actor.deviceId}`);
+    socket.once('close', () => {
+      connections.delete(connection);
+      for (const channel of joined) connection.leave(channel);
+      for (const listener of closeListeners) listener(connection);
+    });
+    return connection;
+  }
+
+  const encode = (frame) => Buffer.from(JSON.stringify(frame));
+
+  function broadcast(channel, frame) {
+    const encoded = encode(frame);
+    for (const connection of inChannel(channel)) connection.send(encoded);
+  }
+
+  bus.subscribe('to-users', ({ userIds, frame }) => {
+    const encoded = encode(frame);
+    for (const userId of userIds) {
+      for (const connection of inChannel(`user:${userId}`)) connection.send(encoded);
+    }
+  });
+  bus.subscribe('access-changed', ({ productionId, userId }) => {
+    for (const connection of inChannel(`user:${userId}`)) connection.forgetViewer(productionId);
+  });
+  bus.subscribe('device-revoked', ({ deviceId }) => {
+    for (const { socket } of inChannel(`device:${deviceId}`)) socket.close(CLOSE_SIGNED_OUT);
+  });
+  bus.subscribe('deaf', () => {
+    for (const { socket } of connections) socket.close(CLOSE_RESTART);
+  });
+
+  return {
+    connections,
+    connect,
+    inChannel,
+    encode,
+    /** To this process's sockets in a channel. */
+    broadcast,
+    /** To these people's sockets on every process. */
+    sendToUsers: (userIds, frame, transaction) =>
+      bus.publish('to-users', { userIds, frame }, transaction),
+    onClose: (listener) => closeListeners.push(listener),
+  };
+}

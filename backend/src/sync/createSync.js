@@ -1,0 +1,122 @@
+import { parseOrRefuse, Refusal } from '@wingcall/rules/errors.js';
+import { instant } from '@wingcall/rules/schemas.js';
+import { formatCursor } from '@wingcall/rules/sync/cursor.js';
+import { z } from 'zod';
+import { createChangeReader, EPOCH_SQL, visibleRows } from './changes.js';
+import { createChange } from './createChange.js';
+import { createEdits } from './edits.js';
+import { createTables } from './tables.js';
+
+const editHeaders = z.object({
+  'idempotency-key': z.string().min(1).max(200).optional(),
+  'base-seq': z.coerce.number().int().min(0).optional(),
+  'edited-at': instant.optional(),
+});
+
+/** The one way that production rows are written and read. */
+export function createSync({ database, identity, bus, clock }) {
+  const { Receipt } = database.models;
+  const hooks = {};
+  const hooksOf = (kind, moment) => (hooks[kind] ?? []).flatMap((hook) => hook[moment] ?? []);
+  const tables = createTables(database);
+  const parts = { database, identity, tables, hooksOf };
+
+  async function takeTurn(productionId, transaction) {
+    // This row's lock makes the order of `seq` the order of commits.
+    const [turn] = await database.sql(
+      `UPDATE production_counters SET seq = seq + 1 WHERE id = $1
+       RETURNING seq, ${EPOCH_SQL}, (SELECT archived FROM productions WHERE id = $1)`,
+      [productionId],
+      transaction
+    );
+    if (!turn) throw new Refusal('not_found');
+    return turn;
+  }
+
+  async function writeIn(transaction, { productionId, actor, edit, evenIfArchived }, work) {
+    const { archived, ...position } = await takeTurn(productionId, transaction);
+    const viewer = actor ? await identity.viewerOf(actor, productionId, transaction) : null;
+    if (archived && viewer && !evenIfArchived) throw new Refusal('archived');
+
+    const now = clock.now();
+    const { change, summarise } = createChange(parts, {
+      ...{ productionId, transaction, viewer, seq: position.seq, cursor: formatCursor(position) },
+      now: new Date(now).toISOString(),
+      edit: { baseSeq: edit?.baseSeq, at: Math.min(edit?.at ?? now, now) },
+    });
+    const result = await work(change);
+    await bus.publish('changed', { productionId, position }, transaction, { summary: summarise() });
+    return result;
+  }
+
+  /**
+   * Runs `work(change)` under the production's lock, and tells every process once it commits.
+   * Jobs give no `actor`. A `transaction` makes the write part of a larger one.
+   */
+  const write = ({ transaction, ...scope }, work) =>
+    transaction
+      ? writeIn(transaction, scope, work)
+      : database.transaction((own) => writeIn(own, scope, work));
+
+  async function once(change, key, kind, work) {
+    if (!key) return work(change);
+    const { transaction, viewer, now } = change;
+    const where = { userId: viewer.userId, key };
+    const receipt = await Receipt.findOne({ where, transaction, raw: true });
+    if (receipt) return kind && receipt.rowId ? change.find(kind, receipt.rowId) : undefined;
+    const result = await work(change);
+    const rowId = (kind && result?.id) ?? null;
+    if (!(result instanceof Refusal))
+      await Receipt.create({ ...where, rowId, createdAt: now }, { transaction });
+    return result;
+  }
+
+  return {
+    ...createChangeReader(parts),
+    tables,
+    hooksOf,
+    write,
+    edits: createEdits(parts),
+
+    /**
+     * `prepare(change, { row, values })` checks a person's create (row is null) or patch and returns
+     * the values to store. `written(change, [{ before, row }])` and `removing(change, rows)` run
+     * for every write, whoever makes it.
+     */
+    hook: (kind, hook) => (hooks[kind] ??= []).push(hook),
+
+    /**
+     * `write` for a route, honouring the headers of a queued edit. With a `kind`, `work` returns a
+     * row, and the answer is that row as the viewer may see it.
+     */
+    async writeFor({ viewer, request, response }, { kind, evenIfArchived }, work) {
+      const headers = parseOrRefuse(editHeaders, request.headers);
+      const edit = {
+        baseSeq: headers['base-seq'],
+        at: headers['edited-at'] && Date.parse(headers['edited-at']),
+      };
+      const scope = { productionId: viewer.productionId, actor: viewer, edit, evenIfArchived };
+      const answer = await write(scope, async (change) => {
+        const result = await once(change, headers['idempotency-key'], kind, work);
+        response.set('Change-Cursor', change.cursor);
+        const isRow = kind && result && !(result instanceof Refusal);
+        return isRow ? visibleRows(change.viewer, kind, [result])[0] : result;
+      });
+      if (answer instanceof Refusal) throw answer;
+      return answer ?? undefined;
+    },
+
+    list: async (viewer, kind, where) =>
+      visibleRows(
+        viewer,
+        kind,
+        await tables[kind].select({ ...where, productionId: viewer.productionId })
+      ),
+
+    async get(viewer, kind, id) {
+      const [row] = await this.list(viewer, kind, { id });
+      if (!row) throw new Refusal('not_found');
+      return row;
+    },
+  };
+}

@@ -1,0 +1,135 @@
+import { groupBy } from '@wingcall/rules/collections.js';
+import { Refusal } from '@wingcall/rules/errors.js';
+import { formatCount } from '@wingcall/rules/limits.js';
+import { RESOURCES } from '@wingcall/rules/resources.js';
+import { toRanges } from '@wingcall/rules/sync/order.js';
+
+const scopeColumn = ({ parent }) => `"${parent?.field ?? 'productionId'}"`;
+
+/** Keeps `order` contiguous within one change, and notes each renumbering for clients. */
+export function createOrdering({ database, tables }, { productionId, seq, transaction }, onShift) {
+  const { Shift, Vacancy } = database.models;
+  const vacancies = [];
+  const sql = (statement, bind) => database.sql(statement, bind, transaction);
+
+  async function idsInOrder(resource, parentId) {
+    const [{ ids }] = await sql(
+      `SELECT string_agg(id::text, ' ' ORDER BY "order") AS ids
+       FROM ${tables[resource.kind].name} WHERE ${scopeColumn(resource)} = $1`,
+      [parentId ?? productionId]
+    );
+    return ids?.split(' ') ?? [];
+  }
+
+  /** A row missing from `after` keeps its number, for the caller to delete it or give it another. */
+  async function renumber(resource, parentId, before, after) {
+    const newOrder = new Map(after.map((id, order) => [id, order]));
+    const targets = before.map((id, order) => newOrder.get(id) ?? order);
+    const ranges = toRanges(targets.entries());
+    if (ranges.length === 0) return;
+    await sql(
+      `UPDATE ${tables[resource.kind].name} SET "order" = ($2::int[])["order" + 1]
+       WHERE ${scopeColumn(resource)} = $1 AND "order" <> ($2::int[])["order" + 1]`,
+      [parentId ?? productionId, `{${targets}}`]
+    );
+    const shift = { kind: resource.kind, parentId, ranges };
+    await Shift.create({ productionId, seq, ...shift }, { transaction, returning: false });
+    onShift(shift);
+  }
+
+  /** Tombstones that stood after a leaving row now stand after the nearest one that stays. */
+  async function keepPlaces(parentId, before, leaving, { deleted }) {
+    let afterId = null;
+    const places = [];
+    for (const id of before) {
+      if (leaving.has(id)) places.push({ id, productionId, seq, parentId, afterId });
+      else afterId = id;
+    }
+    const moved = await sql(
+      `UPDATE vacancies SET "afterId" = place."afterId", seq = place.seq
+       FROM jsonb_populate_recordset(NULL::vacancies, $1) AS place WHERE vacancies."afterId" = place.id
+       RETURNING vacancies.id, vacancies."afterId"`,
+      [JSON.stringify(places)]
+    );
+    vacancies.push(...moved, ...(deleted ? places : []));
+    if (deleted)
+      await Vacancy.bulkCreate(places, { transaction, updateOnDuplicate: ['seq', 'afterId'] });
+  }
+
+  /** Where a row goes to follow `afterId`. A neighbour deleted meanwhile does not refuse the edit. */
+  async function indexAfter(resource, ids, afterId) {
+    if (afterId === null) return 0;
+    if (ids.includes(afterId)) return ids.indexOf(afterId) + 1;
+    const where = { id: afterId, productionId };
+    const vacancy = await Vacancy.findOne({ where, transaction, raw: true });
+    if (vacancy)
+      return vacancy.afterId === null ? 0 : ids.indexOf(vacancy.afterId) + 1 || ids.length;
+    const [known] = await sql(
+      `SELECT 1 FROM ${tables[resource.kind].name} WHERE "productionId" = $1 AND id = $2 AND $3
+       UNION SELECT 1 FROM departures WHERE "productionId" = $1 AND "rowId" = $2`,
+      [productionId, afterId, !resource.fixed.includes(resource.parent?.field)]
+    );
+    if (known) return ids.length;
+    throw new Refusal('not_found', {
+      message: `There is no such ${resource.noun} to put this after.`,
+    });
+  }
+
+  return {
+    /** The tombstones that this change has made or moved. */
+    vacancies,
+
+    /** Gives rows that are about to join their parents the next orders, within the parent's limit. */
+    async numberAtEnd(resource, rows, { except = [] } = {}) {
+      const { kind, parent, noun, ordered, maxPerParent = Infinity } = resource;
+      if (!ordered && maxPerParent === Infinity) return;
+      const families = groupBy(rows, (row) => resource.parentIdOf(row) ?? productionId);
+      const counted = await sql(
+        `SELECT ${scopeColumn(resource)} AS scope, count(*)::int FROM ${tables[kind].name}
+         WHERE ${scopeColumn(resource)} = ANY($1) AND id <> ALL($2) GROUP BY 1`,
+        [[...families.keys()], except]
+      );
+      const counts = new Map(counted.map(({ scope, count }) => [scope, count]));
+      for (const [scope, family] of families) {
+        const first = counts.get(scope) ?? 0;
+        if (first + family.length > maxPerParent) {
+          const holder = RESOURCES[parent?.kind ?? 'productions'].noun;
+          throw new Refusal('over_limit', {
+            message: `A ${holder} holds at most ${formatCount(maxPerParent)} ${noun}s.`,
+          });
+        }
+        if (ordered) family.forEach((row, index) => (row.order = first + index));
+      }
+    },
+
+    async moveAfter(resource, row, afterId) {
+      const parentId = resource.parentIdOf(row);
+      const before = await idsInOrder(resource, parentId);
+      const index = await indexAfter(resource, before, afterId);
+      const others = (ids) => ids.filter((id) => id !== row.id);
+      const after = [...others(before.slice(0, index)), row.id, ...others(before.slice(index))];
+      if (after.indexOf(row.id) === before.indexOf(row.id)) return;
+      if (resource.keepsPlace)
+        await keepPlaces(parentId, before, new Set([row.id]), { deleted: false });
+      await renumber(resource, parentId, before, after);
+    },
+
+    /** Closes the gaps that these rows will leave in their parents. */
+    async takeOut(resource, rows) {
+      for (const [parentId, family] of groupBy(rows, resource.parentIdOf)) {
+        const leaving = new Set(family.map(({ id }) => id));
+        const before = await idsInOrder(resource, parentId);
+        if (resource.keepsPlace) await keepPlaces(parentId, before, leaving, { deleted: true });
+        await renumber(
+          resource,
+          parentId,
+          before,
+          before.filter((id) => !leaving.has(id))
+        );
+      }
+    },
+
+    reorder: async (resource, parentId, ids) =>
+      renumber(resource, parentId, await idsInOrder(resource, parentId), ids),
+  };
+}
