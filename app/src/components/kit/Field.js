@@ -1,0 +1,60 @@
+import { useState } from 'react';
+import { TextInput } from 'react-native';
+import { usePalette } from '../../contexts/PaletteContext.js';
+import Labelled from './Labelled.js';
+import { useInputStyles } from './useInputStyles.js';
+
+/** A labelled text input. `onChange` gets the text, and Enter calls `onSubmit`. */
+export default function Field({
+  label,
+  hideLabel,
+  hint,
+  error,
+  onChange,
+  onSubmit,
+  onBlur,
+  onFocus,
+  style,
+  inputStyle,
+  ...props
+}) {
+  const styles = useInputStyles();
+  const palette = usePalette();
+  const [isFocused, setIsFocused] = useState(false);
+  // React Native for Web submits a multiline field only if it also blurs.
+  const submitting = onSubmit && {
+    onSubmitEditing: () => onSubmit(),
+    submitBehavior: 'submit',
+    blurOnSubmit: Boolean(props.multiline),
+  };
+
+  function handleFocusChange(focused) {
+    setIsFocused(focused);
+    (focused ? onFocus : onBlur)?.();
+  }
+
+  return (
+    <Labelled label={!hideLabel && label} hint={hint} error={error} style={style}>
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        keyboardAppearance="dark"
+        placeholderTextColor={palette.muted}
+        cursorColor={palette.accent}
+        onChangeText={onChange}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
+        {...submitting}
+        {...props}
+        style={[
+          styles.box,
+          styles.text,
+          props.multiline && styles.multiline,
+          isFocused && styles.focused,
+          error && styles.invalid,
+          inputStyle,
+        ]}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,11 @@
+import { StyleSheet } from 'react-native';
+import { usePalette } from '../../contexts/PaletteContext.js';
+
+/** A Lucide icon in a palette tone. It is decoration: words or a label carry its meaning. */
+export default function Icon({ icon: Drawing, size = 20, tone = 'text', ...props }) {
+  return (
+    <Drawing aria-hidden size={size} color={usePalette()[tone]} style={styles.icon} {...props} />
+  );
+}
+
+const styles = StyleSheet.create({ icon: { flexShrink: 0 } });

@@ -1,0 +1,67 @@
+import { useEffect, useState } from 'react';
+import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOTION_MS, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { createStyles } from '../../contexts/PaletteContext.js';
+
+const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
+const RISE = { toValue: 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' };
+
+/** The panel under sheets and dialogs: `centred`, or rising from the bottom. It avoids the keyboard. */
+export default function Overlay({ label, centred, onClose, panelStyle, beside, children }) {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isStill = useReducedMotion();
+  const [translateY] = useState(() => new Animated.Value(isStill ? 0 : SPACE.xl));
+
+  useEffect(() => Animated.timing(translateY, RISE).start(), [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={label}
+      supportedOrientations={ORIENTATIONS}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <View style={[styles.stage, centred && styles.centred, { paddingTop: top + SPACE.gap }]}>
+          <Animated.View
+            style={[
+              styles.panel,
+              centred ? styles.floating : { paddingBottom: bottom },
+              panelStyle,
+              { transform: [{ translateY }] },
+            ]}
+          >
+            {children}
+          </Animated.View>
+          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        </View>
+      </KeyboardAvoidingView>
+      {beside}
+    </Modal>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  scrim: { flex: 1, backgroundColor: palette.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  centred: { justifyContent: 'center', padding: SPACE.md },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: SIZE.sheet,
+    borderTopLeftRadius: RADIUS.xl,
+    borderTopRightRadius: RADIUS.xl,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.sheet,
+    overflow: 'hidden',
+  },
+  floating: { borderRadius: RADIUS.xl },
+}));

@@ -1,0 +1,110 @@
+import Check from 'lucide-react-native/icons/check';
+import { ScrollView, View } from 'react-native';
+import { fade, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
+import { useServices } from '../../hooks/useStore.js';
+import Icon from './Icon.js';
+import Labelled from './Labelled.js';
+import Text from './Text.js';
+import Touch from './Touch.js';
+
+const toggled = (values, value) =>
+  values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
+
+/**
+ * Chooses one of a few `{ value, label, icon?, tone? }` options, or an array of them if `multiple`.
+ * `asFilter` puts them on one scrolling line with no visible label.
+ */
+export default function Picker({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+  multiple,
+  asFilter,
+}) {
+  const styles = useStyles();
+  const palette = usePalette();
+  const { haptics } = useServices();
+
+  function handlePress(choice) {
+    haptics.tick();
+    onChange(multiple ? toggled(value, choice) : choice);
+  }
+
+  const choices = (
+    <View
+      role={multiple ? 'group' : 'radiogroup'}
+      aria-label={label}
+      style={[styles.choices, !asFilter && styles.wrapped]}
+    >
+      {options.map(({ tone = 'accent', ...option }) => {
+        const isChosen = multiple ? value.includes(option.value) : option.value === value;
+        const icon = option.icon ?? (isChosen && Check);
+        const chosen = isChosen && {
+          borderColor: palette[tone],
+          backgroundColor: fade(palette[tone], 0.16),
+        };
+        return (
+          <Touch
+            key={String(option.value)}
+            role={multiple ? 'checkbox' : 'radio'}
+            aria-checked={isChosen}
+            onPress={() => handlePress(option.value)}
+            style={[styles.choice, chosen]}
+          >
+            {icon && <Icon icon={icon} tone={tone} size={16} />}
+            <Text
+              variant="small"
+              bold={isChosen}
+              tone={isChosen ? 'text' : 'soft'}
+              style={styles.label}
+            >
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+
+  if (!asFilter)
+    return (
+      <Labelled label={label} hint={hint} error={error}>
+        {choices}
+      </Labelled>
+    );
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.line}
+    >
+      {choices}
+    </ScrollView>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  line: { flexGrow: 0, flexShrink: 0 },
+  choices: { flexDirection: 'row', gap: SPACE.sm },
+  wrapped: { flexWrap: 'wrap' },
+  choice: {
+    minHeight: SIZE.target,
+    minWidth: SIZE.target,
+    maxWidth: 320,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: SPACE.gap,
+    borderRadius: RADIUS.md,
+    borderWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.card,
+  },
+  label: { flexShrink: 1 },
+}));

@@ -1,0 +1,65 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { StyleSheet, View } from 'react-native';
+import { SPACE } from '../../constants/tokens.js';
+import Card from './Card.js';
+import Icon from './Icon.js';
+import IconDisc from './IconDisc.js';
+import Stack from './Stack.js';
+import Text from './Text.js';
+import Touch from './Touch.js';
+
+/**
+ * A list row. `icon` or `leading` starts it, `children` go under the subtitle, `trailing` is pressed
+ * with the row, and `actions` are buttons of their own.
+ */
+export default function Row({
+  icon,
+  tone,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  actions,
+  isSelected,
+  style,
+  children,
+  ...props
+}) {
+  const Main = props.onPress ? Touch : View;
+  return (
+    <Card tint={isSelected && 'accent'} style={[styles.card, style]}>
+      <Main {...props} style={[styles.main, actions && styles.beforeActions]}>
+        {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+        <Stack grow gap="none">
+          <Text bold numberOfLines={2}>
+            {title}
+          </Text>
+          {Boolean(subtitle) && (
+            <Text variant="small" tone="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </Stack>
+        {trailing}
+        {props.onPress && !actions && <Icon icon={ChevronRight} tone="muted" />}
+      </Main>
+      {actions && <View style={styles.actions}>{actions}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
+  main: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.gap,
+    padding: SPACE.gap,
+    paddingLeft: 14,
+  },
+  beforeActions: { paddingRight: SPACE.xs },
+  actions: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.sm },
+});

@@ -1,0 +1,73 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
+import { useFeedback } from '../../hooks/useStore.js';
+import Button from './Button.js';
+import Icon from './Icon.js';
+import IconButton from './IconButton.js';
+import Text from './Text.js';
+
+const GOOD_NEWS_MS = 3_000;
+const NEEDS_READING_MS = 8_000;
+
+/** A passing message. Show one with `useFeedback().say` or `fail`. */
+export default function Toast({ toast }) {
+  const styles = useStyles();
+  const { dismiss } = useFeedback();
+  const { message, tone, action } = toast;
+  const borderColor = usePalette()[tone];
+  const isPassing = tone === 'live' && !action;
+
+  useEffect(() => {
+    const timer = setTimeout(dismiss, isPassing ? GOOD_NEWS_MS : NEEDS_READING_MS, toast);
+    return () => clearTimeout(timer);
+  }, [dismiss, toast, isPassing]);
+
+  function handleAction() {
+    dismiss(toast);
+    action.run();
+  }
+
+  return (
+    <View
+      role="alert"
+      aria-live="polite"
+      style={[styles.toast, isPassing && styles.passing, { borderColor }]}
+    >
+      <Icon icon={tone === 'live' ? CircleCheck : CircleAlert} tone={tone} />
+      <Text variant="small" grow style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button
+          compact
+          kind="quiet"
+          title={action.label}
+          onPress={handleAction}
+          style={styles.action}
+        />
+      )}
+      {!isPassing && <IconButton bare icon={X} label="Dismiss" onPress={dismiss} />}
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  toast: {
+    width: '100%',
+    maxWidth: SIZE.sheet,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: SPACE.gap,
+    borderRadius: RADIUS.lg,
+    borderWidth: 1,
+    backgroundColor: palette.sheet,
+  },
+  passing: { pointerEvents: 'none' },
+  message: { padding: SPACE.gap },
+  action: { paddingHorizontal: SPACE.xs },
+}));

@@ -1,0 +1,63 @@
+import { searchSteps } from '@wingcall/rules/runsheets/search.js';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { useDepartments, useAbilities, useEditor } from '../../hooks/useProduction.js';
+import { useFeedback } from '../../hooks/useStore.js';
+import { DragHandle, EmptyState, SortableList } from '../kit/index.js';
+import BeatActions from './BeatActions.js';
+import BeatRow from './BeatRow.js';
+import StepHeading from './StepHeading.js';
+
+const beatIdOf = (step) => step.beat.id;
+
+/** A runsheet's beats. Editors drag a beat by its handle, or tap the handle for its menu. */
+export default function BeatList({ outline, query, selectedId, onOpen }) {
+  const editor = useEditor();
+  const departments = useDepartments();
+  const { canEdit } = useAbilities();
+  const { fail } = useFeedback();
+  const [menuBeat, setMenuBeat] = useState(null);
+  const steps = useMemo(
+    () => searchSteps(outline.steps, query, departments),
+    [outline, query, departments]
+  );
+
+  const renderRow = (step) => (
+    <BeatRow
+      step={step}
+      isSelected={step.beat.id === selectedId}
+      onPress={() => onOpen(step.beat)}
+      trailing={
+        canEdit && (
+          <DragHandle
+            label={`Move or change ${step.beat.title}`}
+            onPress={() => setMenuBeat(step.beat)}
+          />
+        )
+      }
+    />
+  );
+
+  return (
+    <>
+      <SortableList
+        data={steps}
+        keyExtractor={beatIdOf}
+        canDrag={canEdit && steps === outline.steps}
+        renderRow={renderRow}
+        renderAbove={(step, index) => <StepHeading step={step} previous={steps[index - 1]} />}
+        onMove={(step, after) =>
+          editor.move('beats', step.beat, after?.beat.id ?? null).catch(fail)
+        }
+        empty={
+          <EmptyState
+            icon={SearchX}
+            title="Nothing found"
+            message="Try a cue number like LX 47, or a word from a title."
+          />
+        }
+      />
+      {menuBeat && <BeatActions beat={menuBeat} onClose={() => setMenuBeat(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { searchSteps } from '@wingcall/rules/runsheets/search.js';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/tokens.js';
+import { useOutline } from '../../hooks/useOutline.js';
+import { useDepartments } from '../../hooks/useProduction.js';
+import { EmptyState, List, SearchField, Sheet, Stack } from '../kit/index.js';
+import BeatRow from './BeatRow.js';
+import StepHeading from './StepHeading.js';
+
+/** Finds a beat by cue number, title or scene, opening at `nearBeatId`. Children sit above the list. */
+export default function BeatPicker({ runsheetId, nearBeatId, onPick, children, ...sheet }) {
+  const outline = useOutline(runsheetId);
+  const departments = useDepartments();
+  const [query, setQuery] = useState('');
+  const steps = useMemo(
+    () => searchSteps(outline.steps, query, departments),
+    [outline, query, departments]
+  );
+
+  return (
+    <Sheet tall {...sheet}>
+      <Stack style={styles.top}>
+        <SearchField label="Cue number, title or scene" value={query} onChange={setQuery} />
+        {children}
+      </Stack>
+      <List
+        key={query}
+        data={steps}
+        keyExtractor={(step) => step.beat.id}
+        initialScrollIndex={query ? undefined : outline.stepByBeatId.get(nearBeatId)?.index}
+        renderItem={({ item, index }) => (
+          <>
+            <StepHeading step={item} previous={steps[index - 1]} />
+            <BeatRow
+              step={item}
+              isSelected={item.beat.id === nearBeatId}
+              onPress={() => onPick(item.beat)}
+            />
+          </>
+        )}
+        empty={<EmptyState icon={SearchX} title="No beat matches" />}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+});

@@ -1,0 +1,6 @@
+export const PRODUCTION_ROUTES = {
+  list: 'Productions',
+  create: 'CreateProduction',
+  join: 'JoinProduction',
+  home: 'Production',
+};

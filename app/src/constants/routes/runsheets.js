@@ -1,0 +1,1 @@
+export const RUNSHEET_ROUTES = { tab: 'Show', runsheet: 'Runsheet', beat: 'Beat' };

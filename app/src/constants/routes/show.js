@@ -1,0 +1,1 @@
+export const SHOW_ROUTES = { performance: 'Performance', run: 'Run', runs: 'Runs' };

@@ -1,0 +1,104 @@
+import { GENRE_NAMES } from '@wingcall/rules/productions/resources.js';
+import { ROLE_NAMES } from '@wingcall/rules/roles.js';
+import Archive from 'lucide-react-native/icons/archive';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Drama from 'lucide-react-native/icons/drama';
+import Plus from 'lucide-react-native/icons/plus';
+import Ticket from 'lucide-react-native/icons/ticket';
+import {
+  Button,
+  EmptyState,
+  Header,
+  Row,
+  Screen,
+  Scroll,
+  Skeleton,
+  Stack,
+  Text,
+} from '../../components/kit/index.js';
+import AccountButton from '../../components/shell/AccountButton.js';
+import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useStore } from '../../hooks/useStore.js';
+import { dateRange, dotted } from '../../utils/wording.js';
+
+function ProductionRow({ listed }) {
+  const navigator = useNavigator();
+  const { id, role } = listed;
+  const { name, genre, startDate, endDate, archived } =
+    useStore('views', (views) => views[id]?.tables.productions.get(id)) ?? listed;
+  return (
+    <Row
+      icon={archived ? Archive : Drama}
+      tone={archived ? 'muted' : 'title'}
+      title={name}
+      subtitle={dotted(GENRE_NAMES[genre], dateRange(startDate, endDate))}
+      onPress={() => navigator.open(PRODUCTION_ROUTES.home, { productionId: id })}
+    >
+      <Text variant="small" tone="accent">
+        {dotted(ROLE_NAMES[role], archived && 'Archived')}
+      </Text>
+    </Row>
+  );
+}
+
+/** The productions that a person is in, with Create and Join. */
+export default function ProductionsScreen() {
+  const navigator = useNavigator();
+  const { productions, failure, refresh } = useStore('directory');
+  const actions = (
+    <>
+      <Button
+        grow
+        icon={Plus}
+        title="Create"
+        onPress={() => navigator.open(PRODUCTION_ROUTES.create)}
+      />
+      <Button
+        grow
+        kind="secondary"
+        icon={Ticket}
+        title="Join"
+        onPress={() => navigator.open(PRODUCTION_ROUTES.join)}
+      />
+    </>
+  );
+
+  return (
+    <Screen>
+      <Header title="Productions">
+        <AccountButton />
+      </Header>
+      {!productions && !failure && <Skeleton />}
+      {!productions && failure && (
+        <EmptyState
+          icon={CloudOff}
+          tone="warning"
+          title="Your productions did not load"
+          message={failure.message}
+        >
+          <Button title="Retry" onPress={refresh} />
+        </EmptyState>
+      )}
+      {productions?.length === 0 && (
+        <EmptyState
+          icon={Drama}
+          title="Create or join a production"
+          message="Start your own show, or enter the invite code from your stage manager."
+        >
+          {actions}
+        </EmptyState>
+      )}
+      {productions?.length > 0 && (
+        <Scroll gap="sm" footer={<Stack row>{actions}</Stack>}>
+          {[...productions]
+            .reverse()
+            .sort((a, b) => a.archived - b.archived)
+            .map((listed) => (
+              <ProductionRow key={listed.id} listed={listed} />
+            ))}
+        </Scroll>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,7 @@
+/** The address bar keeps a link through signing in. */
+export const createLinkService = () => ({
+  origin: window.location.origin,
+  linking: { prefixes: [window.location.origin] },
+  forget: () => window.history.replaceState(null, '', '/'),
+  openOutside: async (url) => void window.open(url, '_blank', 'noopener,noreferrer'),
+});

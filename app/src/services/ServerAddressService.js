@@ -1,0 +1,1 @@
+export const releaseServerAddress = () => process.env.EXPO_PUBLIC_API_URL;

@@ -1,0 +1,13 @@
+import * as Haptics from 'expo-haptics';
+
+export function createTouchFeedbackService() {
+  // A device with no motor rejects, which is no reason to fail the tap.
+  const play = (effect) => () => void (feedback.enabled && effect().catch(() => {}));
+  const feedback = {
+    enabled: true,
+    tick: play(Haptics.selectionAsync),
+    thump: play(() => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Heavy)),
+    alert: play(() => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning)),
+  };
+  return feedback;
+}
