@@ -1,0 +1,95 @@
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect } from '@playwright/test';
+import { codeIn } from '../../dev/mailCatcher.js';
+import { PHONE, plantSession } from '../support/chromium.js';
+import { eventually } from '../support/eventually.js';
+import { startFaultyLink } from '../support/faultyLink.js';
+import { startTestServer } from '../support/testServer.js';
+
+export { expect };
+
+// Chromium itself reports refused requests and lost links, which tests cause on purpose.
+const NETWORK_NOISE = /^Failed to load resource|^WebSocket connection to/;
+const isOurs = (url) => !/^(http|ws)/.test(url) || new URL(url).hostname === 'localhost';
+
+export const test = base.extend({
+  server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      const server = await startTestServer();
+      await provide(server);
+      await server.close();
+    },
+    { scope: 'worker' },
+  ],
+
+  /**
+   * `openApp(person, path, options)` is a new browser context for one device; a null person is a
+   * fresh install. `page.link` breaks its network when opened with `faulty: true`. Any console
+   * error or request to another host fails the test.
+   */
+  async openApp({ browser, server }, provide) {
+    const opened = [];
+    const faults = [];
+
+    await provide(async (person, path = '/', { faulty, url = server.url, ...options } = {}) => {
+      const link = faulty && (await startFaultyLink(url));
+      const baseURL = link ? link.url : url;
+      const context = await browser.newContext({
+        baseURL,
+        viewport: PHONE,
+        reducedMotion: 'reduce',
+        ...options,
+      });
+      opened.push(context, link);
+      context.on('weberror', (error) => faults.push(error.error().stack));
+      context.on(
+        'request',
+        (request) => isOurs(request.url()) || faults.push(`Request to ${request.url()}`)
+      );
+      context.on('console', (message) => {
+        if (message.type() === 'error' && !NETWORK_NOISE.test(message.text()))
+          faults.push(message.text());
+      });
+      const page = await context.newPage();
+      if (person) await plantSession(page, baseURL, person);
+      await page.goto(path);
+      return Object.assign(page, { link });
+    });
+
+    for (const part of opened.filter(Boolean)) await part.close();
+    expect(faults).toEqual([]);
+  },
+});
+
+const exactly = (name) => ({ name, exact: typeof name === 'string' });
+export const button = (scope, name) => scope.getByRole('button', exactly(name));
+export const heading = (scope, name) => scope.getByRole('heading', exactly(name));
+export const field = (scope, name) => scope.getByRole('textbox', exactly(name));
+export const words = (scope, text) => scope.getByText(text).filter({ visible: true });
+export const sheet = (page) => page.getByRole('dialog').last();
+
+/** Asks for a code on the sign-in screen, and reads it from the mail. */
+export async function requestCode(page, server, email) {
+  const sentBefore = server.mail.to(email).length;
+  await field(page, 'Email address').fill(email);
+  await field(page, 'Email address').press('Enter');
+  return codeIn(await eventually(() => server.mail.to(email).slice(sentBefore).find(codeIn)));
+}
+
+export async function signInOnScreen(page, server, email) {
+  const code = await requestCode(page, server, email);
+  await field(page, '6-digit code').fill(code);
+}
+
+/** Resolves once the service worker can open the app with no network. */
+export const installedOffline = (page) =>
+  eventually(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller)));
+
+export async function expectAccessible(page) {
+  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect(
+    serious.map(({ id, nodes }) => `${id}: ${nodes[0].html} ${nodes[0].failureSummary}`)
+  ).toEqual([]);
+}

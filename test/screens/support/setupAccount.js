@@ -1,0 +1,1 @@
+// Stand-ins for the native halves of notifications and the screen lock.

@@ -1,0 +1,1 @@
+// Stand-ins for the native halves of the file and media libraries.
