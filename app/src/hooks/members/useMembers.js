@@ -1,0 +1,10 @@
+import { isActive } from '@wingcall/rules/company/members.js';
+import { memoByIdentity } from '../../utils/tableViews.js';
+import { useTable } from '../useProduction.js';
+
+const activeByName = memoByIdentity((table) =>
+  [...table.values()].filter(isActive).sort((a, b) => a.displayName.localeCompare(b.displayName))
+);
+
+/** The people who are in the production now, by name. */
+export const useMembers = () => activeByName(useTable('members'));
