@@ -4,7 +4,7 @@ const CLOSE_RESTART = 1012;
 const NOBODY = new Set();
 
 /** This process's sockets, in named channels. Each is in `user:<id>` and `device:<id>`. */
-export function createHub({ bus, identity, clock }) {
+export function createHub({ bus, identity }) {
   const connections = new Set();
   const channels = new Map();
   const closeListeners = [];
@@ -16,7 +16,11 @@ export function createHub({ bus, identity, clock }) {
     const connection = {
       ...actor,
       socket,
-      lastHeardAt: clock.now(),
+      // Both on the monotonic clock. `answeredAt` is when the last answered ping was sent.
+      heardAt: performance.now(),
+      answeredAt: null,
+      /** From now on the socket is pinged every round. Returns `answeredAt`. */
+      watchClosely: () => (connection.answeredAt ??= connection.heardAt),
       /** Takes a frame, or one that `encode` prepared for many sockets. */
       send: (frame) =>
         socket.send(Buffer.isBuffer(frame) ? frame : JSON.stringify(frame), { binary: false }),

@@ -13,7 +13,7 @@ import { toRefusal } from '../http/toRefusal.js';
 import { createFrameReader } from './frameReader.js';
 
 const CLOSE_GOING_AWAY = 1001;
-const PING_EVERY_MS = 1_500;
+const PING_EVERY_MS = 1_000;
 const MOST_SILENT_ROUNDS = (2 * HEARTBEAT.deadAfterMs) / PING_EVERY_MS;
 
 function tokenOf(request) {
@@ -31,7 +31,7 @@ function refuseUpgrade(stream, refusal) {
 
 /** Accepts signed-in sockets on the HTTP listener and drops those that fall silent. */
 export function serveSockets(context, listener, frames) {
-  const { hub, bus, identity, clock, logger } = context;
+  const { hub, bus, identity, logger } = context;
   const reader = createFrameReader(context, frames);
   const silentRounds = new WeakMap();
   const server = new WebSocketServer({
@@ -45,10 +45,13 @@ export function serveSockets(context, listener, frames) {
   function accept(socket, actor) {
     const connection = hub.connect(socket, actor);
     function markHeard() {
-      connection.lastHeardAt = clock.now();
+      connection.heardAt = performance.now();
       silentRounds.set(socket, 0);
     }
     socket.on('pong', markHeard).on('message', markHeard);
+    socket.on('pong', (sentAt) => {
+      connection.answeredAt &&= Math.min(Number(sentAt) || Infinity, performance.now());
+    });
     // ws closes the socket itself after a protocol error, such as an oversized frame.
     socket.on('error', (err) => logger.debug({ err }, 'A socket failed'));
     reader.attach(connection);
@@ -72,11 +75,11 @@ export function serveSockets(context, listener, frames) {
   });
 
   const heartbeat = setInterval(() => {
-    for (const { socket } of hub.connections) {
+    for (const { socket, answeredAt } of hub.connections) {
       const rounds = silentRounds.get(socket) ?? 0;
       silentRounds.set(socket, rounds + 1);
       if (rounds > MOST_SILENT_ROUNDS) socket.terminate();
-      else if (rounds > 0) socket.ping();
+      else if (answeredAt || rounds > 1) socket.ping(String(Math.floor(performance.now())));
     }
   }, PING_EVERY_MS);
 

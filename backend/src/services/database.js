@@ -41,7 +41,6 @@ export async function openDatabase(address, { maxConnections = 12 } = {}) {
   const sequelize = new Sequelize(url, {
     dialectModule: pg,
     logging: false,
-    // A warm connection keeps a GO after a quiet stretch as quick as the others.
     pool: { min: 2, max: maxConnections },
     define: { timestamps: false },
   });
@@ -54,6 +53,15 @@ export async function openDatabase(address, { maxConnections = 12 } = {}) {
   for (const model of await importAll(MODELS, /^[A-Z].*\.js$/)) model.default(sequelize);
 
   const onCommit = new WeakMap();
+  // Its first connection stays warm, so a GO after a quiet stretch is as quick as the others.
+  const reserve = new pg.Pool({
+    connectionString: url,
+    min: 1,
+    max: Math.ceil(maxConnections / 3),
+  });
+  // The pool replaces a connection that breaks while idle.
+  reserve.on('error', () => {});
+  await reserve.query('SELECT 1');
 
   return {
     url,
@@ -73,6 +81,8 @@ export async function openDatabase(address, { maxConnections = 12 } = {}) {
     },
     /** Sequelize's own `afterCommit` also runs when the commit fails. This one does not. */
     afterCommit: (transaction, callback) => onCommit.get(transaction).push(callback),
-    close: () => sequelize.close(),
+    /** A prepared statement on connections of its own, so that a GO queues behind nothing. */
+    urgently: async (name, text, values) => (await reserve.query({ name, text, values })).rows,
+    close: () => Promise.all([sequelize.close(), reserve.end()]),
   };
 }

@@ -2,6 +2,7 @@ import { parseOrRefuse, Refusal } from '@wingcall/rules/errors.js';
 import { instant } from '@wingcall/rules/schemas.js';
 import { formatCursor } from '@wingcall/rules/sync/cursor.js';
 import { z } from 'zod';
+import { createTurns } from '../services/turns.js';
 import { createChangeReader, EPOCH_SQL, visibleRows } from './changes.js';
 import { createChange } from './createChange.js';
 import { createEdits } from './edits.js';
@@ -18,6 +19,8 @@ export function createSync({ database, identity, bus, clock }) {
   const { Receipt } = database.models;
   const hooks = {};
   const hooksOf = (kind, moment) => (hooks[kind] ?? []).flatMap((hook) => hook[moment] ?? []);
+  // Writers queue here first, so that a busy production cannot tie up every connection.
+  const inTurn = createTurns();
   const tables = createTables(database);
   const parts = { database, identity, tables, hooksOf };
 
@@ -56,7 +59,7 @@ export function createSync({ database, identity, bus, clock }) {
   const write = ({ transaction, ...scope }, work) =>
     transaction
       ? writeIn(transaction, scope, work)
-      : database.transaction((own) => writeIn(own, scope, work));
+      : inTurn(scope.productionId, () => database.transaction((own) => writeIn(own, scope, work)));
 
   async function once(change, key, kind, work) {
     if (!key) return work(change);
