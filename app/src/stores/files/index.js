@@ -1,1 +1,3 @@
-export const fileStores = {};
+import { createAddressStore } from './addressStore.js';
+
+export const fileStores = { addresses: createAddressStore };

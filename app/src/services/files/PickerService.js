@@ -1,0 +1,42 @@
+import { Refusal } from '@wingcall/rules/errors.js';
+import { getDocumentAsync } from 'expo-document-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  requestMediaLibraryPermissionsAsync,
+} from 'expo-image-picker';
+
+/** A phone's picked file is read from its `uri`, and a browser's from its `blob`. */
+const toPicked = ({ assets }) =>
+  (assets ?? []).map((asset) => ({
+    name: asset.name ?? asset.fileName ?? asset.uri.split('/').pop(),
+    size: asset.size ?? asset.fileSize,
+    mime: asset.mimeType || 'application/octet-stream',
+    uri: asset.uri,
+    blob: asset.file,
+  }));
+
+/** Each resolves to the picked files, or to none if cancelled. A refused permission is a `Refusal`. */
+export const createPickerService = () => ({
+  documents: async ({ types = '*/*', multiple = false } = {}) =>
+    toPicked(await getDocumentAsync({ type: types, multiple, base64: false })),
+
+  async photos({ multiple = false, imagesOnly = false } = {}) {
+    if (!(await requestMediaLibraryPermissionsAsync()).granted) throw new Refusal('photos_refused');
+    return toPicked(
+      await launchImageLibraryAsync({
+        mediaTypes: imagesOnly ? ['images'] : ['images', 'videos'],
+        allowsMultipleSelection: multiple,
+        // JPEG instead of an iPhone's HEIC, which most browsers cannot show.
+        preferredAssetRepresentationMode: 'compatible',
+      })
+    );
+  },
+
+  /** Android's camera opens for a photo or for a video, never for either. */
+  async camera({ video = false } = {}) {
+    if (!(await requestCameraPermissionsAsync()).granted) throw new Refusal('camera_refused');
+    return toPicked(await launchCameraAsync({ mediaTypes: [video ? 'videos' : 'images'] }));
+  },
+});

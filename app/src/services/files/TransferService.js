@@ -1,0 +1,42 @@
+import { Refusal } from '@wingcall/rules/errors.js';
+import { uploadTooLarge } from '@wingcall/rules/files/media.js';
+import { LIMITS } from '@wingcall/rules/limits.js';
+import { readAnswer } from '../ApiService.js';
+
+const asFormValue = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
+
+/** Files to and from the server, over the platform's `transport`. Failures are as the API's are. */
+export function createTransferService({ api, transport }) {
+  const requestFor = (path) => ({ url: api.baseUrl + path, headers: api.authHeaders() });
+
+  return {
+    fromText: transport.fromText,
+    forgetShared: transport.forgetShared,
+
+    /** `onProgress` gets a fraction from 0 to 1. A field that is not text is sent as JSON. */
+    async upload(path, picked, { fields, onProgress, signal } = {}) {
+      if (transport.sizeOf(picked) > LIMITS.uploadBytes) throw uploadTooLarge();
+      // A phone names the part after its temporary copy, so the true name travels as a field.
+      const given = Object.entries({ name: picked.name, ...fields })
+        .filter(([, value]) => value !== undefined)
+        .map(([field, value]) => [field, asFormValue(value)]);
+      const { status, body } = await transport
+        .upload(requestFor(path), picked, {
+          fields: Object.fromEntries(given),
+          onProgress: (sent, total) => total > 0 && onProgress?.(Math.min(1, sent / total)),
+          signal,
+        })
+        .catch((error) => {
+          throw signal?.aborted ? error : new Refusal('unreachable');
+        });
+      return readAnswer(status, body);
+    },
+
+    /** Fetches a path, then opens the share sheet. */
+    share: async (path, file, { signal } = {}) =>
+      transport.share(await transport.download(requestFor(path), file, { signal }), file),
+
+    /** Shares a copy that is already on the device. */
+    shareCopy: async (address, file) => transport.share(await transport.copy(address, file), file),
+  };
+}
