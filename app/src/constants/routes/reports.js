@@ -1,2 +1,2 @@
-export const REPORT_ROUTES = { list: 'Reports' };
-export const NOTE_ROUTES = { list: 'Notes' };
+export const REPORT_ROUTES = { list: 'Reports', report: 'Report', edit: 'EditReport' };
+export const NOTE_ROUTES = { list: 'Notes', note: 'Note' };

@@ -1,0 +1,38 @@
+import { recipientsOf } from '@wingcall/rules/notes/responses.js';
+import { useWording } from '../../hooks/notes/useWording.js';
+import { useRows } from '../../hooks/useProduction.js';
+import { Avatar, Row, SectionLabel, Stack, Text } from '../kit/index.js';
+import NoteStatusChip from './NoteStatusChip.js';
+
+/** For a note's author: where each recipient has got to. */
+export default function NoteResponses({ note }) {
+  const recipients = recipientsOf(note, useRows('members'));
+  const { nameOf, timeOf } = useWording();
+
+  function describe(response) {
+    if (!response) return 'Not opened yet';
+    return response.status === 'open' ? 'Read' : timeOf(response.at);
+  }
+
+  return (
+    <Stack>
+      <SectionLabel title="Who has it" />
+      {recipients.length === 0 && (
+        <Text tone="muted">Nobody at present. Whoever joins its departments will see it.</Text>
+      )}
+      {recipients.map(({ userId }) => (
+        <Row
+          key={userId}
+          leading={<Avatar name={nameOf(userId)} />}
+          title={nameOf(userId)}
+          subtitle={describe(note.responses[userId])}
+          trailing={
+            <Stack>
+              <NoteStatusChip status={note.responses[userId]?.status ?? 'open'} />
+            </Stack>
+          }
+        />
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,98 @@
+import { pick } from '@wingcall/rules/collections.js';
+import { excerpt } from '@wingcall/rules/notes/excerpt.js';
+import { CHOOSE_SOMEONE, notes, QUOTE_CHARS } from '@wingcall/rules/notes/resources.js';
+import Send from 'lucide-react-native/icons/send';
+import { useState } from 'react';
+import { z } from 'zod';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useEditor, useTable } from '../../hooks/useProduction.js';
+import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
+import { Button, FormField, Sheet } from '../kit/index.js';
+import RecipientPicker from '../members/RecipientPicker.js';
+import NoteTieField, { NO_TIE } from './NoteTieField.js';
+
+const schema = z.object({
+  text: notes.fields.text,
+  to: z.any().refine((to) => to.userIds.length + to.departments.length > 0, CHOOSE_SOMEONE),
+  tie: z.any(),
+});
+
+/** Writes a note, tied to a beat, a cue or a line of the Book if one is given. Or edits `note`. */
+export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent, onClose }) {
+  const editor = useEditor();
+  const cards = useTable('cards');
+  const isOffline = useIsOffline();
+  const { say } = useFeedback();
+  const card = cards.get(cardId);
+  const line = excerpt(quote ?? '', QUOTE_CHARS);
+  // Beats share a draft, so that a note put aside to call a cue is still there a beat later.
+  const [subject] = useState(
+    note?.id ?? cardId ?? (pageId && pageId + line) ?? (beatId ? 'beat' : 'new')
+  );
+
+  const start = note ?? {
+    text: '',
+    toUserIds: [],
+    toDepartments: card ? [card.department] : [],
+    beatId: beatId ?? card?.beatId ?? null,
+    cardId: cardId ?? null,
+    pageId: pageId ?? null,
+    quote: line,
+  };
+  const form = useDraftForm({
+    name: `note:${subject}`,
+    schema,
+    row: note,
+    defaultValues: {
+      text: start.text,
+      to: { userIds: start.toUserIds, departments: start.toDepartments },
+      tie: pick(start, Object.keys(NO_TIE)),
+    },
+    async onSubmit({ text, to, tie }, opened) {
+      const values = { text, toUserIds: to.userIds, toDepartments: to.departments, ...tie };
+      if (opened) return editor.update('notes', opened, values).then(onClose);
+      const sent = await editor.create('notes', values);
+      say(isOffline ? 'Note saved. It goes when you are back online.' : 'Note sent');
+      onClose();
+      onSent?.(sent);
+    },
+  });
+
+  /** A cue's note goes to its department, unless the writer has chosen otherwise. */
+  function handleTie(tie) {
+    const { to, tie: former } = form.getValues();
+    const isUnchosen =
+      to.userIds.length === 0 &&
+      to.departments.every((key) => key === cards.get(former.cardId)?.department);
+    form.setValue('tie', tie);
+    if (!isUnchosen || !cards.has(tie.cardId)) return;
+    const departments = [cards.get(tie.cardId).department];
+    form.setValue('to', { userIds: [], departments }, { shouldValidate: true });
+  }
+
+  return (
+    <Sheet
+      title={note ? 'Edit note' : 'New note'}
+      onClose={onClose}
+      footer={
+        <Button
+          icon={Send}
+          title={note ? 'Save note' : 'Send note'}
+          isBusy={form.isBusy}
+          onPress={form.submit}
+        />
+      }
+    >
+      <FormField
+        form={form}
+        name="text"
+        label="Note"
+        hint={note && 'New wording asks everyone to acknowledge it again.'}
+        multiline
+        autoFocus
+      />
+      <FormField form={form} name="tie" as={NoteTieField} onChange={handleTie} />
+      <FormField form={form} name="to" as={RecipientPicker} label="To" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,14 @@
+import { isRecipient } from '@wingcall/rules/notes/responses.js';
+import { memoByIdentity } from '../../utils/tableViews.js';
+import { useView, useViewer } from '../useProduction.js';
+
+const countWaiting = memoByIdentity(
+  (notes, viewer) =>
+    [...notes.values()].filter((note) => note.status === 'open' && isRecipient(viewer, note)).length
+);
+
+/** How many notes the viewer has yet to acknowledge. */
+export function useWaitingNotes() {
+  const viewer = useViewer();
+  return useView(({ tables }) => (viewer ? countWaiting(tables.notes, viewer) : 0));
+}
