@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { fade, RADIUS, SPACE } from '../../constants/tokens.js';
+import { createStyles } from '../../contexts/PaletteContext.js';
+import { useMarkTops } from '../../hooks/book/useMarkTops';
+import Margin from './Margin.js';
+import ScriptLine from './ScriptLine.js';
+
+const isSaid = (line) => line?.kind === 'speech' || line?.kind === 'lyric';
+
+/** A speech or direction with its stretch of the margin. `isMine` lights it as the reader's own. */
+export default memo(function ScriptBlock({ row, isMine, marginWidth, renderMarks, ...lineProps }) {
+  const styles = useStyles();
+  const { block, covering, starting } = row;
+  const { lines } = block;
+  const measuring = useMarkTops(block, starting);
+
+  return (
+    <View style={[styles.block, !block.continues && styles.apart]}>
+      <View style={styles.words} {...measuring.blockProps}>
+        {isMine && <View accessible role="img" aria-label="Your line" style={styles.mine} />}
+        {lines.map((line, index) => {
+          const measured = measuring.lineProps(index);
+          return (
+            <ScriptLine
+              // A phone reports a line's layout when it mounts or moves, not when it gains a listener.
+              key={`${index}${measured && ':measured'}`}
+              line={line}
+              marks={covering}
+              isVerse={isSaid(line) && (isSaid(lines[index - 1]) || isSaid(lines[index + 1]))}
+              {...lineProps}
+              {...measured}
+            />
+          );
+        })}
+      </View>
+      <View style={[styles.margin, { width: marginWidth }]}>
+        <Margin marks={starting} middles={measuring.middles} renderMarks={renderMarks} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStyles((palette) => ({
+  block: { flexDirection: 'row' },
+  apart: { paddingTop: SPACE.gap },
+  words: { flex: 1, paddingRight: SPACE.sm },
+  mine: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: -10,
+    right: SPACE.xs,
+    borderLeftWidth: 3,
+    borderLeftColor: palette.title,
+    borderTopRightRadius: RADIUS.sm,
+    borderBottomRightRadius: RADIUS.sm,
+    backgroundColor: fade(palette.title, 0.09),
+  },
+  margin: { paddingLeft: SPACE.sm, borderLeftWidth: 1, borderLeftColor: palette.border },
+}));

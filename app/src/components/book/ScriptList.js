@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/tokens.js';
+import { List } from '../kit/index.js';
+
+const ANY_PART = { itemVisiblePercentThreshold: 1, minimumViewTime: 150 };
+
+/**
+ * Scene rows in a list that jumps, without animation, to each new `target`: `{ pageId, offset,
+ * depth }`, where depth runs from 0 at the top of the screen to 1 at its foot.
+ */
+export default function ScriptList({ rows, target, ...props }) {
+  const list = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
+
+  const jump = useEffectEvent(({ pageId, offset, depth }) => {
+    const index = rows.findIndex(
+      ({ page, block }) => page.id === pageId && block.endOffset > offset
+    );
+    if (index < 0) return;
+    const { startOffset, endOffset } = rows[index].block;
+    const share = Math.max(0, offset - startOffset) / (endOffset - startOffset);
+    const viewOffset = (share - depth) * list.current.getWindowSize().height;
+    list.current.scrollToIndex({ index, viewPosition: share, viewOffset, animated: false });
+  });
+
+  useEffect(() => {
+    if (isLoaded && target) jump(target);
+  }, [isLoaded, target]);
+
+  return (
+    <List
+      ref={list}
+      data={rows}
+      tabIndex={0}
+      ItemSeparatorComponent={null}
+      viewabilityConfig={ANY_PART}
+      contentContainerStyle={styles.content}
+      onLoad={() => setIsLoaded(true)}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.lg },
+});

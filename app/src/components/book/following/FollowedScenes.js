@@ -1,0 +1,106 @@
+import { memo, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { SPACE } from '../../../constants/tokens.js';
+import { useTextSize } from '../../../hooks/book/useBookSettings.js';
+import { useSceneRows } from '../../../hooks/book/useSceneRows.js';
+import { useRows } from '../../../hooks/useProduction.js';
+import { Button, Header, Stack, Text } from '../../kit/index.js';
+import MarkChips from '../MarkChips.js';
+import ScriptBlock from '../ScriptBlock.js';
+import ScriptList from '../ScriptList.js';
+import CalledMark from './CalledMark.js';
+
+const MARGIN_WIDTH = 116;
+const DEPTH = { now: 0.2, ahead: 0.6 };
+
+const renderMarks = (marks) =>
+  marks.map((mark) =>
+    mark.beat ? (
+      <CalledMark key={mark.id} mark={mark}>
+        <MarkChips mark={mark} />
+      </CalledMark>
+    ) : (
+      <Stack key={mark.id} gap="xs" style={styles.jotting}>
+        <MarkChips mark={mark} />
+        <Text variant="caption" tone="soft" numberOfLines={6}>
+          {mark.body}
+        </Text>
+      </Stack>
+    )
+  );
+
+const targetAt = ({ page, startOffset }, depth) => ({
+  pageId: page.id,
+  offset: startOffset,
+  depth,
+});
+
+/** The pages from `first` to `last` as one run of text, open at `place`, with `coming` in reach. */
+export default memo(function FollowedScenes({ runsheetId, first, last, place, coming, isAhead }) {
+  const allPages = useRows('pages');
+  const pages = useMemo(() => allPages.slice(first, last + 1), [allPages, first, last]);
+  const rows = useSceneRows(pages, runsheetId);
+  const [textSize] = useTextSize();
+  const marginWidth = MARGIN_WIDTH * useWindowDimensions().fontScale;
+  const [skippedFrom, setSkippedFrom] = useState(null);
+  const [lastInSight, setLastInSight] = useState(null);
+
+  const shown = (skippedFrom === place && coming) || place;
+  const depth = isAhead || shown !== place ? DEPTH.ahead : DEPTH.now;
+  const target = useMemo(() => shown && targetAt(shown, depth), [shown, depth]);
+  const isOutOfSight =
+    coming &&
+    lastInSight &&
+    shown !== coming &&
+    (coming.page.order - lastInSight.page.order ||
+      coming.startOffset - lastInSight.block.endOffset) > 0;
+
+  return (
+    <>
+      <Header title={pages[0].scene} />
+      <ScriptList
+        key={pages[0].id}
+        rows={rows}
+        target={target}
+        onViewableItemsChanged={({ viewableItems }) => setLastInSight(viewableItems.at(-1)?.item)}
+        renderItem={({ item, index }) => (
+          <>
+            {item.opensScene && index > 0 && (
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                tone="title"
+                style={styles.scene}
+              >
+                {item.page.scene}
+              </Text>
+            )}
+            <ScriptBlock
+              row={item}
+              textSize={textSize}
+              marginWidth={marginWidth}
+              renderMarks={renderMarks}
+            />
+          </>
+        )}
+      />
+      {isOutOfSight && (
+        <Button
+          compact
+          icon={ArrowDown}
+          title="Skip to the cue"
+          onPress={() => setSkippedFrom(place)}
+          style={styles.skip}
+        />
+      )}
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  jotting: { alignItems: 'flex-start', marginBottom: SPACE.sm },
+  scene: { paddingTop: SPACE.xl },
+  skip: { position: 'absolute', right: SPACE.md, bottom: SPACE.gap },
+});

@@ -1,0 +1,22 @@
+import { NO_FILTER } from '@wingcall/rules/book/marks.js';
+import { TYPE } from '../../constants/tokens.js';
+import { NO_ROWS } from '../../utils/tableViews.js';
+import { useDraft, usePreference } from '../useKept.js';
+import { useLayout } from '../useLayout.js';
+import { useRows } from '../useProduction.js';
+
+export const TEXT_SIZES = [15, 17, 20, 24, 28];
+const WIDE_TEXT_SIZE = 20;
+
+export const useTextSize = () =>
+  usePreference('book:textSize', useLayout().isWide ? WIDE_TEXT_SIZE : TYPE.script.fontSize);
+
+export const useMarkFilter = () => useDraft('book:filter', NO_FILTER);
+export const useMyCharacters = () => useDraft('book:characters', NO_ROWS);
+
+/** The id of the runsheet whose cues stand in the margin, if there is any runsheet. */
+export function useMarginRunsheet() {
+  const runsheets = useRows('runsheets');
+  const [chosenId, choose] = useDraft('book:runsheet');
+  return [(runsheets.find(({ id }) => id === chosenId) ?? runsheets[0])?.id, choose];
+}

@@ -1,0 +1,49 @@
+/**
+ * Where each step is called in the Book: `{ page, startOffset, endOffset }`, or undefined.
+ * A company link stands in for a `bookAnchorId` that the server has yet to set.
+ */
+export function placesOfSteps(steps, anchors, pages) {
+  const isPlaced = (anchor) => anchor && !anchor.detached && pages.has(anchor.pageId);
+  const links = [...anchors.values()].filter(
+    (anchor) => anchor.beatId && anchor.visibility === 'company' && isPlaced(anchor)
+  );
+  const linkByBeat = new Map(links.map((anchor) => [anchor.beatId, anchor]));
+
+  return steps.map(({ beat }) => {
+    const anchor = [anchors.get(beat.bookAnchorId), linkByBeat.get(beat.id)].find(isPlaced);
+    if (!anchor) return undefined;
+    const { pageId, startOffset, endOffset } = anchor;
+    return { page: pages.get(pageId), startOffset, endOffset };
+  });
+}
+
+const compare = (a, b) =>
+  a.page.order - b.page.order || a.startOffset - b.startOffset || a.endOffset - b.endOffset;
+
+/**
+ * Where a cue made at `place` goes. If it `joins`, it goes on the step at `index`, which is called
+ * on the same words. Otherwise it is a new beat after that step (-1 is the top), under `heading`.
+ */
+export function landingFor(place, steps, places) {
+  const earlier = places.findLastIndex((other) => other && compare(other, place) <= 0);
+  if (earlier >= 0 && compare(places[earlier], place) === 0) return { index: earlier, joins: true };
+  const later = places.findIndex((other, index) => other && index > earlier);
+  const isOnPage = (index) => places[index]?.page.id === place.page.id;
+
+  if (earlier < 0 && later < 0) return { index: steps.length - 1 };
+  if (earlier >= 0 && (isOnPage(earlier) || !isOnPage(later))) return { index: earlier };
+  // Ahead of a beat that starts a scene, the new beat starts it instead.
+  const { act, scene } = steps[later].beat;
+  return { index: later - 1, heading: { act, scene } };
+}
+
+/**
+ * What the Book shows with the steps at these indexes current and next: the `place` to scroll to,
+ * whether that `isAhead` of the show, and the next marked place, `coming`.
+ */
+export function placeToFollow(places, currentIndex, nextIndex) {
+  const coming = nextIndex < 0 ? undefined : places.slice(nextIndex).find(Boolean);
+  const passed = places.slice(0, Math.max(currentIndex + 1, nextIndex)).findLast(Boolean);
+  const place = places[currentIndex] ?? places[nextIndex] ?? passed ?? coming;
+  return { place, coming, isAhead: place === coming };
+}
