@@ -1,5 +1,6 @@
 // Each person answers a note for themselves, in `responses`: `{ [userId]: { status, at } }`.
 // An entry that is still open means that they have read it.
+import { isActive } from '../company/members.js';
 
 export const NOTE_STATUS_NAMES = { open: 'Open', acknowledged: 'Acknowledged', done: 'Done' };
 
@@ -11,7 +12,7 @@ export const isRecipient = (viewer, note) =>
   (!isAuthor(viewer, note) && note.toDepartments.some((key) => viewer.departments.includes(key)));
 
 export const recipientsOf = (note, members) =>
-  members.filter((member) => member.status === 'active' && isRecipient(member, note));
+  members.filter((member) => isActive(member) && isRecipient(member, note));
 
 /** The author marked it done, which ends it for everyone. */
 export const isClosed = (note) => note.responses[note.authorId]?.status === 'done';

@@ -134,9 +134,10 @@ test('notes left unread for a quarter of an hour go in one mail, as text', async
   const { cards } = await createRunsheet(own, [
     { title: 'Cast off', cards: [{ type: 'sound', cueNumber: '5' }] },
   ]);
-  const first = await toSound({ text: '<b>Horn</b>\nBcc: x@wingcall.test', cardId: cards[0].id });
-  const second = await toSound({ text: 'Gulls too loud', toUserIds: [cast.userId] });
-  const withdrawn = await toSound({ text: 'Withdrawn' });
+  const send = (values) => toSound(values, own);
+  const first = await send({ text: '<b>Horn</b>\nBcc: x@wingcall.test', cardId: cards[0].id });
+  const second = await send({ text: 'Gulls too loud', toUserIds: [cast.userId] });
+  const withdrawn = await send({ text: 'Withdrawn' });
   await stageManager.delete(withdrawn.path);
   await stageManager.patch(second.path, { toUserIds: [] });
   await admin.patch(`${at}/cards/${cards[0].id}`, { cueNumber: '50' });

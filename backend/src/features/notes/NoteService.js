@@ -1,3 +1,4 @@
+import { pick, sameValue } from '@wingcall/rules/collections.js';
 import { excerpt } from '@wingcall/rules/notes/excerpt.js';
 import {
   isAuthor,
@@ -7,7 +8,6 @@ import {
   UNANSWERED,
   withResponse,
 } from '@wingcall/rules/notes/responses.js';
-import { pick, sameValue } from '@wingcall/rules/collections.js';
 import { checkDepartments, checkPeople } from './checkRecipients.js';
 import { createReminderService } from './ReminderService.js';
 
@@ -43,6 +43,7 @@ export function createNoteService(context) {
       const author = members.find(({ userId }) => userId === note.authorId);
       const notice = {
         kind: 'notes',
+        senderId: note.authorId,
         title: author?.displayName ? `Note from ${author.displayName}` : 'A note for you',
         body: excerpt(note.text, PUSH_CHARS),
         link: `/p/${productionId}/notes/${note.id}`,

@@ -1,4 +1,5 @@
 import { groupBy } from '@wingcall/rules/collections.js';
+import { isActive } from '@wingcall/rules/company/members.js';
 import { isRecipient, isUnreadBy } from '@wingcall/rules/notes/responses.js';
 import { cueLabel } from '@wingcall/rules/runsheets/cardTypes.js';
 import { MINUTE_MS } from '@wingcall/rules/time.js';
@@ -55,7 +56,7 @@ export function createReminderService({ database, sync, jobs, notifier, settings
     for (const [userId, own] of groupBy(reminders, (reminder) => reminder.userId)) {
       const member = subjects.members.get(userId);
       const isWaiting = (note) => isRecipient(member, note) && isUnreadBy(member, note);
-      const unread = member?.status === 'active' ? own.filter((one) => isWaiting(noteOf(one))) : [];
+      const unread = isActive(member) ? own.filter((one) => isWaiting(noteOf(one))) : [];
       if (!unread.some((reminder) => reminder.seq <= seq)) continue;
       const mail = mailOf(unread.sort((a, b) => a.seq - b.seq).map(noteOf), subjects);
       await notifier.email(userId, { kind: 'notes', ...mail }, transaction);
