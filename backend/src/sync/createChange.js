@@ -113,8 +113,11 @@ export function createChange({ database, tables, hooksOf }, scope) {
       return row;
     },
 
-    /** Takes `[row, patch]` pairs. An empty patch only stamps the row, so that clients get it again. */
-    async updateMany(kind, pairs) {
+    /**
+     * Takes `[row, patch]` pairs. An empty patch only stamps the row, so that clients get it again.
+     * A consequence of another write is no edit: nobody's own edit conflicts with it.
+     */
+    async updateMany(kind, pairs, { isEdit = true } = {}) {
       if (pairs.length === 0) return [];
       const resource = RESOURCES[kind];
       const befores = pairs.map(([row]) => written[kind]?.get(row.id) ?? row);
@@ -142,7 +145,7 @@ export function createChange({ database, tables, hooksOf }, scope) {
       const updates = pairs.map(([{ id }, patch], index) => ({
         ...pick(afters[index], fields),
         ...{ id, productionId, seq, updatedAt: now },
-        stamps: Object.fromEntries(Object.keys(patch).map((field) => [field, stamp])),
+        stamps: Object.fromEntries(Object.keys(isEdit ? patch : {}).map((field) => [field, stamp])),
       }));
       return finishWrite(
         kind,
