@@ -1,5 +1,17 @@
+import { departmentName } from '../departments.js';
 import { cueLabel } from '../runsheets/cardTypes.js';
 import { ANCHOR_KIND_NAMES } from './resources.js';
+
+export const VISIBILITY_NAMES = {
+  private: 'Only me',
+  department: 'Department',
+  company: 'Company',
+};
+
+export const audienceOf = ({ visibility, department }, departments) =>
+  visibility === 'department' && department
+    ? departmentName(departments, department)
+    : VISIBILITY_NAMES[visibility];
 
 export const NO_FILTER = { kinds: [], departments: [], visibilities: [] };
 
@@ -7,6 +19,13 @@ export const isFiltering = (filter) => Object.values(filter).some(({ length }) =
 
 export const inTextOrder = (a, b) =>
   a.startOffset - b.startOffset || (a.beat?.order ?? Infinity) - (b.beat?.order ?? Infinity) || 0;
+
+/** Marks from the first scene to the last. Those whose scene has gone are last. */
+export function inBookOrder(marks, pages) {
+  const orders = new Map(pages.map(({ id }, index) => [id, index]));
+  const orderOf = ({ pageId }) => orders.get(pageId) ?? pages.length;
+  return [...marks].sort((a, b) => orderOf(a) - orderOf(b) || inTextOrder(a, b));
+}
 
 /**
  * A mark is an anchor with what it links to: its `beat`, the `cards` that go on it, and whether

@@ -1,5 +1,5 @@
 /**
- * Where each step is called in the Book: `{ page, startOffset, endOffset }`, or undefined.
+ * Where each step is called in the Book: its anchor with that anchor's `page`, or undefined.
  * A company link stands in for a `bookAnchorId` that the server has yet to set.
  */
 export function placesOfSteps(steps, anchors, pages) {
@@ -11,9 +11,7 @@ export function placesOfSteps(steps, anchors, pages) {
 
   return steps.map(({ beat }) => {
     const anchor = [anchors.get(beat.bookAnchorId), linkByBeat.get(beat.id)].find(isPlaced);
-    if (!anchor) return undefined;
-    const { pageId, startOffset, endOffset } = anchor;
-    return { page: pages.get(pageId), startOffset, endOffset };
+    return anchor && { ...anchor, page: pages.get(anchor.pageId) };
   });
 }
 
@@ -21,12 +19,13 @@ const compare = (a, b) =>
   a.page.order - b.page.order || a.startOffset - b.startOffset || a.endOffset - b.endOffset;
 
 /**
- * Where a cue made at `place` goes. If it `joins`, it goes on the step at `index`, which is called
- * on the same words. Otherwise it is a new beat after that step (-1 is the top), under `heading`.
+ * Where a cue made at `place` goes. If it `joins` a link on the same words, it goes on the step at
+ * `index`. Otherwise it is a new beat after that step (-1 is the top), under `heading`.
  */
 export function landingFor(place, steps, places) {
   const earlier = places.findLastIndex((other) => other && compare(other, place) <= 0);
-  if (earlier >= 0 && compare(places[earlier], place) === 0) return { index: earlier, joins: true };
+  if (earlier >= 0 && compare(places[earlier], place) === 0)
+    return { index: earlier, joins: places[earlier] };
   const later = places.findIndex((other, index) => other && index > earlier);
   const isOnPage = (index) => places[index]?.page.id === place.page.id;
 
@@ -39,11 +38,11 @@ export function landingFor(place, steps, places) {
 
 /**
  * What the Book shows with the steps at these indexes current and next: the `place` to scroll to,
- * whether that `isAhead` of the show, and the next marked place, `coming`.
+ * the last marked place that has `passed`, and the one that is `coming`.
  */
 export function placeToFollow(places, currentIndex, nextIndex) {
   const coming = nextIndex < 0 ? undefined : places.slice(nextIndex).find(Boolean);
   const passed = places.slice(0, Math.max(currentIndex + 1, nextIndex)).findLast(Boolean);
   const place = places[currentIndex] ?? places[nextIndex] ?? passed ?? coming;
-  return { place, coming, isAhead: place === coming };
+  return { place, passed, coming };
 }

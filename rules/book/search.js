@@ -1,4 +1,5 @@
 import { fold, namesCue } from '../runsheets/search.js';
+import { inBookOrder } from './marks.js';
 import { plainWords } from './trigger.js';
 
 export const MOST_RESULTS = 200;
@@ -37,11 +38,9 @@ export function searchBook(query, { pages, marks, departments }) {
   const named = marks.filter(({ cards }) =>
     cards.some((card) => namesCue(query, card, departments))
   );
+  const isMentioned = ({ body, beat }) => mentions(body) || mentions(beat?.title);
   return {
-    marks:
-      named.length > 0
-        ? named
-        : marks.filter(({ body, beat }) => mentions(body) || mentions(beat?.title)),
+    marks: inBookOrder(named.length > 0 ? named : marks.filter(isMentioned), pages),
     scenes: pages.filter(({ scene }) => mentions(scene)),
     lines: findWords(pages, pattern),
   };

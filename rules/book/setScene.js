@@ -73,6 +73,12 @@ function setLine(text, { start, end }) {
   return { kind: kind || 'speech', runs, isInCapitals: isInCapitals(spoken) };
 }
 
+const isSaid = (line) => line?.kind === 'speech' || line?.kind === 'lyric';
+
+/** Whether a block's line is one of several that are said in a row. */
+export const isVerseAt = (lines, index) =>
+  isSaid(lines[index]) && (isSaid(lines[index - 1]) || isSaid(lines[index + 1]));
+
 const isHeading = ({ speaker, lines }) =>
   !speaker &&
   lines.length === 1 &&
@@ -115,8 +121,8 @@ function attribute(passages) {
       kind: line.kind === 'speech' ? kindOf(line) : line.kind,
       runs: line.runs,
     }));
-    const isSaid = passage.speaker || settled.some(({ kind }) => /speech|lyric/.test(kind));
-    return { speaker: isSaid ? speaker : null, lines: [...passage.label, ...settled] };
+    const isSpeech = passage.speaker || settled.some(isSaid);
+    return { speaker: isSpeech ? speaker : null, lines: [...passage.label, ...settled] };
   });
 }
 

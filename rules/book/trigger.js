@@ -1,7 +1,9 @@
+import { LIMITS } from '../limits.js';
 import { runsOf, textOf } from './runs.js';
 
 const LEAD_WORDS = 4;
 const QUOTED_WORDS = 24;
+const TITLE_WORDS = 6;
 
 /** Script text on one line, as it reads. */
 export const plainWords = (text) => textOf(runsOf(text, 0, text.length)).replace(/(^| )~/g, '$1');
@@ -30,3 +32,9 @@ export function markedLine(text, { startOffset, endOffset, quote }) {
   const [stop] = /^[\p{L}'’]*[.!?…)\]]*/u.exec(text.slice(endOffset, endOffset + 40));
   return { lead: lastWords(sentence, LEAD_WORDS + 1), words, stop };
 }
+
+/** A title for a beat that is made on a mark's words. */
+export const titleFromWords = ({ quote }) =>
+  lastWords(quote, TITLE_WORDS)
+    .replace(/^\p{Ll}/u, (letter) => letter.toUpperCase())
+    .slice(0, LIMITS.titleChars);

@@ -1,9 +1,9 @@
-import { placesOfSteps, placeToFollow } from '@wingcall/rules/book/scriptOrder.js';
+import { placeToFollow } from '@wingcall/rules/book/scriptOrder.js';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useDeferredValue, useMemo } from 'react';
-import { useAnchors } from '../../hooks/scripts/useAnchors.js';
+import { useStepPlaces } from '../../hooks/book/useLanding.js';
 import { useOutline } from '../../hooks/useOutline.js';
-import { useRows, useTable } from '../../hooks/useProduction.js';
+import { useRows } from '../../hooks/useProduction.js';
 import { EmptyState, Stack } from '../kit/index.js';
 import { CallContext } from './following/CallContext.js';
 import FollowedScenes from './following/FollowedScenes.js';
@@ -13,11 +13,9 @@ import FollowedScenes from './following/FollowedScenes.js';
  * the next beat's cues are a button.
  */
 export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, onPressBeat }) {
-  const { steps, stepByBeatId } = useOutline(runsheetId);
-  const anchors = useAnchors();
-  const pageById = useTable('pages');
+  const { stepByBeatId } = useOutline(runsheetId);
   const pages = useRows('pages');
-  const places = useMemo(() => placesOfSteps(steps, anchors, pageById), [steps, anchors, pageById]);
+  const places = useStepPlaces(runsheetId);
   const call = useMemo(
     () => ({ currentBeatId, nextBeatId, onPressBeat }),
     [currentBeatId, nextBeatId, onPressBeat]
@@ -31,9 +29,12 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
     return <EmptyState icon={BookOpen} title="No script yet" message={message} />;
   }
 
-  const followed = placeToFollow(places, currentIndex, nextIndex);
-  const first = followed.place ? pages.indexOf(followed.place.page) : 0;
-  const last = followed.coming ? pages.indexOf(followed.coming.page) : pages.length - 1;
+  // Only the scenes between the last cue and the next are set, with one more to read on into.
+  const { place, passed, coming } = placeToFollow(places, currentIndex, nextIndex);
+  const ends = [passed?.page ?? pages[0], coming?.page ?? pages.at(-1)].map((page) =>
+    pages.indexOf(page)
+  );
+  const first = Math.min(...ends);
 
   return (
     <CallContext value={call}>
@@ -41,8 +42,9 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
         <FollowedScenes
           runsheetId={runsheetId}
           first={first}
-          last={Math.max(first + 1, last)}
-          {...followed}
+          last={Math.max(first + 1, ...ends)}
+          place={place}
+          coming={coming}
         />
       </Stack>
     </CallContext>

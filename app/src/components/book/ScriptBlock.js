@@ -1,3 +1,4 @@
+import { isVerseAt } from '@wingcall/rules/book/setScene.js';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { fade, RADIUS, SPACE } from '../../constants/tokens.js';
@@ -5,8 +6,6 @@ import { createStyles } from '../../contexts/PaletteContext.js';
 import { useMarkTops } from '../../hooks/book/useMarkTops';
 import Margin from './Margin.js';
 import ScriptLine from './ScriptLine.js';
-
-const isSaid = (line) => line?.kind === 'speech' || line?.kind === 'lyric';
 
 /** A speech or direction with its stretch of the margin. `isMine` lights it as the reader's own. */
 export default memo(function ScriptBlock({ row, isMine, marginWidth, renderMarks, ...lineProps }) {
@@ -27,7 +26,7 @@ export default memo(function ScriptBlock({ row, isMine, marginWidth, renderMarks
               key={`${index}${measured && ':measured'}`}
               line={line}
               marks={covering}
-              isVerse={isSaid(line) && (isSaid(lines[index - 1]) || isSaid(lines[index + 1]))}
+              isVerse={isVerseAt(lines, index)}
               {...lineProps}
               {...measured}
             />

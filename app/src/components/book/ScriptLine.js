@@ -75,6 +75,7 @@ const useStyles = createStyles((palette) => ({
   speech: { fontFamily: TYPE.script.fontFamily },
   direction: { fontFamily: TYPE.script.fontFamily, fontStyle: 'italic', color: palette.muted },
   lyric: { fontFamily: TYPE.script.fontFamily, marginLeft: SPACE.gap, color: palette.accent },
+  highlight: { backgroundColor: palette.action, color: palette.onAction },
   // A line of verse that wraps must not look like two. Phones have no hanging indent.
   verse: Platform.select({
     web: { paddingLeft: SPACE.md, textIndent: -SPACE.md },

@@ -14,12 +14,14 @@ export default function ScriptList({ rows, target, ...props }) {
   const [isLoaded, setIsLoaded] = useState(false);
 
   const jump = useEffectEvent(({ pageId, offset, depth }) => {
-    const index = rows.findIndex(
-      ({ page, block }) => page.id === pageId && block.endOffset > offset
+    const index = rows.findLastIndex(
+      ({ page, block, opensScene }) =>
+        page.id === pageId && (opensScene || block.startOffset <= offset)
     );
     if (index < 0) return;
     const { startOffset, endOffset } = rows[index].block;
-    const share = Math.max(0, offset - startOffset) / (endOffset - startOffset);
+    if (index === 0 && offset <= startOffset) return list.current.scrollToTop({ animated: false });
+    const share = Math.min(1, Math.max(0, offset - startOffset) / (endOffset - startOffset));
     const viewOffset = (share - depth) * list.current.getWindowSize().height;
     list.current.scrollToIndex({ index, viewPosition: share, viewOffset, animated: false });
   });

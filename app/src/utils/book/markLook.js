@@ -1,4 +1,4 @@
-import { departmentName } from '@wingcall/rules/departments.js';
+import { VISIBILITY_NAMES } from '@wingcall/rules/book/marks.js';
 import Highlighter from 'lucide-react-native/icons/highlighter';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
@@ -12,17 +12,10 @@ export const KIND_LOOKS = {
   annotation: { icon: Highlighter, tone: 'soft' },
 };
 
-export const VISIBILITY_LOOKS = {
-  private: { icon: Lock, label: 'Only me' },
-  department: { icon: Users, label: 'Department' },
-  company: { icon: Theater, label: 'Company' },
-};
+export const VISIBILITY_ICONS = { private: Lock, department: Users, company: Theater };
 
 export const visibilityOptions = (values) =>
-  values.map((value) => ({ value, ...VISIBILITY_LOOKS[value] }));
+  values.map((value) => ({ value, label: VISIBILITY_NAMES[value], icon: VISIBILITY_ICONS[value] }));
 
 export const markTone = (mark) =>
   mark.isDeleted ? 'soft' : (mark.cards[0]?.type ?? KIND_LOOKS[mark.kind].tone);
-
-export const audienceOf = ({ visibility, department }, departments) =>
-  department ? departmentName(departments, department) : VISIBILITY_LOOKS[visibility].label;

@@ -37,18 +37,19 @@ const targetAt = ({ page, startOffset }, depth) => ({
 });
 
 /** The pages from `first` to `last` as one run of text, open at `place`, with `coming` in reach. */
-export default memo(function FollowedScenes({ runsheetId, first, last, place, coming, isAhead }) {
+export default memo(function FollowedScenes({ runsheetId, first, last, place, coming }) {
   const allPages = useRows('pages');
   const pages = useMemo(() => allPages.slice(first, last + 1), [allPages, first, last]);
   const rows = useSceneRows(pages, runsheetId);
   const [textSize] = useTextSize();
   const marginWidth = MARGIN_WIDTH * useWindowDimensions().fontScale;
   const [skippedFrom, setSkippedFrom] = useState(null);
-  const [lastInSight, setLastInSight] = useState(null);
+  const [inSight, setInSight] = useState([]);
 
   const shown = (skippedFrom === place && coming) || place;
-  const depth = isAhead || shown !== place ? DEPTH.ahead : DEPTH.now;
+  const depth = shown === coming ? DEPTH.ahead : DEPTH.now;
   const target = useMemo(() => shown && targetAt(shown, depth), [shown, depth]);
+  const lastInSight = inSight.at(-1)?.item;
   const isOutOfSight =
     coming &&
     lastInSight &&
@@ -58,12 +59,12 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
 
   return (
     <>
-      <Header title={pages[0].scene} />
+      <Header title={(pages.find((page) => page === inSight[0]?.item.page) ?? pages[0]).scene} />
       <ScriptList
         key={pages[0].id}
         rows={rows}
         target={target}
-        onViewableItemsChanged={({ viewableItems }) => setLastInSight(viewableItems.at(-1)?.item)}
+        onViewableItemsChanged={({ viewableItems }) => setInSight(viewableItems)}
         renderItem={({ item, index }) => (
           <>
             {item.opensScene && index > 0 && (

@@ -1,0 +1,115 @@
+import { overlaps } from '@wingcall/rules/book/runs.js';
+import { charactersIn } from '@wingcall/rules/book/setScene.js';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useCallback, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
+import { SPACE } from '../../constants/tokens.js';
+import {
+  useMarginRunsheet,
+  useMarkFilter,
+  useMyCharacters,
+  useTextSize,
+} from '../../hooks/book/useBookSettings.js';
+import { useSceneRows } from '../../hooks/book/useSceneRows.js';
+import { useWordPointer } from '../../hooks/book/useWordPointer';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useAbilities } from '../../hooks/useProduction.js';
+import { Button, EmptyState, Text } from '../kit/index.js';
+import MarginButton from './MarginButton.js';
+import ScriptBlock from './ScriptBlock.js';
+import ScriptList from './ScriptList.js';
+
+const MARGIN_WIDTHS = { phone: 104, wide: 190 };
+// A phone's header cuts a longer title short, so it is given again above the text.
+const HEADER_CHARS = 15;
+
+/** A scene to read and select from. `found` is the mark that a link or a search led to. */
+export default function SceneText({
+  page,
+  target,
+  found,
+  selection,
+  isPlacing,
+  onOpenMarks,
+  onReach,
+}) {
+  const navigator = useNavigator();
+  const { canEdit } = useAbilities();
+  const { isWide } = useLayout();
+  const marginWidth = MARGIN_WIDTHS[isWide ? 'wide' : 'phone'] * useWindowDimensions().fontScale;
+  const [runsheetId] = useMarginRunsheet();
+  const [filter] = useMarkFilter();
+  const [characters] = useMyCharacters();
+  const [textSize] = useTextSize();
+  const pages = useMemo(() => [page], [page]);
+  const rows = useSceneRows(pages, runsheetId, filter);
+  const isPicking = selection.isPicking || isPlacing;
+  const highlight = isPicking ? !selection.range?.isPainted && selection.range : found;
+
+  const handleTap = useCallback(
+    (offset) => {
+      const point = { startOffset: offset, endOffset: offset + 1 };
+      const row = rows.find(({ block }) => overlaps(block, point));
+      const marks = row?.covering.filter((mark) => overlaps(mark, point)) ?? [];
+      if (marks.length > 0 && !isPicking) onOpenMarks(marks);
+      else selection.tap(offset);
+    },
+    [rows, isPicking, onOpenMarks, selection]
+  );
+  const { surfaceProps, presses } = useWordPointer({
+    isPicking,
+    onStart: selection.start,
+    onTap: handleTap,
+    onStretch: selection.stretch,
+  });
+  const renderMarks = useCallback(
+    (marks) => <MarginButton marks={marks} showsBodies={isWide} onPress={onOpenMarks} />,
+    [isWide, onOpenMarks]
+  );
+
+  function handleSight({ viewableItems: [top] }) {
+    if (top) onReach(top.item.block.startOffset);
+  }
+
+  return (
+    <View style={styles.surface} {...surfaceProps}>
+      <ScriptList
+        rows={rows}
+        target={target}
+        onViewableItemsChanged={handleSight}
+        ListHeaderComponent={
+          !isWide && page.scene.length > HEADER_CHARS ? (
+            <Text bold tone="soft" style={styles.title}>
+              {page.scene}
+            </Text>
+          ) : null
+        }
+        renderItem={({ item }) => (
+          <ScriptBlock
+            row={item}
+            highlight={highlight && overlaps(highlight, item.block) ? highlight : null}
+            isMine={charactersIn(item.block.speaker).some((name) => characters.includes(name))}
+            textSize={textSize}
+            marginWidth={marginWidth}
+            presses={presses}
+            renderMarks={renderMarks}
+          />
+        )}
+        empty={
+          <EmptyState icon={FileText} title="This scene has no words yet">
+            {canEdit && (
+              <Button
+                title="Edit this scene"
+                onPress={() => navigator.open(SCRIPT_ROUTES.scene, { pageId: page.id })}
+              />
+            )}
+          </EmptyState>
+        }
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ surface: { flex: 1 }, title: { paddingTop: SPACE.gap } });

@@ -1,0 +1,63 @@
+import { ANCHOR_KIND_NAMES } from '@wingcall/rules/book/resources.js';
+import { plainWords, quoted } from '@wingcall/rules/book/trigger.js';
+import { placeOn } from '@wingcall/rules/scripts/places.js';
+import Copy from 'lucide-react-native/icons/copy';
+import Send from 'lucide-react-native/icons/send';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SPACE } from '../../../constants/tokens.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { useAbilities } from '../../../hooks/useProduction.js';
+import { useFeedback, useServices } from '../../../hooks/useStore.js';
+import { KIND_LOOKS } from '../../../utils/book/markLook.js';
+import { Button, IconButton } from '../../kit/index.js';
+import Bar from './Bar.js';
+
+/** What can be done with the selected words. `onMark(kind, place)` and `onSend(place)` open forms. */
+export default function SelectionBar({ page, selection: { range, clear }, onMark, onSend }) {
+  const { canWrite } = useAbilities();
+  const { copyText } = useServices();
+  const { say } = useFeedback();
+  const quote = range && page.text.slice(range.startOffset, range.endOffset);
+  const place = () => placeOn(page, range.startOffset, range.endOffset);
+
+  const [copy] = useAction(async () => {
+    await copyText(plainWords(quote));
+    clear();
+    say('Copied');
+  });
+
+  if (!range) return <Bar prompt="Tap the first word, then the last." onCancel={clear} />;
+  return (
+    <Bar
+      prompt={
+        range.awaitsLastWord ? `${quoted({ quote })}\nTap a last word for more.` : quoted({ quote })
+      }
+      onCancel={clear}
+      tools={
+        <>
+          <IconButton bare icon={Copy} label="Copy" onPress={copy} />
+          {canWrite && (
+            <IconButton bare icon={Send} label="Send as a note" onPress={() => onSend(place())} />
+          )}
+        </>
+      }
+    >
+      {canWrite &&
+        Object.entries(ANCHOR_KIND_NAMES).map(([kind, name]) => (
+          <Button
+            key={kind}
+            compact
+            kind={kind === 'cue' ? 'primary' : 'secondary'}
+            icon={KIND_LOOKS[kind].icon}
+            title={name}
+            onPress={() => onMark(kind, place())}
+            style={styles.button}
+          />
+        ))}
+    </Bar>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1, paddingHorizontal: SPACE.sm, borderRadius: RADIUS.md },
+});

@@ -1,0 +1,52 @@
+import { audienceOf, markTitle } from '@wingcall/rules/book/marks.js';
+import { quoted } from '@wingcall/rules/book/trigger.js';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../../constants/tokens.js';
+import { useDepartments, useRow } from '../../../hooks/useProduction.js';
+import { markTone, VISIBILITY_ICONS } from '../../../utils/book/markLook.js';
+import { dotted, memberName } from '../../../utils/wording.js';
+import { Card, Chip, Stack, Text } from '../../kit/index.js';
+import CueLabel from '../../runsheets/CueLabel.js';
+
+/** A mark in full: its words, cues or text, author and audience. Its children are its buttons. */
+export default function MarkCard({ mark, children }) {
+  const departments = useDepartments();
+  const author = useRow('members', mark.authorId);
+  const page = useRow('pages', mark.pageId);
+  const formerly = mark.detached && `Was in ${page?.scene ?? 'a scene that has gone'}`;
+
+  return (
+    <Card edge={markTone(mark)} style={styles.card}>
+      <Stack row>
+        <Text bold grow>
+          {mark.beat?.title ?? markTitle(mark, departments)}
+        </Text>
+        <Chip
+          icon={VISIBILITY_ICONS[mark.visibility]}
+          title={audienceOf(mark, departments)}
+          style={styles.audience}
+        />
+      </Stack>
+      <Text variant="script" tone="soft">
+        {quoted(mark)}
+      </Text>
+      {mark.cards.map((card) => (
+        <Stack key={card.id} row>
+          <CueLabel card={card} variant="body" />
+          <Text variant="small" grow>
+            {card.text}
+          </Text>
+        </Stack>
+      ))}
+      {Boolean(mark.body) && <Text selectable>{mark.body}</Text>}
+      <Text variant="caption" tone="soft">
+        {dotted(memberName(author), formerly)}
+      </Text>
+      <Stack row wrap gap="xs">
+        {children}
+      </Stack>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACE.sm }, audience: { maxWidth: '50%' } });

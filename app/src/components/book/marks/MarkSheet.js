@@ -1,0 +1,115 @@
+import { markFormSchema } from '@wingcall/rules/book/markForm.js';
+import { visibilitiesFor } from '@wingcall/rules/book/resources.js';
+import { quoted } from '@wingcall/rules/book/trigger.js';
+import { pick } from '@wingcall/rules/collections.js';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDraftForm } from '../../../hooks/useDraftForm.js';
+import {
+  useAbilities,
+  useDepartments,
+  useEditor,
+  useViewer,
+} from '../../../hooks/useProduction.js';
+import { visibilityOptions } from '../../../utils/book/markLook.js';
+import { departmentOptions } from '../../../utils/options.js';
+import { Button, FormField, Picker, Sheet } from '../../kit/index.js';
+import CueChooser from './CueChooser.js';
+import CueLinkFields from './CueLinkFields.js';
+
+const WORDING = {
+  cue: { noun: 'cue link', label: 'Remark', placeholder: 'Optional: “wait for the laugh”' },
+  note: { noun: 'note', label: 'Note', placeholder: 'What should be remembered here?' },
+  annotation: {
+    noun: 'annotation',
+    label: 'Annotation',
+    placeholder: 'Leave empty just to highlight',
+  },
+};
+
+/** Edits `mark`, or adds a mark of a `kind` at a `place`. A new cue link starts by choosing its cue. */
+export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
+  const editor = useEditor();
+  const viewer = useViewer();
+  const departments = useDepartments();
+  const { canEdit } = useAbilities();
+  const isCue = kind === 'cue';
+  const [isChoosing, setIsChoosing] = useState(isCue && !mark);
+  const { noun, ...bodyWording } = WORDING[kind];
+
+  const blank = {
+    kind,
+    body: '',
+    visibility: isCue && canEdit ? 'company' : 'private',
+    beatId: null,
+    cardId: null,
+  };
+  const form = useDraftForm({
+    name: `mark:${mark?.id ?? [kind, place.pageId, place.startOffset]}`,
+    schema: markFormSchema,
+    row: mark,
+    defaultValues: {
+      ...(mark ? pick(mark, Object.keys(blank)) : blank),
+      department: mark?.department ?? viewer.departments[0] ?? null,
+    },
+    async onSubmit(values, opened) {
+      if (opened) await editor.update('anchors', opened, values);
+      else await editor.create('anchors', { ...place, ...values });
+      handleSaved();
+    },
+  });
+  const [visibility, beatId] = useWatch({ control: form.control, name: ['visibility', 'beatId'] });
+  const isAuthor = !mark || mark.authorId === viewer.userId;
+
+  function handleSaved() {
+    onClose();
+    onSaved?.();
+  }
+
+  function handleChoose(beat) {
+    form.setValue('beatId', beat.id);
+    form.setValue('cardId', null);
+    setIsChoosing(false);
+  }
+
+  if (isChoosing) {
+    return (
+      <CueChooser
+        place={place ?? mark}
+        onChoose={handleChoose}
+        onMade={mark ? undefined : handleSaved}
+        onClose={mark ? () => setIsChoosing(false) : onClose}
+      />
+    );
+  }
+
+  return (
+    <Sheet
+      title={`${mark ? 'Edit' : 'New'} ${noun}`}
+      subtitle={quoted(mark ?? place)}
+      onClose={onClose}
+      footer={<Button title="Save" isBusy={form.isBusy} onPress={form.submit} />}
+    >
+      {isCue && <CueLinkFields form={form} beatId={beatId} onChange={() => setIsChoosing(true)} />}
+      <FormField form={form} name="body" autoFocus={!isCue} multiline={!isCue} {...bodyWording} />
+      {isAuthor && (
+        <FormField
+          form={form}
+          name="visibility"
+          as={Picker}
+          label="Who sees it"
+          options={visibilityOptions(visibilitiesFor(viewer))}
+        />
+      )}
+      {isAuthor && visibility === 'department' && (
+        <FormField
+          form={form}
+          name="department"
+          as={Picker}
+          label="Which department"
+          options={departmentOptions(departments)}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import Printer from 'lucide-react-native/icons/printer';
+import { useState } from 'react';
+import { useMarginRunsheet, useMarkFilter } from '../../../hooks/book/useBookSettings.js';
+import { useAction } from '../../../hooks/useAction.js';
+import { usePreference } from '../../../hooks/useKept.js';
+import { useProduction } from '../../../hooks/useProduction.js';
+import { useIsOffline, useServices } from '../../../hooks/useStore.js';
+import { optionsFrom } from '../../../utils/options.js';
+import { NEEDS_CONNECTION } from '../../../utils/wording.js';
+import { Button, Picker, Sheet } from '../../kit/index.js';
+import FilterFields from './FilterFields.js';
+import RunsheetChoice from './RunsheetChoice.js';
+
+const PAPERS = optionsFrom({ A4: 'A4', Letter: 'Letter' });
+
+/** Makes the prompt book as a PDF and shares it. Closing the sheet cancels the work. */
+export default function PrintSheet({ onClose }) {
+  const { transfers } = useServices();
+  const production = useProduction();
+  const isOffline = useIsOffline();
+  const [runsheetId] = useMarginRunsheet();
+  const [filter, setFilter] = useState(useMarkFilter()[0]);
+  const [paper, setPaper] = usePreference('paper', 'A4');
+  const [making] = useState(() => new AbortController());
+
+  const [print, isBusy] = useAction(async () => {
+    const query = new URLSearchParams([
+      ['paper', paper],
+      ...(runsheetId ? [['runsheetId', runsheetId]] : []),
+      ...filter.kinds.map((kind) => ['kind', kind]),
+      ...filter.visibilities.map((visibility) => ['visibility', visibility]),
+      ...filter.departments.map((department) => ['department', department]),
+    ]);
+    await transfers.share(
+      `/productions/${production.id}/book/prompt-book.pdf?${query}`,
+      { name: `${production.name} prompt book.pdf`, mime: 'application/pdf' },
+      { signal: making.signal }
+    );
+    onClose();
+  });
+
+  function handleClose() {
+    making.abort();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Print the prompt book"
+      subtitle="Where nothing is chosen, every mark that you can see is printed, your private ones too."
+      onClose={handleClose}
+      footer={
+        <Button
+          icon={Printer}
+          title={isOffline ? NEEDS_CONNECTION : 'Make the PDF'}
+          disabled={isOffline}
+          isBusy={isBusy}
+          onPress={print}
+        />
+      }
+    >
+      <RunsheetChoice />
+      <FilterFields filter={filter} onChange={setFilter} />
+      <Picker label="Paper" options={PAPERS} value={paper} onChange={setPaper} />
+    </Sheet>
+  );
+}

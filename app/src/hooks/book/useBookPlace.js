@@ -1,0 +1,47 @@
+import { useEffect, useMemo, useState } from 'react';
+import { useAnchors } from '../scripts/useAnchors.js';
+import { useDraftKey } from '../useKept.js';
+import { useRows, useTable } from '../useProduction.js';
+import { useStores } from '../useStore.js';
+
+const FOUND_DEPTH = 0.3;
+
+/**
+ * Where the reader is: the `page`, the list's `target`, and the `anchor` that a link led to.
+ * `goTo` takes `{ anchorId }` or `{ pageId, offset? }`, and `remember` keeps an offset for next time.
+ */
+export function useBookPlace({ route: { params }, navigation }) {
+  const { drafts } = useStores();
+  const key = useDraftKey('book:place');
+  const anchors = useAnchors();
+  const pageById = useTable('pages');
+  const [firstPage] = useRows('pages');
+
+  const [place, goTo] = useState(() => {
+    const last = drafts.getState().values[key];
+    const isElsewhere = params?.anchorId || (params?.pageId && params.pageId !== last?.pageId);
+    return isElsewhere ? params : { ...last, depth: 0 };
+  });
+  const anchor = anchors.get(place.anchorId);
+  const page = pageById.get(anchor?.pageId ?? place.pageId ?? params?.pageId) ?? firstPage;
+  const pageId = page?.id;
+
+  const [seenParams, setSeenParams] = useState(params);
+  if (params !== seenParams) {
+    setSeenParams(params);
+    if (params?.anchorId || (params?.pageId && params.pageId !== pageId)) goTo(params);
+  }
+
+  // The address names only the scene, so that a reload returns to where reading stopped.
+  useEffect(() => {
+    if (pageId) navigation.setParams({ pageId, anchorId: undefined });
+  }, [navigation, pageId, place]);
+
+  const offset = (anchor && !anchor.detached ? anchor.startOffset : place.offset) ?? 0;
+  const target = useMemo(
+    () => ({ pageId, offset, depth: place.depth ?? FOUND_DEPTH }),
+    [pageId, offset, place]
+  );
+  const remember = (reached) => drafts.getState().keep(key, { pageId, offset: reached });
+  return { page, target, anchor, goTo, remember };
+}
