@@ -90,16 +90,15 @@ export function createOutboxStore({
     function retryLater(error) {
       if (failures === 0) {
         const action = { label: 'Retry', run: get().retryNow };
-        feedback
-          .getState()
-          .say('Saved on this device. It will be sent when the server answers.', {
-            tone: 'warning',
-            action,
-          });
+        feedback.getState().say('Saved on this device. It will be sent when the server answers.', {
+          tone: 'warning',
+          action,
+        });
         retryToast = feedback.getState().toast;
       }
       const waitMs = error.details?.retryAfterSec * 1000 || backoffMs(failures, LONGEST_RETRY_MS);
       failures += 1;
+      set({ isStuck: true });
       retryTimer = setTimeout(get().flush, waitMs);
     }
 
@@ -111,6 +110,7 @@ export function createOutboxStore({
           await sendOne(entry);
           if (failures > 0) feedback.getState().dismiss(retryToast);
           failures = 0;
+          if (get().isStuck) set({ isStuck: false });
         }
       } catch (error) {
         if (isRunning) retryLater(error);
@@ -138,6 +138,8 @@ export function createOutboxStore({
     return {
       waiting: [],
       refused: [],
+      /** The last attempt to send got no usable answer. */
+      isStuck: false,
       countUnsent: () =>
         get().waiting.filter(({ cursor }) => !cursor).length + get().refused.length,
 

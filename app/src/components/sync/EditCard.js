@@ -1,0 +1,51 @@
+import { RESOURCES } from '@wingcall/rules/resources.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useActions, useFeedback, useServices } from '../../hooks/useStore.js';
+import { useVenueTime } from '../../hooks/useVenueTime.js';
+import { dotted } from '../../utils/wording.js';
+import { Button, Card, Stack, Text } from '../kit/index.js';
+import ValueList, { useReadableValues } from './ValueList.js';
+
+const VERBS = { create: 'New', update: 'Changed', delete: 'Deleted' };
+
+/** An edit in the outbox. A refused one keeps its text, to try again, copy or discard. */
+export default function EditCard({ entry }) {
+  const { verb, kind, label, body, editedAt, refusal } = entry;
+  const { copyText } = useServices();
+  const { say, confirm } = useFeedback();
+  const outbox = useActions('outbox');
+  const values = useReadableValues(body, verb === 'create');
+  const isMove = verb === 'update' && values.length === 0;
+
+  const [sendAgain] = useAction(() => outbox.sendAgain(entry));
+  const [copy] = useAction(async () => {
+    await copyText(values.map(([, words]) => words).join('\n'));
+    say('Copied');
+  });
+  const [discard] = useAction(async () => {
+    if (
+      await confirm({ title: 'Discard this edit?', confirmLabel: 'Discard', isDestructive: true })
+    )
+      outbox.discard(entry);
+  });
+
+  return (
+    <Card edge={refusal ? 'danger' : 'warning'}>
+      <Text bold>{dotted(`${isMove ? 'Moved' : VERBS[verb]} ${RESOURCES[kind].noun}`, label)}</Text>
+      <ValueList values={values} />
+      <Text variant="caption" tone="muted">
+        {useVenueTime().dayAndTime(editedAt)}
+      </Text>
+      {refusal && <Text tone="danger">{refusal.message}</Text>}
+      {refusal && (
+        <Stack row wrap>
+          <Button compact title="Try again" onPress={sendAgain} />
+          {values.length > 0 && (
+            <Button compact kind="secondary" title="Copy text" onPress={copy} />
+          )}
+          <Button compact kind="quiet" title="Discard" onPress={discard} />
+        </Stack>
+      )}
+    </Card>
+  );
+}

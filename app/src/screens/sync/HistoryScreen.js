@@ -1,0 +1,53 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { Button, EmptyState, Header, List, Loaded, Screen } from '../../components/kit/index.js';
+import HistoryCard from '../../components/sync/HistoryCard.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useProductionApi, useProductionId } from '../../hooks/useProduction.js';
+import { useRequest } from '../../hooks/useRequest.js';
+
+/** What was deleted from an item or replaced in it. A production's own id shows what it has lost. */
+export default function HistoryScreen({ route, navigation }) {
+  const { rowId } = route.params;
+  const navigator = useNavigator();
+  const productionId = useProductionId();
+  const api = useProductionApi();
+  const request = useRequest(() => api.get(`/history?rowId=${rowId}&parentId=${rowId}`), rowId);
+  const isWhole = rowId === productionId;
+
+  return (
+    <Screen>
+      <Header
+        title="History"
+        subtitle={isWhole ? 'The whole production' : 'Deleted and replaced values'}
+        onBack={navigator.back}
+      >
+        {!isWhole && (
+          <Button
+            compact
+            kind="secondary"
+            title="Production"
+            label="History of the whole production"
+            onPress={() => navigation.setParams({ rowId: productionId })}
+          />
+        )}
+      </Header>
+      <Loaded request={request}>
+        {(entries) => (
+          <List
+            data={entries}
+            renderItem={({ item }) => (
+              <HistoryCard key={item.id} entry={item} onRestored={request.reload} />
+            )}
+            empty={
+              <EmptyState
+                icon={RotateCcw}
+                title="Nothing has been lost"
+                message="Whatever is deleted here, or replaced when two people edit at once, is kept for you to restore."
+              />
+            }
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}
