@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
+import { use, useEffect, useState } from 'react';
 import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { OverlayContext } from '../../contexts/OverlayContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
@@ -12,7 +13,8 @@ const RISE = { toValue: 0, duration: MOTION_MS, useNativeDriver: Platform.OS !==
 /** The panel under sheets and dialogs: `centred`, or rising from the bottom. It avoids the keyboard. */
 export default function Overlay({ label, centred, onClose, panelStyle, beside, children }) {
   const styles = useStyles();
-  const { top, bottom } = useSafeAreaInsets();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  const { dock, cover } = use(OverlayContext);
   const isStill = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(isStill ? 0 : SPACE.xl));
 
@@ -32,7 +34,7 @@ export default function Overlay({ label, centred, onClose, panelStyle, beside, c
           <Animated.View
             style={[
               styles.panel,
-              centred ? styles.floating : { paddingBottom: bottom },
+              centred || dock ? styles.floating : { paddingBottom: bottom },
               panelStyle,
               { transform: [{ translateY }] },
             ]}
@@ -41,8 +43,14 @@ export default function Overlay({ label, centred, onClose, panelStyle, beside, c
           </Animated.View>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
+        {dock && (
+          <View style={{ paddingBottom: bottom, paddingLeft: left, paddingRight: right }}>
+            {dock}
+          </View>
+        )}
       </KeyboardAvoidingView>
       {beside}
+      {cover}
     </Modal>
   );
 }

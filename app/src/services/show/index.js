@@ -1,1 +1,4 @@
-export const createShowServices = () => ({});
+import { pedal } from './PedalService';
+import { screenLight } from './ScreenLightService.js';
+
+export const createShowServices = () => ({ pedal, screenLight });

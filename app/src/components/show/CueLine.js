@@ -1,0 +1,22 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/tokens.js';
+import { Stack, Text } from '../kit/index.js';
+import CueLabel from '../runsheets/CueLabel.js';
+
+/** A coming cue on one line. A follow-on is set back, since it is not called. */
+export default function CueLine({ card }) {
+  return (
+    <Stack row wrap gap="none" style={styles.line}>
+      <CueLabel card={card} variant={card.isFollowOn ? 'small' : 'heading'} style={styles.label} />
+      <Text variant="small" tone={card.isFollowOn ? 'muted' : 'text'} style={styles.words}>
+        {card.isFollowOn ? `Follows on. ${card.text}` : card.text}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { columnGap: SPACE.sm },
+  label: { minWidth: 108 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,29 @@
+import { cuesToRestore } from '@wingcall/rules/show/place.js';
+import { Card, Stack, Text } from '../kit/index.js';
+import CueChip from '../runsheets/CueChip.js';
+import CueLine from './CueLine.js';
+
+/** After a jump or Back: the cue that each of the `own` departments, or every one, should be in. */
+export default function RestoreTo({ live: { show, outline, place }, own = [] }) {
+  if (!['jump', 'back'].includes(show.moveKind)) return null;
+  const cards = cuesToRestore(outline, place).filter(
+    (card) => own.length === 0 || own.includes(card.department)
+  );
+  if (cards.length === 0) return null;
+  return (
+    <Card role="group" aria-label="Restore to" tint="accent">
+      <Text variant="label" tone="accent">
+        Restore to
+      </Text>
+      {own.length > 0 ? (
+        cards.map((card) => <CueLine key={card.id} card={card} />)
+      ) : (
+        <Stack row wrap gap="xs">
+          {cards.map((card) => (
+            <CueChip key={card.id} card={card} />
+          ))}
+        </Stack>
+      )}
+    </Card>
+  );
+}

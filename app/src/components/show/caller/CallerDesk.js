@@ -1,0 +1,88 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { use, useState } from 'react';
+import { OverlayContext } from '../../../contexts/OverlayContext.js';
+import { useCallControl } from '../../../hooks/show/useCallControl.js';
+import { useCalls } from '../../../hooks/show/useCalls.js';
+import { useIsOffline, useStore } from '../../../hooks/useStore.js';
+import { countOf } from '../../../utils/wording.js';
+import { Banner, Button } from '../../kit/index.js';
+import CompanyCallButtons from '../CompanyCallButtons.js';
+import CurrentBeat from '../CurrentBeat.js';
+import DeskFrame from '../DeskFrame.js';
+import NextBeat from '../NextBeat.js';
+import Pane from '../Pane.js';
+import RestoreTo from '../RestoreTo.js';
+import StatusStrip from '../StatusStrip.js';
+import CallerControls from './CallerControls.js';
+import CallerSheets from './CallerSheets.js';
+import NextButton from './NextButton.js';
+import StandbyBoard from './StandbyBoard.js';
+
+/** The calling desk. Nothing on it waits for the network. */
+export default function CallerDesk({ live }) {
+  const { show, outline, place, unsent } = live;
+  const calls = useCalls(live);
+  const control = useCallControl(live);
+  const isOffline = useIsOffline();
+  const followerCount = useStore('seat', ({ following }) => Object.keys(following).length);
+  const [sheet, setSheet] = useState(null);
+  const overlay = {
+    ...use(OverlayContext),
+    dock: <NextButton isDocked step={place.next} onPress={calls.next} />,
+  };
+
+  const handlePressBeat = ({ id: beatId }) =>
+    beatId === place.next?.beat.id ? calls.next() : setSheet({ name: 'jump', beatId });
+
+  const strip = (
+    <StatusStrip
+      hold={show.hold}
+      holdAction={{ label: 'Reason', run: () => setSheet({ name: 'reason' }) }}
+    >
+      {isOffline && (
+        <Banner
+          icon={WifiOff}
+          title="You are offline"
+          message={`Followers are not moving with you. ${unsent.length > 0 ? `${countOf(unsent.length, 'call')} kept to send.` : 'Keep calling.'}`}
+        />
+      )}
+    </StatusStrip>
+  );
+  const now = (
+    <Pane grow topic={show.currentBeatId}>
+      <CurrentBeat live={live} place={place} label="Now">
+        <RestoreTo live={live} />
+      </CurrentBeat>
+      {(!show.currentBeatId || place.step?.beat.isInterval) && (
+        <CompanyCallButtons label="Call the company" />
+      )}
+    </Pane>
+  );
+  const next = (
+    <Pane topic={show.currentBeatId}>
+      <NextBeat outline={outline} step={place.next} />
+      {!place.next && !place.isUnknown && (
+        <Button kind="danger" title="End the show" onPress={() => control.end(calls.end)} />
+      )}
+    </Pane>
+  );
+  const controls = (
+    <>
+      <StandbyBoard live={live} onStandby={calls.standby} />
+      <CallerControls live={live} calls={calls} setSheet={setSheet} />
+      <NextButton step={place.next} onPress={calls.next} />
+    </>
+  );
+
+  return (
+    <OverlayContext value={overlay}>
+      <DeskFrame
+        {...{ live, strip, now, next, controls }}
+        detail={live.isCurrent && `${followerCount} following`}
+        onMenu={() => setSheet({ name: 'menu' })}
+        onPressBeat={handlePressBeat}
+      />
+      {sheet && <CallerSheets live={live} calls={calls} sheet={sheet} setSheet={setSheet} />}
+    </OverlayContext>
+  );
+}

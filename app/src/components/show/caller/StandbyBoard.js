@@ -1,0 +1,104 @@
+import { departmentName } from '@wingcall/rules/departments.js';
+import { MOST_STANDBY_BEATS } from '@wingcall/rules/show/calls.js';
+import { calledCards, closeRun } from '@wingcall/rules/show/place.js';
+import BellOff from 'lucide-react-native/icons/bell-off';
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../../constants/tokens.js';
+import { useDepartments } from '../../../hooks/useProduction.js';
+import { useStore } from '../../../hooks/useStore.js';
+import { countOf } from '../../../utils/wording.js';
+import { Card, Icon, Stack, Text } from '../../kit/index.js';
+
+const ANSWERS = {
+  ready: { icon: Check, tone: 'live', status: 'Ready' },
+  waiting: { icon: BellRing, tone: 'danger', status: 'Waiting' },
+  offline: { icon: WifiOff, status: 'Offline' },
+};
+
+function Lamp({ name, icon, tone, status, ...props }) {
+  return (
+    <Card role="group" aria-label={`${name}: ${status}`} tint={tone} style={styles.lamp} {...props}>
+      <Text variant="small" bold numberOfLines={1} maxFontSizeMultiplier={1.2}>
+        {name}
+      </Text>
+      <Stack row gap="xs">
+        <Icon icon={icon} tone={tone ?? 'muted'} size={13} />
+        <Text variant="caption" bold tone={tone ?? 'muted'} maxFontSizeMultiplier={1.2}>
+          {status}
+        </Text>
+      </Stack>
+    </Card>
+  );
+}
+
+/** Each stood-by department's answer, and the offer to take in the beats that follow closely. */
+export default function StandbyBoard({
+  live: { show, outline, isCurrent, standbyFor },
+  onStandby,
+}) {
+  const departments = useDepartments();
+  const following = useStore('seat', (seat) => seat.following);
+  const standby = standbyFor();
+  if (!standby) return null;
+  const { status, steps } = standby;
+  if (status !== 'standing')
+    return (
+      <Stack row>
+        <Lamp
+          name={`Standby for ${steps[0].beat.title}`}
+          icon={BellOff}
+          tone="warning"
+          status="Cancelled"
+        />
+      </Stack>
+    );
+
+  const listening = isCurrent ? Object.values(following).flat() : [];
+  const answerOf = (key) =>
+    show.standby.ready.includes(key) ? 'ready' : listening.includes(key) ? 'waiting' : 'offline';
+  const keys = [
+    ...new Set(steps.flatMap((step) => calledCards(step)).map((card) => card.department)),
+  ];
+
+  const close = closeRun(outline, steps.at(-1)).length - 1;
+  const after = steps.at(-1).index + 1;
+  const more = outline.steps.slice(
+    after,
+    after + Math.min(close || 1, MOST_STANDBY_BEATS - steps.length)
+  );
+  const offer = countOf(more.length, 'beat');
+
+  return (
+    <Stack row wrap>
+      {keys.map((key) => (
+        <Lamp key={key} name={departmentName(departments, key)} {...ANSWERS[answerOf(key)]} />
+      ))}
+      {more.length > 0 && (
+        <Lamp
+          role="button"
+          aria-label={`Stand by ${offer} more`}
+          name={countOf(steps.length, 'beat')}
+          icon={Plus}
+          status={`${more.length} more`}
+          onPress={() => onStandby([...steps, ...more])}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  lamp: {
+    flexGrow: 1,
+    flexBasis: 74,
+    minHeight: SIZE.target,
+    gap: 0,
+    paddingHorizontal: SPACE.sm,
+    paddingVertical: SPACE.xs,
+    borderRadius: RADIUS.md,
+  },
+});

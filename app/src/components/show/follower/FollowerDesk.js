@@ -1,0 +1,125 @@
+import { departmentName } from '@wingcall/rules/departments.js';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Layers from 'lucide-react-native/icons/layers';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import { useMemo, useState } from 'react';
+import { useOwnPlace } from '../../../hooks/show/useOwnPlace.js';
+import { useDepartments } from '../../../hooks/useProduction.js';
+import { useStore } from '../../../hooks/useStore.js';
+import { departmentOptions } from '../../../utils/options.js';
+import { Picker, Sheet, Stack } from '../../kit/index.js';
+import CurrentBeat from '../CurrentBeat.js';
+import DeskButton from '../DeskButton.js';
+import DeskFrame from '../DeskFrame.js';
+import NextBeat from '../NextBeat.js';
+import Pane from '../Pane.js';
+import RestoreTo from '../RestoreTo.js';
+import ShowMenu from '../ShowMenu.js';
+import StatusStrip from '../StatusStrip.js';
+import CueLight from './CueLight.js';
+import LinkNotices from './LinkNotices.js';
+import OwnNextCues from './OwnNextCues.js';
+
+function labelOf({ isAway }, hearsCaller) {
+  if (isAway) return hearsCaller ? 'Looking' : 'By hand';
+  return hearsCaller ? 'Now' : 'Last known';
+}
+
+/** Following the caller, with the chosen `departments` to the fore. */
+export default function FollowerDesk({ live, departments, setDepartments }) {
+  const { show, outline } = live;
+  const allDepartments = useDepartments();
+  const hearsCaller =
+    useStore('seat', (seat) => seat.callerHere) && live.isCurrent && !show.linkLost;
+  const view = useOwnPlace(live, hearsCaller);
+  const [sheet, setSheet] = useState(null);
+  // Someone whose departments have no cues, such as an actor, sees every cue alike.
+  const own = useMemo(
+    () =>
+      departments.filter((key) =>
+        outline.steps.some(({ cards }) => cards.some((card) => card.department === key))
+      ),
+    [departments, outline]
+  );
+  const chooseDepartments = () => setSheet({ name: 'departments' });
+
+  const strip = (
+    <StatusStrip hold={show.hold}>
+      <LinkNotices live={live} hearsCaller={hearsCaller} />
+    </StatusStrip>
+  );
+  const now = (
+    <Pane grow topic={view.shown.index}>
+      <CurrentBeat live={live} place={view.shown} label={labelOf(view, hearsCaller)} own={own}>
+        {!view.isAway && <RestoreTo live={live} own={own} />}
+      </CurrentBeat>
+    </Pane>
+  );
+  const next = (
+    <Pane yields topic={view.shown.index}>
+      {own.length > 0 ? (
+        <OwnNextCues outline={outline} place={view.shown} own={own} />
+      ) : (
+        <NextBeat outline={outline} step={view.shown.next} />
+      )}
+    </Pane>
+  );
+  const controls = (
+    <>
+      <CueLight live={live} own={own} hearsCaller={hearsCaller} />
+      <Stack row>
+        <DeskButton
+          icon={ChevronLeft}
+          title={hearsCaller ? 'Look back' : 'Step back'}
+          disabled={!view.stepBack}
+          onPress={view.stepBack}
+        />
+        {view.isAway ? (
+          <DeskButton
+            icon={LocateFixed}
+            tone="title"
+            title="Back to caller"
+            onPress={view.rejoin}
+          />
+        ) : (
+          <DeskButton icon={Layers} title="Departments" onPress={chooseDepartments} />
+        )}
+        <DeskButton
+          icon={ChevronRight}
+          title={hearsCaller ? 'Look ahead' : 'Step on'}
+          disabled={!view.stepOn}
+          onPress={view.stepOn}
+        />
+      </Stack>
+    </>
+  );
+
+  return (
+    <>
+      <DeskFrame
+        {...{ live, strip, now, next, controls }}
+        detail={
+          own.map((key) => departmentName(allDepartments, key)).join(', ') || 'Following the caller'
+        }
+        onMenu={() => setSheet({ name: 'menu' })}
+      />
+      {sheet && <ShowMenu live={live} sheet={sheet} setSheet={setSheet} items={[]} />}
+      {sheet?.name === 'departments' && (
+        <Sheet
+          title="Follow departments"
+          subtitle="Their cues are shown large, with standbys and GO."
+          onClose={() => setSheet(null)}
+        >
+          <Picker
+            multiple
+            label="Departments"
+            options={departmentOptions(allDepartments)}
+            value={departments}
+            onChange={setDepartments}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}

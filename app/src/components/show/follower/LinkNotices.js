@@ -1,0 +1,67 @@
+import { mayTakeCall } from '@wingcall/rules/show/calls.js';
+import Hand from 'lucide-react-native/icons/hand';
+import RadioOff from 'lucide-react-native/icons/radio-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useCallControl } from '../../../hooks/show/useCallControl.js';
+import { useRow, useViewer } from '../../../hooks/useProduction.js';
+import { useActions, useIsOffline } from '../../../hooks/useStore.js';
+import { memberName } from '../../../utils/wording.js';
+import { Banner, Button } from '../../kit/index.js';
+import Alarm from '../Alarm.js';
+import TimeSince from '../TimeSince.js';
+
+/** Says in words why this screen may be behind: our link, the caller's, or a change of caller. */
+export default function LinkNotices({ live, hearsCaller }) {
+  const { session, show, outline, lostCall } = live;
+  const viewer = useViewer();
+  const isOffline = useIsOffline();
+  const control = useCallControl(live);
+  const heardAt = useActions('link').lastHeardAt();
+  const { dismissLostCall } = useActions('runs');
+  const callerName = memberName(useRow('members', show.callerId));
+  const isOwnCall = show.callerId === viewer.userId;
+  const isCallerAway = live.isCurrent && !hearsCaller;
+  const ownLastBeat =
+    lostCall?.beatId !== show.currentBeatId && outline.stepByBeatId.get(lostCall?.beatId)?.beat;
+
+  return (
+    <>
+      {isOffline && (
+        <Alarm icon={WifiOff} title="Reconnecting">
+          You are offline.
+          {heardAt && (
+            <>
+              {' '}
+              Last in touch <TimeSince moment={heardAt} /> ago.
+            </>
+          )}
+        </Alarm>
+      )}
+      {isCallerAway && (
+        <Alarm icon={RadioOff} title="The caller is offline">
+          {show.linkLost
+            ? `Paused until ${callerName} is back.`
+            : 'Your own link is fine. The show may be ahead of this screen.'}
+        </Alarm>
+      )}
+      {lostCall && (
+        <Banner
+          icon={Hand}
+          tone="accent"
+          title={isOwnCall ? 'Your other device is calling' : `${callerName} is calling`}
+          message={
+            ownLastBeat
+              ? `You had reached “${ownLastBeat.title}”. This device no longer moves the show.`
+              : 'This device no longer moves the show.'
+          }
+          action={{ label: 'OK', run: () => dismissLostCall(session.id) }}
+        />
+      )}
+      {live.isCurrent &&
+        (isCallerAway || (isOwnCall && !lostCall)) &&
+        mayTakeCall(viewer, show) && (
+          <Button compact icon={Hand} title="Take the call" onPress={control.take} />
+        )}
+    </>
+  );
+}

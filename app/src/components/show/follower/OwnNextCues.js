@@ -1,0 +1,39 @@
+import { comingCues } from '@wingcall/rules/show/place.js';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../../constants/tokens.js';
+import { Card, SectionLabel, Text } from '../../kit/index.js';
+import CueChip from '../../runsheets/CueChip.js';
+
+const CUES_SHOWN = 4;
+
+/** A follower's coming cues, and how far off each is. */
+export default function OwnNextCues({ outline, place, own }) {
+  const cues = comingCues(outline, place, own, CUES_SHOWN);
+  if (place.isUnknown) return null;
+  return (
+    <>
+      <SectionLabel title={cues.length > 0 ? 'Your next cues' : 'You have no more cues'} />
+      {cues.map(({ card, away }, position) => (
+        <Card key={position} style={styles.cue}>
+          <CueChip card={card} />
+          <Text variant="small" grow numberOfLines={2}>
+            {card.isFollowOn ? `Follows on. ${card.text}` : card.text}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {away === 1 ? 'next beat' : `in ${away} beats`}
+          </Text>
+        </Card>
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  cue: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.gap,
+    paddingVertical: 10,
+  },
+});

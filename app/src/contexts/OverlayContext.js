@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** What a screen keeps in sight while a sheet is open: a `dock` beneath it, and a `cover` over it. */
+export const OverlayContext = createContext({});

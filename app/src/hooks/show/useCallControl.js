@@ -1,0 +1,45 @@
+import { memberName } from '../../utils/wording.js';
+import { useAction } from '../useAction.js';
+import { useProductionApi, useRow, useViewer } from '../useProduction.js';
+import { useFeedback } from '../useStore.js';
+
+/** Taking the call, handing it over and ending the show. Each asks first. */
+export function useCallControl({ session, show }) {
+  const api = useProductionApi();
+  const { confirm } = useFeedback();
+  const { userId } = useViewer();
+  const caller = useRow('members', show.callerId);
+  const patch = (values) => api.patch(`/sessions/${session.id}`, values);
+
+  const [ask] = useAction(async (question, act) => {
+    if (await confirm(question)) await act();
+  });
+
+  const stopsCalling = `${show.callerId === userId ? 'Your other device' : memberName(caller)} will stop moving the show.`;
+  return {
+    take: () =>
+      ask({ title: 'Take the call?', message: stopsCalling, confirmLabel: 'Take the call' }, () =>
+        patch({ callerId: userId })
+      ),
+    handTo: (member) =>
+      ask(
+        {
+          title: `Hand the call to ${memberName(member)}?`,
+          message: 'Everyone follows them from this beat on.',
+          confirmLabel: 'Hand over',
+        },
+        () => patch({ callerId: member.userId })
+      ),
+    /** The calling device ends by a call of its own, so that it need not be online. */
+    end: (endHere) =>
+      ask(
+        {
+          title: `End the ${session.kind}?`,
+          message: 'The clock stops for everyone, and the timings are kept.',
+          confirmLabel: 'End',
+          isDestructive: true,
+        },
+        endHere ?? (() => patch({ state: 'ended' }))
+      ),
+  };
+}

@@ -1,0 +1,19 @@
+import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
+import { usePreference } from '../useKept.js';
+import { useStore } from '../useStore.js';
+import { useIsWithin } from './useIsWithin.js';
+
+const newest = (views) =>
+  Object.values(views)
+    .flatMap(({ tables }) => [...tables['company-calls'].values()])
+    .reduce((latest, call) => (latest?.createdAt > call.createdAt ? latest : call), undefined);
+
+/** `[call, dismiss]`: someone else's latest call to the company, in any production, while it is news. */
+export function useCompanyCall() {
+  const call = useStore('views', newest);
+  const userId = useStore('auth', (state) => state.user?.id);
+  const [seenId, setSeenId] = usePreference('seenCompanyCall');
+  const isRecent = useIsWithin(call && Date.parse(call.createdAt), SHOW_TIMING.companyCallMs);
+  const isNews = isRecent && call.id !== seenId && call.authorId !== userId;
+  return [isNews ? call : null, () => setSeenId(call.id)];
+}

@@ -1,0 +1,48 @@
+import { SESSION_KINDS } from '@wingcall/rules/show/resources.js';
+import { elapsedSec } from '@wingcall/rules/show/timing.js';
+import { formatDuration } from '@wingcall/rules/time.js';
+import Timer from 'lucide-react-native/icons/timer';
+import { EmptyState, Header, List, Row, Screen, Text } from '../../components/kit/index.js';
+import { SHOW_ROUTES } from '../../constants/routes/show.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useRows, useTable } from '../../hooks/useProduction.js';
+import { useVenueTime } from '../../hooks/useVenueTime.js';
+import { dotted, memberName } from '../../utils/wording.js';
+
+/** Every performance and rehearsal that has ended, latest first. */
+export default function RunsScreen() {
+  const navigator = useNavigator();
+  const venueTime = useVenueTime();
+  const members = useTable('members');
+  const runs = useRows('sessions')
+    .filter(({ endedAt }) => endedAt)
+    .reverse();
+
+  const renderRun = ({ item: run }) => (
+    <Row
+      icon={Timer}
+      tone={run.kind === 'performance' ? 'title' : 'sound'}
+      title={venueTime.dayAndTime(run.startedAt ?? run.createdAt)}
+      subtitle={dotted(SESSION_KINDS[run.kind], run.title, memberName(members.get(run.callerId)))}
+      trailing={<Text tone="soft">{formatDuration(elapsedSec(run), { withHours: true })}</Text>}
+      onPress={() => navigator.open(SHOW_ROUTES.run, { sessionId: run.id })}
+    />
+  );
+
+  return (
+    <Screen>
+      <Header title="Past runs" onBack={navigator.back} />
+      <List
+        data={runs}
+        renderItem={renderRun}
+        empty={
+          <EmptyState
+            icon={Timer}
+            title="No runs yet"
+            message="Each performance and rehearsal leaves its timings and log here when it ends."
+          />
+        }
+      />
+    </Screen>
+  );
+}

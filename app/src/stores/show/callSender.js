@@ -1,0 +1,102 @@
+import { Refusal } from '@wingcall/rules/errors.js';
+import { deliveredNumber, owesServer } from './run.js';
+
+const ANSWER_WITHIN_MS = 10_000;
+const RETRY_MS = 1_500;
+
+/** Gets calls to the server: one by one on a live socket, and as one batch after any gap. */
+export function createCallSender({ services: { api, socket }, stores }, { runs, change, hear }) {
+  const { deviceId } = stores.auth.getState();
+  let streamed = {};
+  let catchingUp = null;
+  let inFlight = null;
+  let retryTimer = null;
+  let isRunning = false;
+
+  const markAnswered = (id, number, rest) =>
+    change(id, (run) => ({ answeredNumber: Math.max(run.answeredNumber, number), ...rest }));
+
+  async function sendBatch({
+    session: { id, productionId, runsheetId, kind },
+    needsStart,
+    unsent,
+  }) {
+    const lastNumber = unsent.at(-1)?.n ?? 0;
+    const body = { calls: unsent, ...(needsStart && { start: { runsheetId, kind } }) };
+    const mayBeInOutbox =
+      needsStart && stores.outbox.getState().waiting.some(({ rowId }) => rowId === runsheetId);
+    inFlight = new AbortController();
+    try {
+      const options = { signal: inFlight.signal, timeoutMs: ANSWER_WITHIN_MS };
+      const { show, ignoredBecause } = await api.post(
+        `/productions/${productionId}/sessions/${id}/calls`,
+        body,
+        options
+      );
+      hear({ sessionId: id, ...show });
+      markAnswered(id, lastNumber, { needsStart: false });
+      // The call went away and came back meanwhile, so the screen is about to jump.
+      if (ignoredBecause === 'wrong_place')
+        stores.feedback.getState().fail(new Refusal(ignoredBecause));
+    } catch (error) {
+      if (error.isTemporary !== false || mayBeInOutbox) throw error;
+      markAnswered(id, lastNumber, {
+        needsStart: false,
+        ...(needsStart && { refusal: error.message }),
+      });
+      stores.feedback
+        .getState()
+        .say(`Your calls were not accepted. ${error.message}`, { tone: 'danger' });
+    }
+  }
+
+  async function sendAllBatches() {
+    // Oldest first, so that last night's End frees the runsheet for tonight's start.
+    const nextRun = () => isRunning && Object.values(runs()).find(owesServer);
+    // `catchingUp` must be set before this can clear it.
+    await Promise.resolve();
+    for (let run = nextRun(); run; run = nextRun()) {
+      try {
+        await sendBatch(run);
+      } catch (error) {
+        if (error.name === 'AbortError') continue;
+        if (isRunning) retryTimer = setTimeout(catchUp, RETRY_MS);
+        break;
+      }
+    }
+    catchingUp = null;
+  }
+
+  function catchUp() {
+    clearTimeout(retryTimer);
+    streamed = {};
+    return (catchingUp ??= sendAllBatches());
+  }
+
+  return {
+    /** Does not wait for a request that may be stuck on a dead link. */
+    catchUpNow() {
+      inFlight?.abort();
+      return catchUp();
+    },
+
+    send(run, call) {
+      const { id } = run.session;
+      const isInStep = Math.max(streamed[id] ?? 0, deliveredNumber(run, deviceId)) === call.n - 1;
+      const isSeated = stores.link.getState().isLive && stores.seat.getState().sessionId === id;
+      if (catchingUp || !isInStep || !isSeated) return void catchUp();
+      streamed[id] = call.n;
+      socket.request(call).then(() => markAnswered(id, call.n), catchUp);
+    },
+
+    start() {
+      isRunning = true;
+      catchUp();
+      return () => {
+        isRunning = false;
+        inFlight?.abort();
+        clearTimeout(retryTimer);
+      };
+    },
+  };
+}
