@@ -1,0 +1,3 @@
+import { compareBooks } from '@wingcall/rules/scripts/carry/compareBooks.js';
+
+export default ({ before, after }) => compareBooks(before, after);
