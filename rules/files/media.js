@@ -5,6 +5,7 @@ import { LIMITS, MB } from '../limits.js';
 export const AUDIO_FORMATS = { 'audio/mpeg': 'mp3', 'audio/mp4': 'm4a', 'audio/wav': 'wav' };
 
 export const PDF = 'application/pdf';
+export const PLAIN_BYTES = 'application/octet-stream';
 
 // SVG is left out because it can hold scripts.
 const PICTURE = /^image\/(jpeg|a?png|gif|webp|avif|hei[cf]|bmp|tiff)$/;
@@ -18,6 +19,9 @@ export function mediaKindOf({ mime, durationSec }) {
   if (mime in AUDIO_FORMATS && durationSec > 0) return 'audio';
   return mime === PDF ? 'pdf' : 'other';
 }
+
+/** The type to give a browser, so that no upload can run as a page. */
+export const safeMime = (file) => (mediaKindOf(file) === 'other' ? PLAIN_BYTES : file.mime);
 
 export const uploadTooLarge = () =>
   new Refusal('too_large', { message: `A file can be ${LIMITS.uploadBytes / MB} MB at most.` });

@@ -12,3 +12,25 @@ jest.mock('expo-image-picker', () => ({
 }));
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }));
+
+jest.mock('expo-audio', () => {
+  const { AudioPlayer } = jest.requireActual('./nativePlayers.js');
+  return {
+    createAudioPlayer: jest.fn((source) => new AudioPlayer(source)),
+    setAudioModeAsync: jest.fn(async () => {}),
+  };
+});
+
+jest.mock('expo-video', () => {
+  const { useState } = jest.requireActual('react');
+  const { VideoPlayer } = jest.requireActual('./nativePlayers.js');
+  const createVideoPlayer = jest.fn(() => new VideoPlayer());
+  return {
+    createVideoPlayer,
+    useVideoPlayer: (source) => useState(() => createVideoPlayer(source))[0],
+    VideoView: 'VideoView',
+  };
+});
+
+jest.mock('expo-image', () => ({ Image: 'ExpoImage' }));
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: 'Pdf' }));

@@ -1,4 +1,5 @@
 import { Refusal } from '@wingcall/rules/errors.js';
+import { PLAIN_BYTES } from '@wingcall/rules/files/media.js';
 import { getDocumentAsync } from 'expo-document-picker';
 import {
   launchCameraAsync,
@@ -6,19 +7,22 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { Linking } from 'react-native';
 
 /** A phone's picked file is read from its `uri`, and a browser's from its `blob`. */
 const toPicked = ({ assets }) =>
   (assets ?? []).map((asset) => ({
     name: asset.name ?? asset.fileName ?? asset.uri.split('/').pop(),
     size: asset.size ?? asset.fileSize,
-    mime: asset.mimeType || 'application/octet-stream',
+    mime: asset.mimeType || PLAIN_BYTES,
     uri: asset.uri,
     blob: asset.file,
   }));
 
 /** Each resolves to the picked files, or to none if cancelled. A refused permission is a `Refusal`. */
 export const createPickerService = () => ({
+  openSettings: () => Linking.openSettings(),
+
   documents: async ({ types = '*/*', multiple = false } = {}) =>
     toPicked(await getDocumentAsync({ type: types, multiple, base64: false })),
 

@@ -11,7 +11,7 @@ export function createTransferService({ api, transport }) {
 
   return {
     fromText: transport.fromText,
-    forgetShared: transport.forgetShared,
+    forgetTemporary: transport.forgetTemporary,
 
     /** `onProgress` gets a fraction from 0 to 1. A field that is not text is sent as JSON. */
     async upload(path, picked, { fields, onProgress, signal } = {}) {
@@ -35,6 +35,15 @@ export function createTransferService({ api, transport }) {
     /** Fetches a path, then opens the share sheet. */
     share: async (path, file, { signal } = {}) =>
       transport.share(await transport.download(requestFor(path), file, { signal }), file),
+
+    /** Fetches a path to a local address, which lasts until the signal aborts. */
+    async borrow(path, file, { signal }) {
+      const fetched = await transport.download(requestFor(path), file, { signal });
+      const { address, release } = transport.lend(fetched);
+      if (signal.aborted) release();
+      else signal.addEventListener('abort', release);
+      return address;
+    },
 
     /** Shares a copy that is already on the device. */
     shareCopy: async (address, file) => transport.share(await transport.copy(address, file), file),

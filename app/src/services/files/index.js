@@ -1,8 +1,14 @@
+import { createAudioService } from './AudioService';
+import { createCopyService } from './CopyService';
 import { createPickerService } from './PickerService.js';
+import { takeStill } from './takeStill';
 import { createTransferService } from './TransferService.js';
 import { transport } from './transport';
 
 export const createFileServices = ({ api }) => ({
   pickers: createPickerService(),
   transfers: createTransferService({ api, transport }),
+  copies: createCopyService({ api }),
+  audio: createAudioService(),
+  takeStill,
 });

@@ -13,11 +13,11 @@ const REFUSALS = {
   429: 'too_fast',
 };
 
-const sharedFolder = () => new Directory(Paths.cache, 'shared');
+const temporaryFolder = () => new Directory(Paths.cache, 'transfers');
 
 /** A place for a file that other apps will see under its own name, as far as a disk allows it. */
 function temporaryFile(name) {
-  const folder = new Directory(sharedFolder(), randomUUID());
+  const folder = new Directory(temporaryFolder(), randomUUID());
   folder.create({ intermediates: true });
   const letters = [...name.replace(/[/\\:*?"<>|%#[\]{}^`]|^\.+/g, '_')];
   if (letters.length > LONGEST_NAME)
@@ -65,10 +65,12 @@ export const transport = {
     return file;
   },
 
+  lend: (file) => ({ address: file.uri, release: () => file.exists && file.delete() }),
+
   share: (file, { name, mime }) => shareAsync(file.uri, { mimeType: mime, dialogTitle: name }),
 
   /** Another app may still be reading a file when its share sheet closes, so this comes later. */
-  forgetShared() {
-    if (sharedFolder().exists) sharedFolder().delete();
+  forgetTemporary() {
+    if (temporaryFolder().exists) temporaryFolder().delete();
   },
 };

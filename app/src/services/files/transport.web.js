@@ -1,11 +1,12 @@
 import { Refusal } from '@wingcall/rules/errors.js';
+import { PLAIN_BYTES } from '@wingcall/rules/files/media.js';
 import { readAnswer } from '../ApiService.js';
 
 const SAVE_WITHIN_MS = 60_000;
 
 function save(file) {
   // As plain bytes, so that the address can never open as a page of ours.
-  const href = URL.createObjectURL(new Blob([file], { type: 'application/octet-stream' }));
+  const href = URL.createObjectURL(new Blob([file], { type: PLAIN_BYTES }));
   Object.assign(document.createElement('a'), { href, download: file.name }).click();
   setTimeout(() => URL.revokeObjectURL(href), SAVE_WITHIN_MS);
 }
@@ -48,6 +49,11 @@ export const transport = {
     }
   },
 
+  lend(blob) {
+    const address = URL.createObjectURL(blob);
+    return { address, release: () => URL.revokeObjectURL(address) };
+  },
+
   copy: async (address) => (await fetch(address)).blob(),
 
   /** A browser refuses its share sheet for some types, and once the tap is a few seconds old. */
@@ -60,5 +66,5 @@ export const transport = {
   },
 
   /** A browser keeps nothing of what it shared. */
-  forgetShared() {},
+  forgetTemporary() {},
 };

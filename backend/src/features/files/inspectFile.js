@@ -1,6 +1,6 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
-import { mediaKindOf } from '@wingcall/rules/files/media.js';
+import { mediaKindOf, PLAIN_BYTES } from '@wingcall/rules/files/media.js';
 import { fileTypeFromBuffer } from 'file-type';
 import { runIsolated } from '../../services/isolation/runIsolated.js';
 
@@ -11,8 +11,9 @@ const MIME = /^[\w.+-]{1,60}\/[\w.+-]{1,120}$/;
 // Many recorders give an m4a the signature of a video.
 const MAY_BE_AUDIO = /^audio\/|^video\/(mp4|3gpp)$/;
 
-function readerFor(mime) {
-  if (mediaKindOf({ mime }) === 'image') return READ_PICTURE;
+/** Only a signature makes a picture, so that an SVG under another name is never drawn. */
+function readerFor(mime, signature) {
+  if (signature && mediaKindOf(signature) === 'image') return READ_PICTURE;
   return MAY_BE_AUDIO.test(mime) ? READ_AUDIO : null;
 }
 
@@ -23,9 +24,8 @@ function readerFor(mime) {
 export async function inspectFile(path, declaredMime) {
   const start = await buffer(createReadStream(path, { end: SIGNATURE_BYTES }));
   const signature = await fileTypeFromBuffer(start).catch(() => null);
-  const mime =
-    signature?.mime ?? (MIME.test(declaredMime) ? declaredMime : 'application/octet-stream');
-  const reader = readerFor(mime);
+  const mime = signature?.mime ?? (MIME.test(declaredMime) ? declaredMime : PLAIN_BYTES);
+  const reader = readerFor(mime, signature);
   if (!reader) return { mime };
   try {
     return { mime, ...(await runIsolated(reader, path)) };

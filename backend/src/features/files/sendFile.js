@@ -1,5 +1,5 @@
 import { Refusal } from '@wingcall/rules/errors.js';
-import { mediaKindOf } from '@wingcall/rules/files/media.js';
+import { safeMime } from '@wingcall/rules/files/media.js';
 import { thumbnailKey } from './FileService.js';
 
 function send(response, { root }, key, { name, mime }) {
@@ -24,7 +24,7 @@ export const FILE_PARTS = {
   content: (response, fileStore, file) =>
     send(response, fileStore, file.storageKey, {
       name: file.name,
-      mime: mediaKindOf(file) === 'other' ? 'application/octet-stream' : file.mime,
+      mime: safeMime(file),
     }),
 
   thumbnail: (response, fileStore, file) =>

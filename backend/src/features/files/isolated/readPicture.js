@@ -3,8 +3,6 @@ import sharp from 'sharp';
 const THUMBNAIL_PX = 640;
 const MOST_PIXELS = 120_000_000;
 
-sharp.block({ operation: ['VipsForeignLoadSvg'] });
-
 export default async function readPicture(path) {
   const picture = sharp(path, { limitInputPixels: MOST_PIXELS, autoOrient: true, failOn: 'error' });
   const { autoOrient: size } = await picture.metadata();

@@ -1,0 +1,46 @@
+import { formatBytes } from '@wingcall/rules/files/media.js';
+import { useDownload } from '../../hooks/music/useDownload.js';
+import { useAbilities } from '../../hooks/useProduction.js';
+import { useActions, useIsOffline, useStore } from '../../hooks/useStore.js';
+import { Button, Progress, Stack, Text, Toggle } from '../kit/index.js';
+
+function stateOf({ isWanted, isUnderWay, heldBytes, wantedBytes, totalBytes }, isOffline) {
+  const held = formatBytes(heldBytes);
+  if (isUnderWay)
+    return `${isOffline ? 'Waiting for a connection' : 'Downloading'} · ${held} of ${formatBytes(wantedBytes)}`;
+  if (isWanted) return `Downloaded · ${held} on this device`;
+  const total = formatBytes(totalBytes);
+  return heldBytes > 0 ? `${held} of ${total} on this device` : `${total}, on each of your devices`;
+}
+
+/** "Download for offline" for a number, or without one for all, with this device's progress. */
+export default function DownloadSwitch({ numberId = null }) {
+  const download = useDownload(numberId);
+  const isOffline = useIsOffline();
+  const { canWrite } = useAbilities();
+  const failure = useStore('copies', (state) => state.failure);
+  const { retry } = useActions('copies');
+
+  return (
+    <Stack gap="xs">
+      <Toggle
+        label={numberId ? 'Download for offline' : 'Download all for offline'}
+        hint={stateOf(download, isOffline)}
+        value={download.isWanted}
+        onChange={download.choose}
+        disabled={!canWrite}
+      />
+      {download.isUnderWay && (
+        <Progress label="Downloaded so far" value={download.heldBytes / download.wantedBytes} />
+      )}
+      {download.isUnderWay && failure && !isOffline && (
+        <Stack row>
+          <Text role="alert" variant="small" tone="danger" grow>
+            {failure.message}
+          </Text>
+          <Button compact kind="secondary" title="Retry" onPress={retry} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
