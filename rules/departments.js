@@ -13,3 +13,15 @@ export const findDepartment = (departments, key) =>
   departments.find((department) => department.key === key);
 
 export const departmentName = (departments, key) => findDepartment(departments, key)?.name ?? key;
+
+/** The names for those keys that are still departments, in the production's order. */
+export const departmentNames = (departments, keys) =>
+  departments.filter(({ key }) => keys.includes(key)).map(({ name }) => name);
+
+/** A free key that reads like the name, since cues show it once their department is removed. */
+export function newDepartmentKey(departments, name) {
+  const stem = [...name.toLowerCase()].slice(0, 18).join('').trim();
+  let key = stem;
+  for (let count = 2; findDepartment(departments, key); count += 1) key = `${stem} ${count}`;
+  return key;
+}

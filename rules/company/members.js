@@ -1,16 +1,26 @@
-export const isActive = (member) => member?.status === 'active';
+import { fold } from '../runsheets/search.js';
 
-const folded = (text) =>
-  text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
+export const MOST_INVITATIONS = 500;
+
+export const isActive = (member) => member?.status === 'active';
+export const isInvited = (member) => member?.status === 'invited';
 
 /** The members whose name or title holds what was typed, whatever its case and accents. */
 export function searchMembers(members, query) {
-  const wanted = folded(query.trim());
+  const wanted = fold(query.trim());
   if (!wanted) return members;
-  return members.filter(({ displayName, title }) =>
-    folded(`${displayName} ${title}`).includes(wanted)
+  return members.filter(({ displayName, email, title }) =>
+    fold([displayName || email, title].join(' ')).includes(wanted)
   );
+}
+
+/** `{ name, members }` for each department, then for those who are in none. */
+export function membersByDepartment(members, departments) {
+  const groups = departments.map(({ key, name }) => ({
+    name,
+    members: members.filter((member) => member.departments.includes(key)),
+  }));
+  const placed = new Set(groups.flatMap((group) => group.members));
+  const others = members.filter((member) => !placed.has(member));
+  return [...groups, { name: 'No department', members: others }];
 }

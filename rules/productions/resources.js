@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { omit } from '../collections.js';
+import { isInvited } from '../company/members.js';
 import { STARTING_DEPARTMENTS } from '../departments.js';
 import { LIMITS } from '../limits.js';
 import { isAdmin, isEditor, ROLES } from '../roles.js';
-import { date, departmentKey, line, setOf } from '../schemas.js';
+import { date, departmentKey, email, line, setOf } from '../schemas.js';
 import { defineResource } from '../sync/defineResource.js';
 import { isTimeZone } from '../zones.js';
 
@@ -16,11 +17,25 @@ export const GENRE_NAMES = {
   other: 'Other',
 };
 
-const department = z.object({
+export const department = z.object({
   key: departmentKey,
   name: departmentKey,
   prefix: line(6).default(''),
 });
+
+const allDifferIn = (valueOf) => (items) => new Set(items.map(valueOf)).size === items.length;
+
+const departments = z
+  .array(department)
+  .max(LIMITS.departments, `A production has at most ${LIMITS.departments} departments.`)
+  .refine(
+    allDifferIn(({ name }) => name.toLowerCase()),
+    'There is already a department with that name.'
+  )
+  .refine(
+    allDifferIn(({ key }) => key),
+    'Each department needs a key of its own.'
+  );
 
 export const productions = defineResource({
   kind: 'productions',
@@ -31,7 +46,7 @@ export const productions = defineResource({
     startDate: date,
     endDate: date,
     timeZone: line().refine(isTimeZone, 'Choose a time zone, like Europe/London.'),
-    departments: z.array(department).max(LIMITS.departments),
+    departments,
     archived: z.boolean(),
   },
   initial: () => ({ timeZone: 'UTC', departments: STARTING_DEPARTMENTS, archived: false }),
@@ -42,7 +57,10 @@ export const productions = defineResource({
   canUpdate: isAdmin,
 });
 
-/** A member's `id` is their user id. A removed member's row stays, so that their work keeps a name. */
+/**
+ * A member's `id` is their user id. A removed member's row stays, so that their work keeps a name.
+ * An invited one has a random id and no name, whether or not the address has an account.
+ */
 export const members = defineResource({
   kind: 'members',
   noun: 'member',
@@ -51,9 +69,14 @@ export const members = defineResource({
     role: z.enum(ROLES, 'Choose a role.'),
     departments: setOf(departmentKey, LIMITS.departments),
     title: line(LIMITS.nameChars),
+    status: z.enum(['invited', 'active', 'removed']),
   },
-  initial: () => ({ departments: [], title: '', status: 'active' }),
+  initial: () => ({ role: 'cast', departments: [], title: '', status: 'active' }),
+  audience: ['status'],
+  canSee: (viewer, member) => !isInvited(member) || isEditor(viewer),
   redact: (viewer, member) =>
     isEditor(viewer) || viewer.userId === member.userId ? member : omit(member, ['email']),
   canUpdate: isAdmin,
 });
+
+export const invitation = members.createSchema.omit({ status: true }).extend({ email });

@@ -1,15 +1,10 @@
-import { randomInt, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
+import { findDepartment } from '@wingcall/rules/departments.js';
 import { Refusal } from '@wingcall/rules/errors.js';
-import { INVITE_ALPHABET, INVITE_LENGTH } from '@wingcall/rules/productions/inviteCode.js';
 import { productions } from '@wingcall/rules/productions/resources.js';
 import { checkWholeRow } from '../../sync/edits.js';
 import { createMemberService } from '../members/MemberService.js';
-
-export const newInviteCode = () =>
-  Array.from(
-    { length: INVITE_LENGTH },
-    () => INVITE_ALPHABET[randomInt(INVITE_ALPHABET.length)]
-  ).join('');
+import { newInviteCode } from './inviteCodes.js';
 
 export function createProductionService(context) {
   const { database, sync, limits } = context;
@@ -39,6 +34,7 @@ export function createProductionService(context) {
 
   return {
     listFor,
+    findFor,
 
     /** Repeating a create with the same `id` answers with the first one's production. */
     async create(actor, { id = randomUUID(), ...input }) {
@@ -57,6 +53,13 @@ export function createProductionService(context) {
       return findFor(actor, id);
     },
 
+    /** Archiving would leave a running show that nobody could end. */
+    async prepare(change, { values }) {
+      if (values.archived && (await change.list('sessions', { endedAt: null })).length > 0)
+        throw new Refusal('show_is_live', { message: 'A show is running. End it first.' });
+      return values;
+    },
+
     async join(actor, inviteCode) {
       await spendGuess(actor.userId);
       const [found] = await sync.tables.productions.select({ inviteCode });
@@ -65,7 +68,8 @@ export function createProductionService(context) {
         const production = await change.load('productions', found.id);
         if (production.inviteCode !== inviteCode) throw new Refusal('unknown_invite');
         if (production.archived) throw new Refusal('archived');
-        await members.admit(change, actor.userId, { role: 'cast', departments: ['cast'] });
+        const departments = findDepartment(production.departments, 'cast') ? ['cast'] : [];
+        await members.admit(change, actor.userId, { role: 'cast', departments });
       });
       return findFor(actor, found.id);
     },

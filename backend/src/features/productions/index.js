@@ -3,11 +3,15 @@ import { productions as resource } from '@wingcall/rules/productions/resources.j
 import { id } from '@wingcall/rules/schemas.js';
 import { z } from 'zod';
 import { ACCESS } from '../../http/access.js';
+import { renewInviteCode } from './inviteCodes.js';
+import { createOwnershipService } from './OwnershipService.js';
 import { createProductionService } from './ProductionService.js';
 
 export default function createProductionsFeature(context) {
   const { sync } = context;
   const productions = createProductionService(context);
+  const ownership = createOwnershipService(context);
+  sync.hook('productions', { prepare: productions.prepare });
 
   return {
     routes: [
@@ -49,6 +53,28 @@ export default function createProductionsFeature(context) {
             { kind: 'productions', evenIfArchived: call.body.archived === false },
             (change) => sync.edits.update(change, 'productions', change.productionId, call.body)
           ),
+      },
+      {
+        method: 'DELETE',
+        path: '/productions/:productionId',
+        access: ACCESS.admin,
+        handle: ({ viewer }) => ownership.destroy(viewer),
+      },
+      {
+        method: 'POST',
+        path: '/productions/:productionId/transfer',
+        access: ACCESS.admin,
+        body: z.object({ userId: id }),
+        handle: (call) =>
+          sync.writeFor(call, { kind: 'productions', evenIfArchived: true }, (change) =>
+            ownership.transfer(change, call.body.userId)
+          ),
+      },
+      {
+        method: 'POST',
+        path: '/productions/:productionId/invite-code',
+        access: ACCESS.admin,
+        handle: (call) => sync.writeFor(call, { kind: 'productions' }, renewInviteCode),
       },
     ],
   };

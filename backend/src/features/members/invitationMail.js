@@ -1,0 +1,25 @@
+import { departmentNames } from '@wingcall/rules/departments.js';
+import { ROLE_NAMES } from '@wingcall/rules/roles.js';
+import { html, mailPage } from '../../services/mailLayout.js';
+
+/** The same words go to every address, whether or not it has an account. */
+export function invitationMail({ production, invited, inviterName, link }) {
+  const lead = `${inviterName || 'An admin'} has invited you to join ${production.name} on Wingcall, where the company keeps its calls, notes, script and cues.`;
+  const parts = [
+    ROLE_NAMES[invited.role],
+    ...departmentNames(production.departments, invited.departments),
+    invited.title,
+  ];
+  const part = `You would join as: ${[...new Set(parts)].filter(Boolean).join(' · ')}`;
+  const advice = `Sign in with ${invited.email} to accept. If you did not expect this, ignore it.`;
+
+  const body = html`<p>${lead}</p>
+    <p>${part}</p>
+    <p><a href="${link}" style="color:#6200ee;font-weight:700">Open the invitation</a></p>
+    <p style="color:#475569;font-size:14px">${advice}</p>`;
+  return {
+    subject: `Join ${production.name} on Wingcall`,
+    text: `${[lead, part, link, advice].join('\n\n')}\n`,
+    html: mailPage({ heading: production.name, body }),
+  };
+}

@@ -1,0 +1,45 @@
+import { addDays, dateInZone, formatInZone, timeInZone } from '../zones.js';
+
+const DAY = 'ddd D MMM';
+
+/** "Today", "Tomorrow" or "Yesterday", and undefined for any other date. */
+export const nearDayName = (date, today) =>
+  ({ [today]: 'Today', [addDays(today, 1)]: 'Tomorrow', [addDays(today, -1)]: 'Yesterday' })[date];
+
+/** A date by a dayjs pattern, with its year unless that is today's. */
+export const formatDay = (date, today, pattern = DAY) =>
+  formatInZone(date, 'UTC', date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} YYYY`);
+
+/** "Today, 18:00" or "Fri 12 Mar, 18:00". */
+export function callStart({ at }, zone, now) {
+  const [date, today] = [dateInZone(at, zone), dateInZone(now, zone)];
+  return `${nearDayName(date, today) ?? formatDay(date, today)}, ${timeInZone(at, zone)}`;
+}
+
+export const callHours = ({ at, endsAt }, zone) =>
+  endsAt ? `${timeInZone(at, zone)}–${timeInZone(endsAt, zone)}` : timeInZone(at, zone);
+
+/** "Fri 12 Mar 2027, 18:00–19:30". */
+export const callWhen = (call, zone) =>
+  `${formatInZone(call.at, zone, `${DAY} YYYY`)}, ${callHours(call, zone)}`;
+
+/** "Moved from 18:30", "New place", or '' for a call that is when and where it always was. */
+export function movedLabel({ at, previous }, zone) {
+  if (!previous.at) return previous.place ? 'New place' : '';
+  const isSameDay = dateInZone(previous.at, zone) === dateInZone(at, zone);
+  return `Moved from ${formatInZone(previous.at, zone, isSameDay ? 'HH:mm' : DAY)}`;
+}
+
+/** A call as `{ label, value }` lines. Those that differ from `earlier` also have `was`. */
+export function callLines(call, earlier, zone) {
+  const wordsOf = (details) => ({
+    What: details.title,
+    When: callWhen(details, zone),
+    Where: details.place,
+    Note: details.note,
+  });
+  const before = wordsOf(earlier ?? call);
+  return Object.entries(wordsOf(call))
+    .map(([label, value]) => ({ label, value, was: before[label] === value ? '' : before[label] }))
+    .filter(({ value, was }) => value || was);
+}
