@@ -1,1 +1,1 @@
-export const COMPANY_ROUTES = { tab: 'Company' };
+export const COMPANY_ROUTES = { tab: 'Company', calls: 'CallTimes', call: 'Call' };

@@ -1,1 +1,1 @@
-export const MEMBER_ROUTES = { list: 'Members' };
+export const MEMBER_ROUTES = { list: 'Members', invite: 'Invite', departments: 'Departments' };

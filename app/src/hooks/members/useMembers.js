@@ -1,6 +1,6 @@
 import { isActive } from '@wingcall/rules/company/members.js';
 import { memoByIdentity } from '../../utils/tableViews.js';
-import { useTable } from '../useProduction.js';
+import { useRowsWhere, useTable } from '../useProduction.js';
 
 const activeByName = memoByIdentity((table) =>
   [...table.values()].filter(isActive).sort((a, b) => a.displayName.localeCompare(b.displayName))
@@ -8,3 +8,6 @@ const activeByName = memoByIdentity((table) =>
 
 /** The people who are in the production now, by name. */
 export const useMembers = () => activeByName(useTable('members'));
+
+/** Email invitations that wait. Only editors have them. */
+export const useInvited = () => useRowsWhere('members', 'status', 'invited');

@@ -3,6 +3,7 @@ import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import Archive from 'lucide-react-native/icons/archive';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Drama from 'lucide-react-native/icons/drama';
+import MailOpen from 'lucide-react-native/icons/mail-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {
@@ -18,6 +19,7 @@ import {
 } from '../../components/kit/index.js';
 import AccountButton from '../../components/shell/AccountButton.js';
 import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
+import { useInvitations } from '../../hooks/members/useInvitations.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useStore } from '../../hooks/useStore.js';
 import { dateRange, dotted } from '../../utils/wording.js';
@@ -42,10 +44,12 @@ function ProductionRow({ listed }) {
   );
 }
 
-/** The productions that a person is in, with Create and Join. */
+/** The productions that a person is in or is invited to, with Create and Join. */
 export default function ProductionsScreen() {
   const navigator = useNavigator();
   const { productions, failure, refresh } = useStore('directory');
+  const invitations = useInvitations();
+  const rowCount = productions && productions.length + invitations.length;
   const actions = (
     <>
       <Button
@@ -80,7 +84,7 @@ export default function ProductionsScreen() {
           <Button title="Retry" onPress={refresh} />
         </EmptyState>
       )}
-      {productions?.length === 0 && (
+      {rowCount === 0 && (
         <EmptyState
           icon={Drama}
           title="Create or join a production"
@@ -89,8 +93,22 @@ export default function ProductionsScreen() {
           {actions}
         </EmptyState>
       )}
-      {productions?.length > 0 && (
+      {rowCount > 0 && (
         <Scroll gap="sm" footer={<Stack row>{actions}</Stack>}>
+          {invitations.map(({ id, name, role }) => (
+            <Row
+              key={id}
+              isSelected
+              icon={MailOpen}
+              tone="accent"
+              title={name}
+              onPress={() => navigator.open(PRODUCTION_ROUTES.invitation, { invitationId: id })}
+            >
+              <Text variant="small" tone="soft">
+                {dotted('You are invited', ROLE_NAMES[role])}
+              </Text>
+            </Row>
+          ))}
           {[...productions]
             .reverse()
             .sort((a, b) => a.archived - b.archived)

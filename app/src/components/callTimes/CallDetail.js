@@ -1,0 +1,94 @@
+import {
+  callHours,
+  formatDay,
+  movedLabel,
+  nearDayName,
+} from '@wingcall/rules/company/callWording.js';
+import { isEditor } from '@wingcall/rules/roles.js';
+import { MINUTE_MS } from '@wingcall/rules/time.js';
+import { dateInZone, zoneNameIfForeign } from '@wingcall/rules/zones.js';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import StickyNote from 'lucide-react-native/icons/sticky-note';
+import Users from 'lucide-react-native/icons/users';
+import { StyleSheet } from 'react-native';
+import { useNow } from '../../hooks/useNow.js';
+import { useAbilities, useProduction, useTable, useViewer } from '../../hooks/useProduction.js';
+import { dotted } from '../../utils/wording.js';
+import { Card, Chip, HeroCard, Icon, Scroll, Stack, Text } from '../kit/index.js';
+import CallActions from './CallActions.js';
+import { callAudience } from './callAudience.js';
+import CallRoll from './CallRoll.js';
+import ConfirmButton from './ConfirmButton.js';
+import OverlapBanner from './OverlapBanner.js';
+
+function Fact({ icon, text, was }) {
+  if (!text) return null;
+  return (
+    <Stack row gap="gap" style={styles.fact}>
+      <Icon icon={icon} tone="muted" />
+      <Stack grow gap="none">
+        <Text selectable>{text}</Text>
+        {Boolean(was) && <Text variant="small" tone="warning">{`Was ${was}`}</Text>}
+      </Stack>
+    </Stack>
+  );
+}
+
+/** Everything about one call, with Confirm for those called and the roll for those who schedule. */
+export default function CallDetail({ call, onDeleted }) {
+  const viewer = useViewer();
+  const { timeZone, departments } = useProduction();
+  const members = useTable('members');
+  const { canEdit } = useAbilities();
+  const now = useNow(MINUTE_MS);
+
+  const [date, today] = [dateInZone(call.at, timeZone), dateInZone(now, timeZone)];
+  const flag = call.isCancelled ? 'Cancelled' : movedLabel(call, timeZone);
+  const aside = dotted(
+    zoneNameIfForeign(call.at, timeZone),
+    call.endsAt && dateInZone(call.endsAt, timeZone) !== date && 'Ends after midnight'
+  );
+
+  return (
+    <Scroll footer={canEdit && <CallActions call={call} onDeleted={onDeleted} />}>
+      <HeroCard>
+        <Stack row wrap style={styles.apart}>
+          <Text variant="label" tone="soft">
+            {dotted(nearDayName(date, today), formatDay(date, today))}
+          </Text>
+          {Boolean(flag) && <Chip title={flag} tone={call.isCancelled ? 'danger' : 'warning'} />}
+        </Stack>
+        <Text variant="title" style={call.isCancelled && styles.struck}>
+          {callHours(call, timeZone)}
+        </Text>
+        {Boolean(aside) && (
+          <Text variant="small" tone="soft">
+            {aside}
+          </Text>
+        )}
+        <Stack row wrap>
+          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
+            {call.title}
+          </Text>
+          <ConfirmButton compact call={call} now={now} />
+        </Stack>
+      </HeroCard>
+      <Card>
+        <Stack gap="gap">
+          <Fact icon={MapPin} text={call.place} was={call.previous.place} />
+          <Fact icon={Users} text={callAudience(call, departments, members)} />
+          <Fact icon={StickyNote} text={call.note} />
+        </Stack>
+      </Card>
+      <OverlapBanner call={call} />
+      {isEditor(viewer) && !call.isCancelled && <CallRoll call={call} />}
+    </Scroll>
+  );
+}
+
+const styles = StyleSheet.create({
+  apart: { justifyContent: 'space-between' },
+  struck: { textDecorationLine: 'line-through' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  fact: { alignItems: 'flex-start' },
+});

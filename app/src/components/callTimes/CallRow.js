@@ -1,0 +1,78 @@
+import { hasConfirmed, isCalled, isOver } from '@wingcall/rules/company/calls.js';
+import { movedLabel } from '@wingcall/rules/company/callWording.js';
+import { isEditor } from '@wingcall/rules/roles.js';
+import { timeInZone } from '@wingcall/rules/zones.js';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { StyleSheet, View } from 'react-native';
+import { useOverlaps } from '../../hooks/callTimes/useCalls.js';
+import { useRoll } from '../../hooks/callTimes/useRoll.js';
+import { useProduction, useTable, useViewer } from '../../hooks/useProduction.js';
+import { dotted } from '../../utils/wording.js';
+import { Chip, Row, Stack, Text } from '../kit/index.js';
+import { callAudience } from './callAudience.js';
+
+function useChips(call, now) {
+  const viewer = useViewer();
+  const { timeZone } = useProduction();
+  const overlaps = useOverlaps(call);
+  const { confirmed, waiting } = useRoll(call);
+
+  if (call.isCancelled) return [{ title: 'Cancelled', tone: 'danger' }];
+  if (isOver(call, now)) return [];
+  const isMine = isCalled(call, viewer);
+  const moved = movedLabel(call, timeZone);
+  const count = `${confirmed.length} of ${confirmed.length + waiting.length} confirmed`;
+  const standing = isEditor(viewer)
+    ? { title: count, tone: waiting.length > 0 ? 'soft' : 'live' }
+    : isMine && hasConfirmed(call, viewer) && { title: 'Confirmed', tone: 'live', icon: Check };
+  return [
+    isMine && !hasConfirmed(call, viewer) && { title: 'Please confirm', tone: 'sound' },
+    standing,
+    moved && { title: moved, tone: 'warning' },
+    overlaps.length > 0 && { title: 'Overlap', tone: 'danger', icon: TriangleAlert },
+  ].filter(Boolean);
+}
+
+/** One call in the calendar list. */
+export default function CallRow({ call, now, isSelected, onPress }) {
+  const { timeZone, departments } = useProduction();
+  const members = useTable('members');
+  const chips = useChips(call, now);
+  const isSpent = call.isCancelled || isOver(call, now);
+
+  return (
+    <Row
+      title={call.title}
+      subtitle={dotted(call.place, callAudience(call, departments, members))}
+      isSelected={isSelected}
+      onPress={onPress}
+      leading={
+        <View style={styles.hours}>
+          <Text bold tone={isSpent ? 'muted' : 'title'} style={call.isCancelled && styles.struck}>
+            {timeInZone(call.at, timeZone)}
+          </Text>
+          {call.endsAt && (
+            <Text variant="small" tone="muted">
+              {timeInZone(call.endsAt, timeZone)}
+            </Text>
+          )}
+        </View>
+      }
+    >
+      {chips.length > 0 && (
+        <Stack row wrap gap="xs" style={styles.chips}>
+          {chips.map((chip) => (
+            <Chip key={chip.title} {...chip} />
+          ))}
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { alignSelf: 'flex-start' },
+  struck: { textDecorationLine: 'line-through' },
+  chips: { marginTop: 6 },
+});

@@ -1,0 +1,70 @@
+import { hasConfirmed } from '@wingcall/rules/company/calls.js';
+import { callStart, movedLabel } from '@wingcall/rules/company/callWording.js';
+import { zoneNameIfForeign } from '@wingcall/rules/zones.js';
+import { StyleSheet } from 'react-native';
+import { COMPANY_ROUTES } from '../../constants/routes/company.js';
+import { SIZE, SPACE } from '../../constants/tokens.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useAbilities, useProduction, useViewer } from '../../hooks/useProduction.js';
+import { dotted } from '../../utils/wording.js';
+import ConfirmButton from '../callTimes/ConfirmButton.js';
+import { Chip, HeroCard, Stack, Text, Touch } from '../kit/index.js';
+
+/** The answer to "when am I called?". `call` is undefined when nothing lies ahead. */
+export default function NextCallCard({ call, now }) {
+  const navigator = useNavigator();
+  const { timeZone } = useProduction();
+  const viewer = useViewer();
+  const { canEdit } = useAbilities();
+  const label = (
+    <Text variant="label" tone="soft">
+      Your next call
+    </Text>
+  );
+
+  if (!call)
+    return (
+      <HeroCard>
+        {label}
+        <Text variant="title">You are not called</Text>
+        <Text variant="small" tone="soft">
+          {canEdit
+            ? 'Schedule rehearsals and performances in Call times.'
+            : 'A call shows here as soon as your stage manager sets it.'}
+        </Text>
+      </HeroCard>
+    );
+
+  const moved = !hasConfirmed(call, viewer) && movedLabel(call, timeZone);
+  const zone = zoneNameIfForeign(call.at, timeZone);
+  return (
+    <HeroCard>
+      <Touch
+        onPress={() => navigator.open(COMPANY_ROUTES.call, { callId: call.id })}
+        style={styles.when}
+      >
+        <Stack row wrap style={styles.apart}>
+          {label}
+          {Boolean(moved) && <Chip tone="warning" title={moved} />}
+        </Stack>
+        <Text variant="title">
+          {callStart(call, timeZone, now)}
+          {Boolean(zone) && <Text variant="small" tone="soft">{` ${zone}`}</Text>}
+        </Text>
+      </Touch>
+      <Stack row wrap style={styles.foot}>
+        <Text tone="soft" numberOfLines={4} style={styles.what}>
+          {dotted(call.title, call.place)}
+        </Text>
+        <ConfirmButton compact call={call} now={now} />
+      </Stack>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  when: { gap: SPACE.xs },
+  apart: { justifyContent: 'space-between' },
+  foot: { minHeight: SIZE.target },
+  what: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+});

@@ -1,0 +1,52 @@
+import {
+  blankCallForm,
+  callForm,
+  callToForm,
+  formToCalls,
+  reviseCall,
+} from '@wingcall/rules/company/callForm.js';
+import { callStart } from '@wingcall/rules/company/callWording.js';
+import { addDays } from '@wingcall/rules/zones.js';
+import { useDraftForm } from '../useDraftForm.js';
+import { useEditor, useProduction } from '../useProduction.js';
+import { useFeedback, useServices } from '../useStore.js';
+import { useLaterWeeks } from './useCalls.js';
+
+const onNextDay = (values) => ({ ...values, date: addDays(values.date, 1) });
+
+/** The form that edits `call`, copies `original`, or with neither makes a new call on `day`. */
+export function useCallForm({ call, original, day, onSaved }) {
+  const editor = useEditor();
+  const { timeZone, endDate } = useProduction();
+  const { newId, clock } = useServices();
+  const { say } = useFeedback();
+  const laterWeeks = useLaterWeeks(call);
+
+  function startingValues() {
+    if (call) return callToForm(call, timeZone);
+    return original ? onNextDay(callToForm(original, timeZone)) : blankCallForm(day);
+  }
+
+  async function create(values) {
+    const calls = formToCalls(values, timeZone);
+    const seriesId = calls.length > 1 ? newId() : null;
+    for (const each of calls) await editor.create('call-times', { ...each, seriesId });
+    const start = callStart(calls[0], timeZone, clock.now());
+    say(seriesId ? `Added ${calls.length} weekly calls` : `Call added: ${start}`);
+  }
+
+  async function revise(saved, row) {
+    const forms = { opened: callToForm(row, timeZone), saved };
+    for (const each of [row, ...(saved.laterToo ? laterWeeks : [])])
+      await editor.update('call-times', each, reviseCall(each, forms, timeZone));
+  }
+
+  const form = useDraftForm({
+    name: original ? `call-copy:${original.id}` : `call:${call?.id ?? 'new'}`,
+    schema: callForm,
+    row: call,
+    defaultValues: { ...startingValues(), until: endDate },
+    onSubmit: (values, row) => (row ? revise(values, row) : create(values)).then(onSaved),
+  });
+  return { ...form, laterWeeks };
+}

@@ -1,0 +1,50 @@
+import { outlookFor, overlapsOf } from '@wingcall/rules/company/calls.js';
+import { isEditor } from '@wingcall/rules/roles.js';
+import { MINUTE_MS } from '@wingcall/rules/time.js';
+import { useMemo } from 'react';
+import { memoByIdentity } from '../../utils/tableViews.js';
+import { useMembers } from '../members/useMembers.js';
+import { useAction } from '../useAction.js';
+import { useNow } from '../useNow.js';
+import { useEditor, useTable, useViewer } from '../useProduction.js';
+
+const byStart = (a, b) => ((a.at === b.at ? a.id < b.id : a.at < b.at) ? -1 : 1);
+const inTimeOrder = memoByIdentity((table) => [...table.values()].sort(byStart));
+
+export const useCalls = () => inTimeOrder(useTable('call-times'));
+
+/** `outlookFor` the signed-in person, with the `now` that it holds for. */
+export function useOutlook() {
+  const viewer = useViewer();
+  const calls = useCalls();
+  const now = useNow(MINUTE_MS);
+  return useMemo(() => ({ ...outlookFor(viewer, calls, now), now }), [viewer, calls, now]);
+}
+
+/** Those who schedule see everyone's overlaps, and others their own. */
+export function useOverlaps(call) {
+  const viewer = useViewer();
+  const members = useMembers();
+  const calls = useCalls();
+  return useMemo(
+    () => (call ? overlapsOf(call, calls, isEditor(viewer) ? members : [viewer]) : []),
+    [call, calls, members, viewer]
+  );
+}
+
+/** `confirmCalls(calls)` works offline. It names each version seen, so a later change asks again. */
+export function useConfirmCalls() {
+  const editor = useEditor();
+  const [confirmCalls] = useAction(async (calls) => {
+    for (const call of calls)
+      await editor.update('call-times', call, { confirmVersion: call.version });
+  });
+  return confirmCalls;
+}
+
+/** The calls that follow this one in its weekly run. */
+export function useLaterWeeks(call) {
+  const calls = useCalls();
+  if (!call?.seriesId) return [];
+  return calls.filter(({ seriesId, at }) => seriesId === call.seriesId && at > call.at);
+}

@@ -1,0 +1,137 @@
+import { isCalled, isOver } from '@wingcall/rules/company/calls.js';
+import { isEditor } from '@wingcall/rules/roles.js';
+import { addDays, dateInZone, instantInZone } from '@wingcall/rules/zones.js';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarSync from 'lucide-react-native/icons/calendar-sync';
+import CheckCheck from 'lucide-react-native/icons/check-check';
+import Plus from 'lucide-react-native/icons/plus';
+import { useMemo, useState } from 'react';
+import CalendarFeedSheet from '../../components/callTimes/CalendarFeedSheet.js';
+import CallDetail from '../../components/callTimes/CallDetail.js';
+import CallList from '../../components/callTimes/CallList.js';
+import CallSheet from '../../components/callTimes/CallSheet.js';
+import WeekStrip from '../../components/callTimes/WeekStrip.js';
+import {
+  Button,
+  EmptyState,
+  Header,
+  IconButton,
+  Screen,
+  Segments,
+  Stack,
+  TwoPane,
+} from '../../components/kit/index.js';
+import { COMPANY_ROUTES } from '../../constants/routes/company.js';
+import { useCalls, useConfirmCalls, useOutlook } from '../../hooks/callTimes/useCalls.js';
+import { useDraft } from '../../hooks/useKept.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useAbilities, useProduction, useViewer } from '../../hooks/useProduction.js';
+
+const SCOPES = [
+  { value: 'mine', label: 'Mine' },
+  { value: 'everyone', label: 'Everyone' },
+];
+
+/** The calendar of calls from a chosen day on, with the chosen call beside it on a wide screen. */
+export default function CallTimesScreen({ route, navigation }) {
+  const navigator = useNavigator();
+  const viewer = useViewer();
+  const { timeZone } = useProduction();
+  const { canEdit, canWrite } = useAbilities();
+  const { isWide } = useLayout();
+  const { now, unconfirmed } = useOutlook();
+  const confirmCalls = useConfirmCalls();
+  const all = useCalls();
+  const [scope, setScope] = useDraft('calls-scope', isEditor(viewer) ? 'everyone' : 'mine');
+  const [chosenDay, setChosenDay] = useState(null);
+  const [sheet, setSheet] = useState(null);
+
+  const today = dateInZone(now, timeZone);
+  const day = chosenDay ?? today;
+  const startOf = (date) => instantInZone(date, '00:00', timeZone);
+  const from = startOf(day);
+  const inScope = useMemo(
+    () => (scope === 'mine' ? all.filter((call) => isCalled(call, viewer)) : all),
+    [all, scope, viewer]
+  );
+  const calls = useMemo(() => inScope.filter(({ at }) => at >= from), [inScope, from]);
+  const chosen =
+    isWide &&
+    (calls.find(({ id }) => id === route.params?.callId) ??
+      calls.find((call) => chosenDay || !isOver(call, now)) ??
+      calls[0]);
+
+  function hasCalls(date) {
+    const [start, end] = [startOf(date), startOf(addDays(date, 1))];
+    return inScope.some(({ at }) => at >= start && at < end);
+  }
+
+  function handleOpen({ id }) {
+    if (isWide) navigation.setParams({ callId: id });
+    else navigator.open(COMPANY_ROUTES.call, { callId: id });
+  }
+
+  const top = (
+    <Stack>
+      <Segments options={SCOPES} value={scope} onChange={setScope} />
+      <WeekStrip
+        day={day}
+        today={today}
+        hasCalls={hasCalls}
+        onChange={(date) => setChosenDay(date === today ? null : date)}
+      />
+      {canWrite && !chosenDay && unconfirmed.length > 1 && (
+        <Button
+          compact
+          kind="secondary"
+          icon={CheckCheck}
+          title={`Confirm all ${unconfirmed.length} in the week ahead`}
+          onPress={() => confirmCalls(unconfirmed)}
+        />
+      )}
+    </Stack>
+  );
+  const empty = (
+    <EmptyState
+      icon={CalendarClock}
+      title={scope === 'mine' ? 'No calls ahead for you' : 'No calls ahead'}
+      message={
+        canEdit
+          ? 'Say who is needed, when and where. They are told, and asked to confirm.'
+          : 'You will be told when your stage manager sets one.'
+      }
+    >
+      {canEdit && <Button icon={Plus} title="Add a call" onPress={() => setSheet('new')} />}
+    </EmptyState>
+  );
+
+  return (
+    <Screen fullWidth={Boolean(chosen)}>
+      <Header title="Call times" onBack={navigator.back}>
+        <IconButton icon={CalendarSync} label="Calendar feed" onPress={() => setSheet('feed')} />
+        {canEdit && (
+          <Button
+            compact
+            icon={Plus}
+            title="Call"
+            label="New call"
+            onPress={() => setSheet('new')}
+          />
+        )}
+      </Header>
+      <TwoPane detail={chosen && <CallDetail key={chosen.id} call={chosen} />}>
+        <CallList
+          calls={calls}
+          now={now}
+          selectedId={chosen?.id}
+          onOpen={handleOpen}
+          ListHeaderComponent={top}
+          ListEmptyComponent={empty}
+        />
+      </TwoPane>
+      {sheet === 'new' && <CallSheet day={day} onClose={() => setSheet(null)} />}
+      {sheet === 'feed' && <CalendarFeedSheet onClose={() => setSheet(null)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,73 @@
+import { callStart } from '@wingcall/rules/company/callWording.js';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Settings from 'lucide-react-native/icons/settings';
+import Users from 'lucide-react-native/icons/users';
+import NextCallCard from '../../components/company/NextCallCard.js';
+import { Badge, Banner, IconButton, Row, Screen, Scroll } from '../../components/kit/index.js';
+import NotesEntry from '../../components/notes/NotesEntry.js';
+import AccountButton from '../../components/shell/AccountButton.js';
+import TabHeader from '../../components/shell/TabHeader.js';
+import { COMPANY_ROUTES } from '../../constants/routes/company.js';
+import { MEMBER_ROUTES } from '../../constants/routes/members.js';
+import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
+import { useOutlook } from '../../hooks/callTimes/useCalls.js';
+import { useMembers } from '../../hooks/members/useMembers.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useProduction } from '../../hooks/useProduction.js';
+import { countOf, dotted } from '../../utils/wording.js';
+
+const MOST_CANCELLED_SHOWN = 3;
+
+/** The Company tab: the viewer's next call, and what else waits for them. */
+export default function CompanyScreen() {
+  const navigator = useNavigator();
+  const { timeZone } = useProduction();
+  const { next, soon, cancelled, unconfirmed, now } = useOutlook();
+  const members = useMembers();
+
+  return (
+    <Screen>
+      <TabHeader title="Company">
+        <IconButton
+          icon={Settings}
+          label="Production settings"
+          onPress={() => navigator.open(PRODUCTION_ROUTES.settings)}
+        />
+        <AccountButton />
+      </TabHeader>
+      <Scroll gap="sm">
+        <NextCallCard call={next} now={now} />
+        {cancelled.length > 0 && (
+          <Banner
+            icon={CalendarX}
+            tone="danger"
+            title={`${countOf(cancelled.length, 'call')} cancelled`}
+            message={cancelled
+              .slice(0, MOST_CANCELLED_SHOWN)
+              .map((call) => dotted(callStart(call, timeZone, now), call.title))
+              .join('\n')}
+          />
+        )}
+        <Row
+          icon={CalendarClock}
+          title="Call times"
+          subtitle={dotted(
+            `${soon.length || 'None'} in the week ahead`,
+            unconfirmed.length > 0 && `${unconfirmed.length} to confirm`
+          )}
+          trailing={<Badge count={unconfirmed.length} />}
+          onPress={() => navigator.open(COMPANY_ROUTES.calls)}
+        />
+        <NotesEntry />
+        <Row
+          icon={Users}
+          tone="accent"
+          title="Members"
+          subtitle={members.length > 1 ? `${members.length} people` : 'Only you so far'}
+          onPress={() => navigator.open(MEMBER_ROUTES.list)}
+        />
+      </Scroll>
+    </Screen>
+  );
+}

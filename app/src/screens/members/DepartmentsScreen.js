@@ -1,0 +1,61 @@
+import Plus from 'lucide-react-native/icons/plus';
+import Shapes from 'lucide-react-native/icons/shapes';
+import { useState } from 'react';
+import {
+  Avatar,
+  Button,
+  Chip,
+  EmptyState,
+  Header,
+  Row,
+  Screen,
+  Scroll,
+} from '../../components/kit/index.js';
+import DepartmentSheet from '../../components/members/DepartmentSheet.js';
+import { useMembers } from '../../hooks/members/useMembers.js';
+import { useNavigator } from '../../hooks/useNavigator.js';
+import { useAbilities, useDepartments } from '../../hooks/useProduction.js';
+import { countOf } from '../../utils/wording.js';
+
+/** A production's departments, which admins add, rename and remove. */
+export default function DepartmentsScreen() {
+  const navigator = useNavigator();
+  const departments = useDepartments();
+  const members = useMembers();
+  const { canAdminister } = useAbilities();
+  const [editing, setEditing] = useState(null);
+
+  const sizeOf = ({ key }) => members.filter((member) => member.departments.includes(key)).length;
+  const add = canAdminister && (
+    <Button icon={Plus} title="New department" onPress={() => setEditing({})} />
+  );
+
+  return (
+    <Screen>
+      <Header title="Departments" onBack={navigator.back} />
+      {departments.length > 0 ? (
+        <Scroll gap="sm" footer={add}>
+          {departments.map((department) => (
+            <Row
+              key={department.key}
+              leading={<Avatar name={department.name} />}
+              title={department.name}
+              subtitle={countOf(sizeOf(department), 'person', 'people')}
+              trailing={Boolean(department.prefix) && <Chip title={department.prefix} />}
+              onPress={canAdminister ? () => setEditing({ department }) : undefined}
+            />
+          ))}
+        </Scroll>
+      ) : (
+        <EmptyState
+          icon={Shapes}
+          title="No departments"
+          message="A department gathers people for cues, calls, notes and chat."
+        >
+          {add}
+        </EmptyState>
+      )}
+      {editing && <DepartmentSheet {...editing} onClose={() => setEditing(null)} />}
+    </Screen>
+  );
+}
