@@ -1,1 +1,6 @@
-export const CHAT_ROUTES = { tab: 'Chat', blocked: 'BlockedPeople' };
+export const CHAT_ROUTES = {
+  tab: 'Chat',
+  room: 'ChatRoom',
+  moderation: 'Moderation',
+  blocked: 'BlockedPeople',
+};

@@ -1,0 +1,47 @@
+import { Image } from 'expo-image';
+import Picture from 'lucide-react-native/icons/image';
+import ImageOff from 'lucide-react-native/icons/image-off';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { fade, RADIUS } from '../../constants/tokens.js';
+import { createStyles } from '../../contexts/PaletteContext.js';
+import { useMedia } from '../../hooks/files/useMediaAddress.js';
+import { useIsOffline } from '../../hooks/useStore.js';
+import { Icon } from '../kit/index.js';
+
+/** A chat photo in a frame of fixed size. It is never cached on disk, where a removal could not reach it. */
+export default function Photo({ fileId, thumbnail = false, style }) {
+  const styles = useStyles();
+  const { address, failure } = useMedia(fileId, { thumbnail });
+  const [failedAttempt, setFailedAttempt] = useState(null);
+  // Regaining the connection makes it a new attempt.
+  const attempt = `${address} ${useIsOffline()}`;
+  const hasFailed = Boolean(failure) || failedAttempt === attempt;
+
+  return (
+    <View style={[styles.frame, style]}>
+      <Icon icon={hasFailed ? ImageOff : Picture} tone="muted" size={28} />
+      {address && !hasFailed && (
+        <Image
+          source={{ uri: address }}
+          recyclingKey={fileId}
+          cachePolicy="memory"
+          contentFit={thumbnail ? 'cover' : 'contain'}
+          accessibilityLabel="Photo"
+          onError={() => setFailedAttempt(attempt)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles((palette) => ({
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: RADIUS.md,
+    backgroundColor: fade(palette.black, 0.35),
+  },
+}));
