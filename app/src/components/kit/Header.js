@@ -10,13 +10,16 @@ import Stack from './Stack.js';
 import Text from './Text.js';
 import Touch from './Touch.js';
 
+const LONG_TITLE_CHARS = 14;
+
 /**
  * A screen's own header, with its buttons as children. With `onBack` it is the compact form.
  * `eyebrow` is `{ title, label, onPress }`: the line above the title, which makes both a button.
  */
 export default function Header({ title, subtitle, eyebrow, onBack, children }) {
   const styles = useStyles();
-  const { isShort } = useLayout();
+  const { isShort, isWide } = useLayout();
+  const isLong = !isWide && title.length > LONG_TITLE_CHARS;
 
   return (
     <View style={[styles.header, isShort && styles.short]}>
@@ -32,9 +35,9 @@ export default function Header({ title, subtitle, eyebrow, onBack, children }) {
         )}
         <Text
           role="heading"
-          variant={onBack || isShort ? 'heading' : 'title'}
+          variant={onBack || isShort || isLong ? 'heading' : 'title'}
           tone="title"
-          numberOfLines={1}
+          numberOfLines={isLong && !isShort ? 2 : 1}
           maxFontSizeMultiplier={1.5}
         >
           {title}

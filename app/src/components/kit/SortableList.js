@@ -1,3 +1,4 @@
+import { useImperativeHandle } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
@@ -12,6 +13,7 @@ import { useListDrag } from './useListDrag.js';
  * moves, so the list stays virtual. `onMove(item, after)` gets no `after` for the top.
  */
 export default function SortableList({
+  ref,
   data,
   renderRow,
   renderAbove,
@@ -25,6 +27,7 @@ export default function SortableList({
     canDrag,
     onMove,
   });
+  useImperativeHandle(ref, () => listRef.current);
   const ghostPlace = useAnimatedStyle(() => ({ transform: [{ translateY: ghostY.get() }] }));
   const markerPlace = useAnimatedStyle(() => ({ transform: [{ translateY: markerY.get() }] }));
 

@@ -155,11 +155,16 @@ export function createOutboxStore({
       start() {
         isRunning = true;
         get().flush();
-        return together(socket.on('open', get().retryNow), network.onMaybeBack(get().flush), () => {
-          isRunning = false;
-          inFlight?.abort();
-          clearTimeout(retryTimer);
-        });
+        return together(
+          replicas.subscribe(dropConfirmed),
+          socket.on('open', get().retryNow),
+          network.onMaybeBack(get().flush),
+          () => {
+            isRunning = false;
+            inFlight?.abort();
+            clearTimeout(retryTimer);
+          }
+        );
       },
 
       /** Resolves once `{ productionId, verb, kind, rowId, body?, row?, baseSeq? }` is on disk. */
@@ -177,6 +182,12 @@ export function createOutboxStore({
 
       /** Does not wait for a request that may be stuck on a dead link. */
       retryNow() {
+        // A restored server may never reach these cursors. Asking again is harmless.
+        set({
+          waiting: get().waiting.map((entry) =>
+            entry.cursor ? { ...entry, cursor: null } : entry
+          ),
+        });
         inFlight?.abort();
         return get().flush();
       },
