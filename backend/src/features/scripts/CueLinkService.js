@@ -91,12 +91,12 @@ export function createCueLinkService({ database }) {
         ({ before, row }) => beatCalledBy(before) !== beatCalledBy(row)
       );
       const loosened = pairs.filter(({ before, row }) => before?.detached !== row.detached);
-      const followedCard = ({ before, row }) =>
-        beatCalledBy(before) && row.cardId && row.cardId === before.cardId;
+      // A link that comes over from another beat does not displace this one's line.
+      const fresh = relinked.filter(({ before }) => !beatCalledBy(before));
       return chooseLines(
         change,
         [...relinked, ...loosened].flatMap(({ before, row }) => [before, row].map(beatCalledBy)),
-        { fresh: new Set(relinked.filter((pair) => !followedCard(pair)).map(({ row }) => row.id)) }
+        { fresh: new Set(fresh.map(({ row }) => row.id)) }
       );
     },
 

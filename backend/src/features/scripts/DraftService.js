@@ -23,10 +23,14 @@ export function createDraftService({ database, sync }, { versions, comparisons }
   const { BookPage, BookDraft, DraftMove } = database.models;
   const applying = new WeakSet();
 
-  async function currentVersion({ productionId, transaction }) {
-    const options = { attributes: PAGE_NAMES, order: ['order'], raw: true, transaction };
-    return bookVersionOf(await BookPage.findAll({ where: { productionId }, ...options }));
-  }
+  const pageNamesIn = ({ productionId, transaction }) =>
+    BookPage.findAll({
+      where: { productionId },
+      attributes: PAGE_NAMES,
+      order: ['order'],
+      raw: true,
+      transaction,
+    });
 
   /** Anchors that are loose already get another chance, from the Book as it was when they were not. */
   async function withSecondChances(scope, placeOf, targets) {
@@ -143,7 +147,7 @@ export function createDraftService({ database, sync }, { versions, comparisons }
       return outcomeFor(call.viewer, await sync.tables.anchors.select({ productionId })).answer;
     return sync.writeFor(call, {}, async (change) => {
       if (!isEditor(change.viewer)) throw new Refusal('forbidden');
-      if ((await currentVersion(change)) !== version) throw new Refusal('book_changed');
+      if (bookVersionOf(await pageNamesIn(change)) !== version) throw new Refusal('book_changed');
       const { moves, answer } = outcomeFor(change.viewer, await change.list('anchors'));
       await writePages(change, pages, targets);
       await adjustAnchors(change, moves);
@@ -157,14 +161,15 @@ export function createDraftService({ database, sync }, { versions, comparisons }
     isApplying: (change) => applying.has(change),
 
     async describe({ productionId }) {
-      const version = await currentVersion({ productionId });
+      const pages = await pageNamesIn({ productionId });
+      const version = bookVersionOf(pages);
       const draft = await BookDraft.findByPk(productionId, { raw: true });
       const lastDraft = draft && {
         ...pick(draft, ['authorId', 'createdAt']),
         isFirst: draft.pagesBefore.length === 0,
         isEditedSince: draft.version !== version,
       };
-      return { version, lastDraft };
+      return { version, sceneCount: pages.length, lastDraft };
     },
 
     /** Without a `baseVersion` a draft simply applies, so an edit that slips in means comparing again. */

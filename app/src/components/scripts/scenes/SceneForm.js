@@ -1,0 +1,85 @@
+import { pages } from '@wingcall/rules/book/resources.js';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE, TYPE } from '../../../constants/tokens.js';
+import { useSceneDraft } from '../../../hooks/scripts/useSceneDraft.js';
+import { useDraftForm } from '../../../hooks/useDraftForm.js';
+import { useLayout } from '../../../hooks/useLayout.js';
+import { useRow } from '../../../hooks/useProduction.js';
+import { Banner, Button, FormField, IconButton, Stack } from '../../kit/index.js';
+
+/** A scene's title and text. The text takes the room that is left, and scrolls by itself. */
+export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
+  const page = useRow('pages', pageId);
+  const { isShort } = useLayout();
+  const { name, draft } = useSceneDraft(pageId);
+  const [opened] = useState(draft?.row ?? page);
+  const form = useDraftForm({
+    name,
+    schema: pages.createSchema,
+    row: page,
+    defaultValues: { scene: page?.scene ?? '', text: page?.text ?? '' },
+    onSubmit: onSave,
+  });
+
+  const isOutdated = page && page.text !== opened.text && !form.isBusy;
+  return (
+    <Stack grow gap={isShort ? 'sm' : 'gap'} style={styles.form}>
+      {isOutdated && (
+        <Banner
+          message="Someone changed this scene meanwhile. Saving your text replaces theirs."
+          action={{ label: 'See theirs', run: onDiscard }}
+        />
+      )}
+      {opened && !page && (
+        <Banner
+          icon={TriangleAlert}
+          message="This scene was deleted. Saving adds it to the Book again."
+        />
+      )}
+      <FormField
+        form={form}
+        name="scene"
+        label="Scene title"
+        hideLabel={isShort}
+        placeholder="Act 1, Scene 1"
+        autoFocus={!opened}
+        onSubmit={() => form.setFocus('text')}
+      />
+      <FormField
+        multiline
+        form={form}
+        name="text"
+        label="Text"
+        hideLabel={isShort}
+        hint={!isShort && page && 'Cues and notes stay on their words when you save.'}
+        placeholder={'(Directions go in brackets.)\n\nNAME\nA speech goes under its speaker.'}
+        autoCorrect={false}
+        style={styles.fill}
+        inputStyle={styles.text}
+      />
+      <Stack row>
+        {page && (
+          <Button
+            kind="secondary"
+            icon={RotateCcw}
+            title="Versions"
+            label="Earlier versions"
+            onPress={onBrowse}
+          />
+        )}
+        {draft && <IconButton icon={X} label="Discard changes" onPress={onDiscard} />}
+        <Button title="Save" isBusy={form.isBusy} onPress={form.submit} style={styles.fill} />
+      </Stack>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  form: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.gap },
+  fill: { flex: 1 },
+  text: { ...TYPE.script, flex: 1, minHeight: 0 },
+});
