@@ -61,6 +61,7 @@ export const sql = `
     text text NOT NULL,
     "searchText" text NOT NULL,
     "fileId" uuid,
+    "fileMime" text,
     "replyToId" uuid,
     "mentionIds" uuid[] NOT NULL DEFAULT '{}',
     reactions jsonb NOT NULL DEFAULT '[]',

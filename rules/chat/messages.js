@@ -38,6 +38,7 @@ const OUTLINE = [
 export const NO_CONTENT = {
   text: '',
   fileId: null,
+  fileMime: null,
   quote: null,
   mentionIds: [],
   reactions: [],

@@ -16,6 +16,7 @@ export default (sequelize) =>
       text: DataTypes.TEXT,
       searchText: DataTypes.TEXT,
       fileId: DataTypes.UUID,
+      fileMime: DataTypes.TEXT,
       replyToId: DataTypes.UUID,
       mentionIds: DataTypes.ARRAY(DataTypes.UUID),
       reactions: DataTypes.JSONB,

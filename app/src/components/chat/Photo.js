@@ -5,18 +5,19 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fade, RADIUS } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
-import { useMedia } from '../../hooks/files/useMediaAddress.js';
+import { useMediaAddress } from '../../hooks/files/useMediaAddress.js';
 import { useIsOffline } from '../../hooks/useStore.js';
 import { Icon } from '../kit/index.js';
 
 /** A chat photo in a frame of fixed size. It is never cached on disk, where a removal could not reach it. */
 export default function Photo({ fileId, thumbnail = false, style }) {
   const styles = useStyles();
-  const { address, failure } = useMedia(fileId, { thumbnail });
+  const address = useMediaAddress(fileId, { thumbnail });
+  const isOffline = useIsOffline();
   const [failedAttempt, setFailedAttempt] = useState(null);
   // Regaining the connection makes it a new attempt.
-  const attempt = `${address} ${useIsOffline()}`;
-  const hasFailed = Boolean(failure) || failedAttempt === attempt;
+  const attempt = `${address} ${isOffline}`;
+  const hasFailed = address ? failedAttempt === attempt : isOffline;
 
   return (
     <View style={[styles.frame, style]}>

@@ -31,8 +31,10 @@ export function createReader({ chat, productionId, roomId }) {
       set({ stretch, target, visit: get().visit + 1, failure: null });
 
     function takeNews(news) {
-      if (news.reset && get().stretch.hasNewer) moveTo(latest(), THE_END);
-      else set({ stretch: withNews(get().stretch, news) });
+      const { stretch } = get();
+      const isInHistory = stretch.hasNewer || stretch.messages.length > CHAT_LIMITS.keptPerRoom;
+      if (news.reset && isInHistory) moveTo(latest(), THE_END);
+      else set({ stretch: withNews(stretch, news) });
     }
 
     async function grow(end, queryFor) {

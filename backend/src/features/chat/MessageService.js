@@ -65,11 +65,11 @@ export function createMessageService({ database, sync, clock }, { log, rooms, ph
           return shown(earlier, standing);
 
         assertMaySpeak(standing);
-        if (fileId) await photos.assertSendable(fileId, viewer, transaction);
         if (replyToId && (await log.find(replyToId, transaction))?.roomId !== roomId)
           throw refuseField('replyToId', 'The message that this answers is not in this room.');
         const message = await log.append(turn, {
-          ...{ id, roomId, replyToId, fileId, authorId: viewer.userId },
+          ...{ id, roomId, replyToId, authorId: viewer.userId },
+          ...(fileId && (await photos.attach(fileId, viewer, transaction))),
           ...(await wordsOf(text, standing.room, turn)),
           createdAt: new Date(clock.now()),
         });

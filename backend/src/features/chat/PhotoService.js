@@ -19,12 +19,14 @@ export function createPhotoService({ database, sync, clock }, { blocks }) {
   return {
     discard,
 
-    async assertSendable(fileId, { userId, productionId }, transaction) {
+    /** What a message stores of a photo, if this person may send it. */
+    async attach(fileId, { userId, productionId }, transaction) {
       const where = { id: fileId, productionId, uploadedBy: userId, purpose: 'chat' };
       const [file] = await sync.tables.files.select(where, transaction);
       if (!file || (await Message.count({ where: { fileId }, transaction })))
         throw refuseField('fileId', 'That photo cannot be sent. Add it again.');
       assertIsPhoto(file);
+      return { fileId, fileMime: file.mime };
     },
 
     async grants(viewer, file) {

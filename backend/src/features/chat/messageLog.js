@@ -3,7 +3,7 @@ import { Refusal } from '@wingcall/rules/errors.js';
 import { fold } from '@wingcall/rules/runsheets/search.js';
 
 const COLUMNS = `
-  id, "productionId", "roomId", "authorId", position, revision, state, text, "fileId",
+  id, "productionId", "roomId", "authorId", position, revision, state, text, "fileId", "fileMime",
   "mentionIds", reactions, "createdAt", "editedAt",
   (SELECT to_json(quoted) FROM messages quoted WHERE quoted.id = messages."replyToId") AS quote`;
 
