@@ -12,6 +12,15 @@ function checkIds(params) {
   }
 }
 
+/** The parser skips a request whose sender has gone. That must not pass for an empty edit. */
+function jsonBodyOf(request) {
+  const hasBody = request.get('content-length') > 0 || request.get('transfer-encoding');
+  if (hasBody && request.body === undefined) {
+    throw new Refusal('invalid', { message: 'Send the body as application/json.' });
+  }
+  return request.body ?? {};
+}
+
 /**
  * Mounts routes of the form `{ method, path, access, body?, query?, status?, handle }`.
  * `handle({ actor, viewer, params, body, query, request, response })` returns the JSON answer, or
@@ -39,7 +48,7 @@ export function createRouter({ identity }, routes) {
       const result = await route.handle({
         ...response.locals,
         params: request.params,
-        body: route.body && parseOrRefuse(route.body, request.body ?? {}),
+        body: route.body && parseOrRefuse(route.body, jsonBodyOf(request)),
         query: route.query && parseOrRefuse(route.query, request.query),
         request,
         response,
