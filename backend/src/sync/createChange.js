@@ -182,13 +182,11 @@ export function createChange({ database, tables, hooksOf }, scope) {
       ),
   };
 
-  const summarise = () => ({
-    rows: Object.fromEntries(
-      Object.entries(written).map(([kind, rows]) => [kind, [...rows.values()]])
-    ),
-    shifts,
-    departures,
-    vacancies: ordering.vacancies,
-  });
-  return { change, summarise };
+  /** Logs the renumberings, and sums the change up for this process's live feed. */
+  async function finish() {
+    await insertInto('shifts', shifts);
+    const rows = Object.entries(written).map(([kind, byId]) => [kind, [...byId.values()]]);
+    return { rows: Object.fromEntries(rows), shifts, departures, vacancies: ordering.vacancies };
+  }
+  return { change, finish };
 }

@@ -42,13 +42,15 @@ export function createSync({ database, identity, bus, clock }) {
     if (archived && viewer && !evenIfArchived) throw new Refusal('archived');
 
     const now = clock.now();
-    const { change, summarise } = createChange(parts, {
+    const { change, finish } = createChange(parts, {
       ...{ productionId, transaction, viewer, seq: position.seq, cursor: formatCursor(position) },
       now: new Date(now).toISOString(),
       edit: { baseSeq: edit?.baseSeq, at: Math.min(edit?.at ?? now, now) },
     });
     const result = await work(change);
-    await bus.publish('changed', { productionId, position }, transaction, { summary: summarise() });
+    await bus.publish('changed', { productionId, position }, transaction, {
+      summary: await finish(),
+    });
     return result;
   }
 

@@ -8,33 +8,49 @@ const scopeColumn = ({ parent }) => `"${parent?.field ?? 'productionId'}"`;
 
 /** Keeps `order` contiguous within one change, and notes each renumbering for clients. */
 export function createOrdering({ database, tables }, { productionId, seq, transaction }, onShift) {
-  const { Shift, Vacancy } = database.models;
+  const { Vacancy } = database.models;
   const vacancies = [];
   const sql = (statement, bind) => database.sql(statement, bind, transaction);
 
-  async function idsInOrder(resource, parentId) {
-    const [{ ids }] = await sql(
-      `SELECT string_agg(id::text, ' ' ORDER BY "order") AS ids
-       FROM ${tables[resource.kind].name} WHERE ${scopeColumn(resource)} = $1`,
-      [parentId ?? productionId]
+  /** A Map from each parent's id to its rows' ids. */
+  async function idsByParent(resource, parentIds) {
+    const families = await sql(
+      `SELECT ${scopeColumn(resource)} AS scope, string_agg(id::text, ' ' ORDER BY "order") AS ids
+       FROM ${tables[resource.kind].name} WHERE ${scopeColumn(resource)} = ANY($1) GROUP BY 1`,
+      [parentIds.map((parentId) => parentId ?? productionId)]
     );
-    return ids?.split(' ') ?? [];
+    return new Map(
+      families.map(({ scope, ids }) => [resource.parent ? scope : null, ids.split(' ')])
+    );
   }
 
-  /** A row missing from `after` keeps its number, for the caller to delete it or give it another. */
-  async function renumber(resource, parentId, before, after) {
-    const newOrder = new Map(after.map((id, order) => [id, order]));
-    const targets = before.map((id, order) => newOrder.get(id) ?? order);
-    const ranges = toRanges(targets.entries());
-    if (ranges.length === 0) return;
+  const idsInOrder = async (resource, parentId) =>
+    (await idsByParent(resource, [parentId])).get(parentId) ?? [];
+
+  /**
+   * Takes `{ parentId, before, after }` lists of ids. A row missing from `after` keeps its number,
+   * for the caller to delete it or give it another.
+   */
+  async function renumber(resource, families) {
+    const { kind } = resource;
+    const orders = [];
+    const starts = {};
+    for (const { parentId, before, after } of families) {
+      const newOrder = new Map(after.map((id, order) => [id, order]));
+      const targets = before.map((id, order) => newOrder.get(id) ?? order);
+      const ranges = toRanges(targets.entries());
+      if (ranges.length === 0) continue;
+      starts[parentId ?? productionId] = orders.length + 1;
+      orders.push(...targets);
+      onShift({ kind, parentId, ranges });
+    }
+    if (orders.length === 0) return;
     await sql(
-      `UPDATE ${tables[resource.kind].name} SET "order" = ($2::int[])["order" + 1]
-       WHERE ${scopeColumn(resource)} = $1 AND "order" <> ($2::int[])["order" + 1]`,
-      [parentId ?? productionId, `{${targets}}`]
+      `UPDATE ${tables[kind].name} SET "order" = ($3::int[])[start + "order"]
+       FROM unnest($1::uuid[], $2::int[]) AS family (scope, start)
+       WHERE ${scopeColumn(resource)} = scope AND "order" <> ($3::int[])[start + "order"]`,
+      [Object.keys(starts), Object.values(starts), `{${orders}}`]
     );
-    const shift = { kind: resource.kind, parentId, ranges };
-    await Shift.create({ productionId, seq, ...shift }, { transaction, returning: false });
-    onShift(shift);
   }
 
   /** Tombstones that stood after a leaving row now stand after the nearest one that stays. */
@@ -111,25 +127,23 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
       if (after.indexOf(row.id) === before.indexOf(row.id)) return;
       if (resource.keepsPlace)
         await keepPlaces(parentId, before, new Set([row.id]), { deleted: false });
-      await renumber(resource, parentId, before, after);
+      await renumber(resource, [{ parentId, before, after }]);
     },
 
     /** Closes the gaps that these rows will leave in their parents. */
     async takeOut(resource, rows) {
-      for (const [parentId, family] of groupBy(rows, resource.parentIdOf)) {
-        const leaving = new Set(family.map(({ id }) => id));
-        const before = await idsInOrder(resource, parentId);
+      const leaving = new Set(rows.map(({ id }) => id));
+      const families = [];
+      for (const [parentId, before] of await idsByParent(resource, [
+        ...new Set(rows.map(resource.parentIdOf)),
+      ])) {
         if (resource.keepsPlace) await keepPlaces(parentId, before, leaving, { deleted: true });
-        await renumber(
-          resource,
-          parentId,
-          before,
-          before.filter((id) => !leaving.has(id))
-        );
+        families.push({ parentId, before, after: before.filter((id) => !leaving.has(id)) });
       }
+      await renumber(resource, families);
     },
 
-    reorder: async (resource, parentId, ids) =>
-      renumber(resource, parentId, await idsInOrder(resource, parentId), ids),
+    reorder: async (resource, parentId, after) =>
+      renumber(resource, [{ parentId, before: await idsInOrder(resource, parentId), after }]),
   };
 }
