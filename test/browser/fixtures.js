@@ -82,9 +82,19 @@ export async function signInOnScreen(page, server, email) {
   await field(page, '6-digit code').fill(code);
 }
 
-/** Resolves once the service worker can open the app with no network. */
-export const installedOffline = (page) =>
-  eventually(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller)));
+function hasStoredProduction() {
+  const answer = (request) =>
+    new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+  return answer(indexedDB.open('keyval-store'))
+    .then((store) => answer(store.transaction('keyval').objectStore('keyval').getAllKeys()))
+    .then((keys) => keys.some((key) => /replicas.*head$/.test(key)));
+}
+
+/** Resolves once the app and a production are stored, to open with no network. */
+export async function installedOffline(page) {
+  await eventually(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller)));
+  await eventually(() => page.evaluate(hasStoredProduction));
+}
 
 export async function expectAccessible(page) {
   const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();

@@ -84,6 +84,8 @@ export async function startServerOn(site, { port = 0, ...handedIn } = {}) {
       await server.context.database.sql(
         `SELECT 1 FROM graphile_worker.reschedule_jobs((${waiting}), run_at := now())`
       );
+      // Adding a job wakes the workers, which would otherwise wait for their next poll.
+      await server.context.jobs.add('free-abandoned-jobs', {});
       await this.jobsDone();
     },
   };

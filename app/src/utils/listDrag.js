@@ -59,7 +59,7 @@ export function createListDrag({ ghostY, markerY, setDragged, tick }) {
     start(y) {
       const from = rowsAbove(pressedY, 1);
       const item = latest.data[from];
-      if (!item) return;
+      if (!item || pressedY + scrolled() < 0) return;
       active = { item, from, timer: setInterval(scrollNearEdges, FRAME_MS) };
       move(y);
       setDragged(item);

@@ -1,4 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { fade, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
@@ -29,6 +30,10 @@ export default function Picker({
   const palette = usePalette();
   const { haptics } = useServices();
 
+  const line = useRef(null);
+  const reveal = ({ nativeEvent }) =>
+    line.current?.scrollTo({ x: nativeEvent.layout.x - 3 * SPACE.xxl, animated: false });
+
   function handlePress(choice) {
     haptics.tick();
     onChange(multiple ? toggled(value, choice) : choice);
@@ -52,6 +57,7 @@ export default function Picker({
             key={String(option.value)}
             role={multiple ? 'checkbox' : 'radio'}
             aria-checked={isChosen}
+            onLayout={asFilter && isChosen && !multiple ? reveal : undefined}
             onPress={() => handlePress(option.value)}
             style={[styles.choice, chosen]}
           >

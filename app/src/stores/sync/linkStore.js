@@ -19,11 +19,8 @@ export function createLinkStore({ services: { socket, network, clock }, stores }
     isOffline: false,
     lastHeardAt: () => lastHeardAt,
 
-    load() {
-      clock.offsetMs = stores.preferences.getState().values.clockOffsetMs ?? 0;
-    },
-
     start() {
+      clock.offsetMs = stores.preferences.getState().values.clockOffsetMs ?? 0;
       const judge = () => set({ isOffline: !get().isLive });
       const firstAttempt = setTimeout(judge, HEARTBEAT.staleAfterMs);
       socket.open(stores.auth.getState().token);

@@ -46,8 +46,7 @@ export function createReplicaCache(storage) {
       cursor,
     };
     const keys = keysOf(next);
-    await storage.setMany(parts.map((part, index) => [keys[index], part]));
-    await storage.set('head', next);
+    await storage.setMany([...parts.map((part, index) => [keys[index], part]), ['head', next]]);
     head = next;
     await storage.remove(
       ...(await storage.keys()).filter((key) => key !== 'head' && !keys.includes(key))

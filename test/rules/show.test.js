@@ -1,0 +1,209 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import fc from 'fast-check';
+import { outlineRunsheet } from '../../rules/runsheets/outline.js';
+import { beats, cards } from '../../rules/runsheets/resources.js';
+import { hearBeat, NOTHING_HEARD } from '../../rules/show/following.js';
+import { judgeCalls } from '../../rules/show/judgeCalls.js';
+import {
+  closeRun,
+  comingCues,
+  cuesToRestore,
+  placeOf,
+  standbyFor,
+} from '../../rules/show/place.js';
+import { applyEvent, beatFrame, newShow } from '../../rules/show/showState.js';
+import { plotOf, summariseRun } from '../../rules/show/summary.js';
+import { intervalLeftSec, secondsOverPlan } from '../../rules/show/timing.js';
+import { formatDuration, parseDuration } from '../../rules/time.js';
+
+const actor = { userId: 'sam', deviceId: 'phone' };
+const at = (seconds) => new Date(Date.UTC(2027, 2, 1, 23, 30, seconds)).toISOString();
+const go = (beatId, seconds, kind = 'next') => ({ type: 'next', kind, beatId, at: at(seconds) });
+const after = (...events) => events.reduce(applyEvent, newShow(actor));
+
+const outline = outlineRunsheet(
+  [
+    { id: 'a', act: 'Act 1', durationSec: 60 },
+    { id: 'b', durationSec: 10 },
+    { id: 'interval', durationSec: 1200, isInterval: true },
+    { id: 'c', act: 'Act 2', durationSec: 60 },
+  ].map((beat) => beats.build({ title: beat.id, ...beat })),
+  new Map([
+    [
+      'a',
+      [
+        cards.build({ type: 'light', cueNumber: '1' }),
+        cards.build({ type: 'sound', cueNumber: '1' }),
+      ],
+    ],
+    [
+      'b',
+      [
+        cards.build({ type: 'light', cueNumber: '2' }),
+        cards.build({ type: 'sound', cueNumber: '2', isCut: true }),
+      ],
+    ],
+    ['c', [cards.build({ type: 'sound', cueNumber: '3', isFollowOn: true })]],
+  ])
+);
+
+describe('following', () => {
+  const stoodBy = after(go('a', 0), { type: 'standby', beatIds: ['b'], at: at(1) });
+  const joined = hearBeat(NOTHING_HEARD, beatFrame('s', stoodBy), Date.parse(at(1)));
+
+  function hearing(event, heardAtSec, extra) {
+    const heard = hearBeat(
+      joined,
+      { ...beatFrame('s', applyEvent(stoodBy, event), stoodBy), ...extra },
+      Date.parse(at(heardAtSec))
+    );
+    const known = {
+      outline,
+      vacated: {},
+      standby: heard.confirmed.standby,
+      lapsed: heard.lapsed,
+      remembered: new Map(),
+    };
+    return [
+      Boolean(heard.go),
+      standbyFor(known, ['lighting'])?.status,
+      standbyFor(known, ['sound']),
+    ];
+  }
+
+  it('shows GO for a fresh Next, to the departments with a called cue', () => {
+    assert.deepEqual([joined.go, hearing(go('b', 10), 11)], [null, [true, 'go', null]]);
+  });
+
+  it('never shows GO for a late frame or a catch-up, and says that the cue has passed', () => {
+    assert.deepEqual(hearing(go('b', 10), 12), [false, 'passed', null]);
+    assert.deepEqual(hearing(go('b', 10), 10, { caughtUp: true }), [false, 'passed', null]);
+    assert.deepEqual(hearing(go('c', 10, 'jump'), 10), [false, 'passed', null]);
+  });
+
+  it('says that a withdrawn standby is cancelled', () => {
+    assert.deepEqual(hearing({ type: 'standby', beatIds: [] }, 10), [false, 'cancelled', null]);
+  });
+
+  it('applies only a higher revision', () => {
+    assert.equal(hearBeat(joined, beatFrame('s', after(go('c', 0))), 0), joined);
+  });
+});
+
+describe('places and times', () => {
+  it('goes on from a deleted beat to its successor, and nowhere from the last', () => {
+    assert.equal(placeOf(outline, { gone: 'a' }, 'gone').next.beat.id, 'b');
+    assert.equal(placeOf(outline, { gone: null }, 'gone').next.beat.id, 'a');
+    assert.equal(placeOf(outline, {}, 'c').next, undefined);
+  });
+
+  it('finds close beats, coming cues and the cues to restore to, passing over cut ones', () => {
+    assert.deepEqual(
+      closeRun(outline, outline.steps[1]).map(({ index }) => index),
+      [1, 2]
+    );
+    assert.deepEqual(
+      comingCues(outline, { index: 0 }, ['sound'], 4).map(({ card, away }) => [
+        card.cueNumber,
+        away,
+      ]),
+      [['3', 3]]
+    );
+    assert.deepEqual(
+      cuesToRestore(outline, { index: 2 }).map(({ type, cueNumber }) => type + cueNumber),
+      ['light2', 'sound1']
+    );
+  });
+
+  it('does not restart an interval after a slip and Back', () => {
+    const show = after(go('interval', 0), go('c', 100), go('interval', 102, 'back'));
+    assert.equal(intervalLeftSec(show, outline.steps[2].beat, at(420)), 780);
+  });
+
+  it('counts time over plan on entering a beat and while it overstays', () => {
+    const overAt = (seconds) =>
+      secondsOverPlan({
+        show: after(go('a', 0), go('b', 50)),
+        kind: 'performance',
+        outline,
+        now: at(seconds),
+      });
+    assert.deepEqual([overAt(55), overAt(95)], [-10, 25]);
+  });
+
+  it('sums a run across midnight by act, interval and hold', () => {
+    const log = [
+      go('a', 0),
+      { type: 'hold', reason: '', at: at(600) },
+      { type: 'hold', reason: 'Revolve', at: at(610) },
+      { type: 'mark', text: '', markedAt: at(620), at: at(620) },
+      { type: 'resume', at: at(720) },
+      go('interval', 1800),
+      { type: 'mark', text: 'Stuck', markedAt: at(620), at: at(1900) },
+      { ...go('a', 2000), ignored: true },
+      go('c', 2700),
+    ];
+    const { totalSec, playingSec, acts, intervals, holds, marks } = summariseRun(
+      log,
+      plotOf(outline),
+      at(4500)
+    );
+    assert.deepEqual([formatDuration(totalSec), playingSec], ['1:15:00', 3480]);
+    assert.deepEqual(
+      [...acts, ...intervals, ...holds].map((span) => [
+        span.title ?? span.reason,
+        span.durationSec,
+      ]),
+      [
+        ['Act 1', 1800],
+        ['Act 2', 1800],
+        ['interval', 900],
+        ['Revolve', 120],
+      ]
+    );
+    assert.deepEqual(marks, [{ at: at(620), beatId: 'a', beatTitle: 'a', text: 'Stuck' }]);
+  });
+
+  it('reads back every duration that it writes', () => {
+    fc.assert(
+      fc.property(fc.nat(86_400), (seconds) => parseDuration(formatDuration(seconds)) === seconds),
+      { seed: 7 }
+    );
+    assert.deepEqual(['1m 30s', '2 min', ' ', '1:75', 'soon'].map(parseDuration), [
+      90,
+      120,
+      null,
+      NaN,
+      NaN,
+    ]);
+  });
+});
+
+it('gives the same show and log however numbered calls are batched or repeated', () => {
+  const call = fc.oneof(
+    fc.constantFrom('a', 'b', 'c').map((id) => go(id, 0)),
+    fc.constantFrom('hold', 'resume', 'mark').map((type) => ({ type, at: at(0) }))
+  );
+  const deliver = (batches) =>
+    batches.reduce(
+      ({ log, ...session }, calls) => {
+        const judged = judgeCalls(session, { actor, calls, now: at(9) });
+        return { ...judged, log: [...log, ...judged.log] };
+      },
+      { show: newShow(actor), numbers: {}, log: [] }
+    );
+
+  const property = fc.property(
+    fc.array(call, { maxLength: 20 }),
+    fc.array(fc.nat(20)),
+    (made, cuts) => {
+      const calls = made.map((fields, index) => ({ ...fields, n: index + 1 }));
+      assert.deepEqual(
+        deliver([...cuts.map((cut) => calls.slice(0, cut)), calls]),
+        deliver([calls])
+      );
+    }
+  );
+  fc.assert(property, { seed: 11 });
+});
