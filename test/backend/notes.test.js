@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { createCompany, createRunsheet } from '../support/company.js';
+import { madeOffline, pushedAbout } from '../support/paperwork.js';
 import { startTestServer } from '../support/testServer.js';
 
 let server;
@@ -17,18 +18,8 @@ async function write(values, { at, stageManager } = company) {
   return { ...note, path: `${at}/notes/${note.id}` };
 }
 const toSound = (values, own) => write({ toDepartments: ['sound'], ...values }, own);
-const queued = (note, minutesAgo = 0) => ({
-  'Idempotency-Key': randomUUID(),
-  'Base-Seq': String(note.seq),
-  'Edited-At': new Date(server.clock.now() - minutesAgo * 60_000).toISOString(),
-});
 const noteMails = (person) =>
   server.mail.to(person.email).filter(({ subject }) => /notes? for you/.test(subject));
-
-async function pushedAbout(note) {
-  await server.jobsDone();
-  return server.pushes.filter(({ link }) => link.endsWith(note.id)).map(({ userId }) => userId);
-}
 
 test('only the author and recipients see a note, by any route', async () => {
   const { at, productionId, admin, stageManager, sound, soundAssistant, cast } = company;
@@ -39,7 +30,7 @@ test('only the author and recipients see a note, by any route', async () => {
   for (const person of [stageManager, sound, cast])
     assert.equal((await person.get(note.path)).status, 'open');
   assert.deepEqual(
-    (await pushedAbout(note)).sort(),
+    (await pushedAbout(server, note)).sort(),
     [sound, soundAssistant, cast].map(({ userId }) => userId).sort()
   );
   assert.equal((await admin.call('GET', note.path)).status, 404);
@@ -67,8 +58,8 @@ test('a PATCH of status takes a note from open to acknowledged to done', async (
 test('two people acknowledging offline both count, with no conflict', async () => {
   const { at, stageManager, sound, soundAssistant } = company;
   const note = await toSound();
-  await sound.patch(note.path, { status: 'acknowledged' }, queued(note, 1));
-  await soundAssistant.patch(note.path, { status: 'acknowledged' }, queued(note, 5));
+  await sound.patch(note.path, { status: 'acknowledged' }, madeOffline(server, note, 1));
+  await soundAssistant.patch(note.path, { status: 'acknowledged' }, madeOffline(server, note, 5));
 
   const { responses } = await stageManager.get(note.path);
   for (const person of [sound, soundAssistant]) {
@@ -83,9 +74,15 @@ test('new wording asks again, and an answer to the old wording does not count', 
   await cast.patch(note.path, { status: 'acknowledged' });
   const edited = await stageManager.patch(note.path, { text: 'SQ 4 is early' });
   assert.equal(edited.status, 'open');
-  assert.equal((await cast.patch(note.path, { status: 'done' }, queued(note))).status, 'open');
-  assert.equal((await cast.patch(note.path, { status: 'done' }, queued(edited))).status, 'done');
-  assert.deepEqual(await pushedAbout(note), [cast.userId, cast.userId]);
+  assert.equal(
+    (await cast.patch(note.path, { status: 'done' }, madeOffline(server, note))).status,
+    'open'
+  );
+  assert.equal(
+    (await cast.patch(note.path, { status: 'done' }, madeOffline(server, edited))).status,
+    'done'
+  );
+  assert.deepEqual(await pushedAbout(server, note), [cast.userId, cast.userId]);
 });
 
 test('the author closes and reopens a note for everyone', async () => {
@@ -104,7 +101,7 @@ test('readdressing tells only the newcomer, and takes it from the one left out',
   await server.jobsDone();
   const { cursor } = await cast.get(`${at}/changes`);
   await stageManager.patch(note.path, { toUserIds: [lighting.userId, musician.userId] });
-  assert.deepEqual((await pushedAbout(note)).slice(2), [musician.userId]);
+  assert.deepEqual((await pushedAbout(server, note)).slice(2), [musician.userId]);
   assert.deepEqual((await cast.get(`${at}/changes?since=${cursor}`)).gone.notes, [note.id]);
 });
 

@@ -17,6 +17,12 @@ export default function NoteProgress({ note }) {
     doers.length === 1 && `Done by ${memberName(doers[0])}`,
     doers.length > 1 && `Done by ${countOf(doers.length, 'person', 'people')}`
   );
+  if (note.seq === 0)
+    return (
+      <Text variant="caption" tone="warning">
+        Not sent yet
+      </Text>
+    );
   if (!progress) return null;
   return (
     <Text variant="caption" tone="muted">

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useEditor, useTable } from '../../hooks/useProduction.js';
 import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
-import { Button, FormField, Sheet } from '../kit/index.js';
+import { Button, FormField, Labelled, Sheet } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
 import NoteTieField, { NO_TIE } from './NoteTieField.js';
 
@@ -75,12 +75,14 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
       title={note ? 'Edit note' : 'New note'}
       onClose={onClose}
       footer={
-        <Button
-          icon={Send}
-          title={note ? 'Save note' : 'Send note'}
-          isBusy={form.isBusy}
-          onPress={form.submit}
-        />
+        <Labelled error={form.formState.errors.to?.message}>
+          <Button
+            icon={Send}
+            title={note ? 'Save note' : 'Send note'}
+            isBusy={form.isBusy}
+            onPress={form.submit}
+          />
+        </Labelled>
       }
     >
       <FormField
@@ -92,7 +94,8 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
         autoFocus
       />
       <FormField form={form} name="tie" as={NoteTieField} onChange={handleTie} />
-      <FormField form={form} name="to" as={RecipientPicker} label="To" />
+      {/* Its error is by the button, since the keyboard hides this end of the form. */}
+      <FormField form={form} name="to" as={RecipientPicker} label="To" error={undefined} />
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { departmentName } from '@wingcall/rules/departments.js';
 import { MINUTE_MS } from '@wingcall/rules/time.js';
-import { formatInZone } from '@wingcall/rules/zones.js';
+import { formatInZone, zoneNameIfForeign } from '@wingcall/rules/zones.js';
 import { memberName } from '../../utils/wording.js';
 import { useNow } from '../useNow.js';
 import { useProduction, useTable } from '../useProduction.js';
@@ -20,7 +20,8 @@ export function useWording() {
       const [day, year, time] = formatInZone(instant, timeZone, 'D MMM|YYYY|HH:mm').split('|');
       const [today, thisYear] = formatInZone(now, timeZone, 'D MMM|YYYY').split('|');
       if (year !== thisYear) return `${day} ${year}`;
-      return day === today ? time : `${day}, ${time}`;
+      const clock = `${time} ${zoneNameIfForeign(instant, timeZone)}`.trim();
+      return day === today ? clock : `${day}, ${clock}`;
     },
   };
 }

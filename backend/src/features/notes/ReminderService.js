@@ -7,6 +7,7 @@ import { Op } from 'sequelize';
 import { reminderMail } from './reminderMail.js';
 
 const REMIND_AFTER_MS = 15 * MINUTE_MS;
+const oldestFirst = (a, b) => a.createdAt.localeCompare(b.createdAt);
 
 /** Once a note has gone unread for a quarter of an hour, mails a person all their unread ones. */
 export function createReminderService({ database, sync, jobs, notifier, settings }) {
@@ -58,7 +59,7 @@ export function createReminderService({ database, sync, jobs, notifier, settings
       const isWaiting = (note) => isRecipient(member, note) && isUnreadBy(member, note);
       const unread = isActive(member) ? own.filter((one) => isWaiting(noteOf(one))) : [];
       if (!unread.some((reminder) => reminder.seq <= seq)) continue;
-      const mail = mailOf(unread.sort((a, b) => a.seq - b.seq).map(noteOf), subjects);
+      const mail = mailOf(unread.map(noteOf).sort(oldestFirst), subjects);
       await notifier.email(userId, { kind: 'notes', ...mail }, transaction);
       mailedIds.push(userId);
     }

@@ -1,0 +1,89 @@
+import {
+  addressedMembers,
+  lastRecipients,
+  reportTitle,
+  stillPresent,
+} from '@wingcall/rules/reports/templates.js';
+import Lock from 'lucide-react-native/icons/lock';
+import Send from 'lucide-react-native/icons/send';
+import { useMembers } from '../../hooks/members/useMembers.js';
+import { usePublish } from '../../hooks/reports/usePublish.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useDraft } from '../../hooks/useKept.js';
+import { useDepartments, useRows, useRowsWhere } from '../../hooks/useProduction.js';
+import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
+import { countOf, memberName, NEEDS_CONNECTION } from '../../utils/wording.js';
+import { Banner, Button, HeroCard, Labelled, Sheet, Text } from '../kit/index.js';
+import RecipientPicker from '../members/RecipientPicker.js';
+
+/** Shows exactly who will get a report, starting from last time's choice, then sends it. */
+export default function PublishSheet({ report, onPublished, onClose }) {
+  const members = useMembers();
+  const departments = useDepartments();
+  const reports = useRows('reports');
+  const incidents = useRowsWhere('incidents', 'reportId', report.id);
+  const publish = usePublish();
+  const isOffline = useIsOffline();
+  const { say } = useFeedback();
+  const [chosen, setChosen] = useDraft(`report-recipients:${report.id}`);
+
+  const isAddressed = report.recipientIds.length + report.toDepartments.length > 0;
+  const { recipientIds, toDepartments } = stillPresent(
+    chosen ?? (isAddressed ? report : lastRecipients(report.template, reports)),
+    { members, departments }
+  );
+  const readers = addressedMembers({ recipientIds, toDepartments }, members);
+  const people = countOf(readers.length, 'person', 'people');
+  const withheld = incidents.filter(({ isConfidential }) => isConfidential).length;
+
+  const [handlePublish, isBusy] = useAction(async () => {
+    const { readerIds } = await publish(report, { recipientIds, toDepartments });
+    setChosen(undefined);
+    onClose();
+    onPublished?.();
+    say(`Published to ${countOf(readerIds.length, 'person', 'people')}`);
+  });
+
+  return (
+    <Sheet
+      title="Publish report"
+      subtitle={reportTitle(report)}
+      onClose={onClose}
+      footer={
+        <Labelled hint={isOffline && NEEDS_CONNECTION}>
+          <Button
+            icon={Send}
+            title={readers.length > 0 ? `Publish to ${people}` : 'Choose who gets it'}
+            disabled={isOffline || readers.length === 0}
+            isBusy={isBusy}
+            onPress={handlePublish}
+          />
+        </Labelled>
+      }
+    >
+      <RecipientPicker
+        label="Departments"
+        value={{ userIds: recipientIds, departments: toDepartments }}
+        onChange={(to) => setChosen({ recipientIds: to.userIds, toDepartments: to.departments })}
+      />
+      {readers.length > 0 && (
+        <HeroCard>
+          <Text variant="label" tone="soft">
+            Goes to {people}
+          </Text>
+          <Text bold>{readers.map(memberName).join(', ')}</Text>
+          <Text variant="small" tone="soft">
+            Each gets their own email and a notification, once.
+          </Text>
+        </HeroCard>
+      )}
+      {withheld > 0 && (
+        <Banner
+          icon={Lock}
+          tone="soft"
+          message={`${countOf(withheld, 'confidential incident stays', 'confidential incidents stay')} with admins and stage managers.`}
+        />
+      )}
+    </Sheet>
+  );
+}

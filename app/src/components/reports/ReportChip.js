@@ -1,0 +1,23 @@
+import MailWarning from 'lucide-react-native/icons/mail-warning';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { Chip, Stack } from '../kit/index.js';
+
+function lookOf({ status, delivery }) {
+  if (status === 'draft') return { title: 'Draft', icon: Pencil, tone: 'accent' };
+  if (delivery?.isRetrying) return { title: 'Retrying', icon: MailWarning, tone: 'warning' };
+  if (delivery?.failedIds.length)
+    return { title: 'Mail failed', icon: MailWarning, tone: 'danger' };
+  return null;
+}
+
+/** Marks a report that still needs its author: a draft, or one whose mail has not all gone. */
+export default function ReportChip({ report }) {
+  const look = lookOf(report);
+  return (
+    look && (
+      <Stack>
+        <Chip {...look} />
+      </Stack>
+    )
+  );
+}

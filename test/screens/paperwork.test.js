@@ -1,0 +1,73 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+import { press, renderApp, row, type, USER } from './support/renderApp.js';
+
+const kofiId = randomUUID();
+const kofi = row('members', {
+  id: kofiId,
+  userId: kofiId,
+  displayName: 'Kofi Asante',
+  role: 'crew',
+  departments: ['sound'],
+});
+const note = row('notes', { authorId: kofiId, toUserIds: [USER.id], text: 'New mic cable' });
+const report = row('reports', {
+  template: 'performance',
+  title: 'Performance 6',
+  date: '2027-03-06',
+  body: 'A **clean** show',
+  timings: [{ kind: 'act', label: 'Act 1', start: '23:30', end: '00:45', durationSec: null }],
+  toDepartments: ['sound'],
+  status: 'published',
+  publishedAt: '2027-03-07T01:00:00.000Z',
+  delivery: { sent: 0, waiting: 1, isRetrying: true, declinedIds: [], failedIds: [] },
+});
+const rows = { members: [kofi], notes: [note], reports: [report] };
+
+test('a note is acknowledged and another written with no network', async () => {
+  const { requests } = await renderApp({ path: 'notes', rows });
+  await press(/New mic cable/);
+  await press('Acknowledge');
+  await waitFor(() => expect(requests.at(-1).body).toEqual({ status: 'acknowledged' }));
+  await press('Back');
+
+  await press('New note');
+  await type('Note', 'Gulls too loud');
+  await press('Send note');
+  expect(await screen.findByText(/Choose at least one/)).toBeOnTheScreen();
+  await press('Sound', 'checkbox');
+  await press('Send note');
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+});
+
+test('a report shows its times, its bold words and its delayed mail', async () => {
+  await renderApp({ path: 'reports', rows });
+  await press(/^Performance 6/);
+  expect(await screen.findByText('Mail is delayed')).toBeOnTheScreen();
+  expect(screen.getAllByText('1:15:00')).toHaveLength(3);
+  expect(screen.getByText('clean')).toHaveStyle({ fontWeight: '700' });
+});
+
+test('a new draft keeps an injury back, and offers last time’s recipients', async () => {
+  await renderApp({ path: 'reports', rows });
+  await press('New report');
+  await press('Performance report');
+  expect(await screen.findByDisplayValue('Performance 7')).toBeOnTheScreen();
+
+  await press(/^Act 1/);
+  await type('Exact length', '58:20');
+  await press('Save timing');
+  expect(await screen.findAllByText('0:58:20')).toHaveLength(3);
+  await press('Sound');
+  await press('Bulleted list');
+  expect(screen.getByDisplayValue('-')).toBeOnTheScreen();
+  await press('Done');
+  await press('Add an incident');
+  await press('Injury', 'radio');
+  await type('What happened', 'A graze');
+  await press('Save incident');
+
+  await press('Publish…');
+  expect(await screen.findByText('Kofi Asante')).toBeOnTheScreen();
+  expect(screen.getByText(/1 confidential incident stays/)).toBeOnTheScreen();
+});
