@@ -1,7 +1,13 @@
 import { overlaps } from './runs.js';
 
-const WORD = /[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
+// Chinese and Japanese put no space between words, so each character counts as one.
+const WORD = /[\u3040-\u9fff]|[\p{L}\p{M}\p{N}]+(?:['’][\p{L}\p{M}]+)*/gu;
 const REACH = 80;
+
+const spanning = (a, b) => ({
+  startOffset: Math.min(a.startOffset, b.startOffset),
+  endOffset: Math.max(a.endOffset, b.endOffset),
+});
 
 /** The word at an offset or nearest to it, without its punctuation. Null if none is near. */
 export function wordAt(text, offset) {
@@ -22,13 +28,16 @@ export function rangeBetween(text, one, other) {
   return { startOffset: to - words.trimStart().length, endOffset: from + words.trimEnd().length };
 }
 
+/** Widens a range that starts or ends inside a word. */
+export function toWholeWords(text, range) {
+  const touched = [wordAt(text, range.startOffset), wordAt(text, range.endOffset - 1)];
+  return touched.filter((word) => word && overlaps(word, range)).reduce(spanning, range);
+}
+
 /** A first tap takes a word, a second reaches to another, and a tap on the selection drops it. */
 export function afterTap(selection, word) {
   if (!word) return selection;
   if (selection && overlaps(selection, word)) return null;
   if (!selection?.awaitsLastWord) return { ...word, awaitsLastWord: true };
-  return {
-    startOffset: Math.min(selection.startOffset, word.startOffset),
-    endOffset: Math.max(selection.endOffset, word.endOffset),
-  };
+  return spanning(selection, word);
 }

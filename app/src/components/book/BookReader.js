@@ -26,7 +26,7 @@ const SCENE_PANE = 300;
 const PAGE_WIDTH = SIZE.column + 2 * SPACE.xxl;
 
 /** One scene with its margin, the bar beneath it, and the list of scenes where there is room. */
-export default function BookReader({ page, target, anchor, goTo, remember }) {
+export default function BookReader({ page, target, found, goTo, remember }) {
   const styles = useStyles();
   const hasScenePane = useLayout().width >= SIZE.column + SCENE_PANE;
   const selection = useSelection(page);
@@ -82,7 +82,7 @@ export default function BookReader({ page, target, anchor, goTo, remember }) {
               key={page.id}
               page={page}
               target={target}
-              found={anchor?.detached ? null : anchor}
+              found={found}
               selection={selection}
               isPlacing={Boolean(placing)}
               onOpenMarks={handleOpenMarks}

@@ -7,6 +7,7 @@ import { useRows } from '../../hooks/useProduction.js';
 import { EmptyState, Stack } from '../kit/index.js';
 import { CallContext } from './following/CallContext.js';
 import FollowedScenes from './following/FollowedScenes.js';
+import UnmarkedNext from './following/UnmarkedNext.js';
 
 /**
  * The Book in performance mode, open at the line that the show has reached. With `onPressBeat(beat)`
@@ -20,9 +21,10 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
     () => ({ currentBeatId, nextBeatId, onPressBeat }),
     [currentBeatId, nextBeatId, onPressBeat]
   );
+  const nextStep = stepByBeatId.get(nextBeatId);
   // The calling desk paints a GO first, and the page turns after it.
   const currentIndex = useDeferredValue(stepByBeatId.get(currentBeatId)?.index ?? -1);
-  const nextIndex = useDeferredValue(stepByBeatId.get(nextBeatId)?.index ?? -1);
+  const nextIndex = useDeferredValue(nextStep?.index ?? -1);
 
   if (pages.length === 0) {
     const message = 'Once the script is in the Book, it follows the show here.';
@@ -46,6 +48,7 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
           place={place}
           coming={coming}
         />
+        {nextStep && !places[nextStep.index] && <UnmarkedNext />}
       </Stack>
     </CallContext>
   );

@@ -4,7 +4,6 @@ import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
-import { SPACE } from '../../constants/tokens.js';
 import {
   useMarginRunsheet,
   useMarkFilter,
@@ -16,14 +15,13 @@ import { useWordPointer } from '../../hooks/book/useWordPointer';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities } from '../../hooks/useProduction.js';
-import { Button, EmptyState, Text } from '../kit/index.js';
+import { Button, EmptyState } from '../kit/index.js';
 import MarginButton from './MarginButton.js';
+import SceneOpening from './SceneOpening.js';
 import ScriptBlock from './ScriptBlock.js';
 import ScriptList from './ScriptList.js';
 
 const MARGIN_WIDTHS = { phone: 104, wide: 190 };
-// A phone's header cuts a longer title short, so it is given again above the text.
-const HEADER_CHARS = 15;
 
 /** A scene to read and select from. `found` is the mark that a link or a search led to. */
 export default function SceneText({
@@ -79,13 +77,7 @@ export default function SceneText({
         rows={rows}
         target={target}
         onViewableItemsChanged={handleSight}
-        ListHeaderComponent={
-          !isWide && page.scene.length > HEADER_CHARS ? (
-            <Text bold tone="soft" style={styles.title}>
-              {page.scene}
-            </Text>
-          ) : null
-        }
+        ListHeaderComponent={<SceneOpening page={page} />}
         renderItem={({ item }) => (
           <ScriptBlock
             row={item}
@@ -112,4 +104,4 @@ export default function SceneText({
   );
 }
 
-const styles = StyleSheet.create({ surface: { flex: 1 }, title: { paddingTop: SPACE.gap } });
+const styles = StyleSheet.create({ surface: { flex: 1 } });

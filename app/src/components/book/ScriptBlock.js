@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { fade, RADIUS, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
-import { useMarkTops } from '../../hooks/book/useMarkTops';
+import { useMarkLevels } from '../../hooks/book/useMarkLevels';
 import Margin from './Margin.js';
 import ScriptLine from './ScriptLine.js';
 
@@ -12,7 +12,7 @@ export default memo(function ScriptBlock({ row, isMine, marginWidth, renderMarks
   const styles = useStyles();
   const { block, covering, starting } = row;
   const { lines } = block;
-  const measuring = useMarkTops(block, starting);
+  const measuring = useMarkLevels(block, starting);
 
   return (
     <View style={[styles.block, !block.continues && styles.apart]}>
@@ -34,7 +34,7 @@ export default memo(function ScriptBlock({ row, isMine, marginWidth, renderMarks
         })}
       </View>
       <View style={[styles.margin, { width: marginWidth }]}>
-        <Margin marks={starting} middles={measuring.middles} renderMarks={renderMarks} />
+        <Margin marks={starting} levels={measuring.levels} renderMarks={renderMarks} />
       </View>
     </View>
   );

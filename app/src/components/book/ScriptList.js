@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { List } from '../kit/index.js';
 
+const KEEP_PLACE = { disabled: false };
 const ANY_PART = { itemVisiblePercentThreshold: 1, minimumViewTime: 150 };
 
 /**
@@ -27,7 +28,7 @@ export default function ScriptList({ rows, target, ...props }) {
   });
 
   useEffect(() => {
-    if (isLoaded && target) jump(target);
+    if (isLoaded) jump(target);
   }, [isLoaded, target]);
 
   return (
@@ -36,6 +37,7 @@ export default function ScriptList({ rows, target, ...props }) {
       data={rows}
       tabIndex={0}
       ItemSeparatorComponent={null}
+      maintainVisibleContentPosition={KEEP_PLACE}
       viewabilityConfig={ANY_PART}
       contentContainerStyle={styles.content}
       onLoad={() => setIsLoaded(true)}

@@ -70,7 +70,10 @@ export default function SearchSheet({
       <Row
         icon={CARD_ICONS[mark.cards[0]?.type] ?? KIND_LOOKS[mark.kind].icon}
         tone={markTone(mark)}
-        title={dotted(markTitle(mark, departments), mark.body)}
+        title={dotted(
+          markTitle(mark, departments),
+          mark.body || (mark.cards.length > 0 && mark.beat.title)
+        )}
         subtitle={dotted(where, quoted(mark))}
         onPress={() => (mark.detached ? onFoundLoose([mark]) : onGo({ anchorId: mark.id }))}
       />

@@ -7,7 +7,7 @@ import { useStores } from '../useStore.js';
 const FOUND_DEPTH = 0.3;
 
 /**
- * Where the reader is: the `page`, the list's `target`, and the `anchor` that a link led to.
+ * Where the reader is: the `page`, the list's `target`, and the anchor that a link `found`.
  * `goTo` takes `{ anchorId }` or `{ pageId, offset? }`, and `remember` keeps an offset for next time.
  */
 export function useBookPlace({ route: { params }, navigation }) {
@@ -23,7 +23,9 @@ export function useBookPlace({ route: { params }, navigation }) {
     return isElsewhere ? params : { ...last, depth: 0 };
   });
   const anchor = anchors.get(place.anchorId);
-  const page = pageById.get(anchor?.pageId ?? place.pageId ?? params?.pageId) ?? firstPage;
+  if (anchor && place.offset === undefined)
+    goTo({ anchorId: anchor.id, pageId: anchor.pageId, offset: anchor.startOffset });
+  const page = pageById.get(place.pageId) ?? pageById.get(params?.pageId) ?? firstPage;
   const pageId = page?.id;
 
   const [seenParams, setSeenParams] = useState(params);
@@ -37,11 +39,11 @@ export function useBookPlace({ route: { params }, navigation }) {
     if (pageId) navigation.setParams({ pageId, anchorId: undefined });
   }, [navigation, pageId, place]);
 
-  const offset = (anchor && !anchor.detached ? anchor.startOffset : place.offset) ?? 0;
   const target = useMemo(
-    () => ({ pageId, offset, depth: place.depth ?? FOUND_DEPTH }),
-    [pageId, offset, place]
+    () => ({ pageId, offset: 0, depth: FOUND_DEPTH, ...place }),
+    [pageId, place]
   );
+  const found = anchor?.pageId === pageId && !anchor?.detached ? anchor : undefined;
   const remember = (reached) => drafts.getState().keep(key, { pageId, offset: reached });
-  return { page, target, anchor, goTo, remember };
+  return { page, target, found, goTo, remember };
 }

@@ -1,4 +1,4 @@
-import { afterTap, rangeBetween, wordAt } from '@wingcall/rules/book/selection.js';
+import { afterTap, rangeBetween, toWholeWords, wordAt } from '@wingcall/rules/book/selection.js';
 import { useMemo, useState } from 'react';
 
 /** The selected `range` of a page. `isPicking` starts before the first word is chosen. */
@@ -15,9 +15,11 @@ export function useSelection({ id, text }) {
       range,
       start: () => setState({ id, text, range: null }),
       tap: (offset) => hold(afterTap(range, wordAt(text, offset))),
-      stretch(from, to, options) {
+      // A selection that `isPainted` by the browser is taken as it stands.
+      stretch(from, to, { isPainted } = {}) {
         const stretched = rangeBetween(text, from, to);
-        if (stretched) hold({ ...stretched, ...options });
+        if (stretched)
+          hold(isPainted ? { ...stretched, isPainted } : toWholeWords(text, stretched));
       },
       select: (page, { startOffset, endOffset }) =>
         setState({ id: page.id, text: page.text, range: { startOffset, endOffset } }),

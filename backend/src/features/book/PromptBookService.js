@@ -1,13 +1,10 @@
-import { belongsWith, filterMarks, inBookOrder, toMark } from '@wingcall/rules/book/marks.js';
-import { groupBy } from '@wingcall/rules/collections.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { formatInZone } from '@wingcall/rules/zones.js';
 import { runIsolated } from '../../services/isolation/runIsolated.js';
+import { marksToPrint } from './marksToPrint.js';
 
 const DRAW = new URL('./drawPromptBook.js', import.meta.url);
 const KINDS = ['pages', 'anchors', 'runsheets', 'beats', 'cards', 'members'];
-
-const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 export function createPromptBookService({ sync, clock, limits }) {
   const spend = limits.define('prompt-book', {
@@ -21,28 +18,19 @@ export function createPromptBookService({ sync, clock, limits }) {
     async print(viewer, { runsheetId, paper, filter }) {
       await spend(viewer.userId);
       const production = await sync.get(viewer, 'productions', viewer.productionId);
-      const [pages, anchors, runsheets, beats, cards, members] = await Promise.all(
-        KINDS.map((kind) => sync.list(viewer, kind))
+      const lists = await Promise.all(
+        KINDS.map(async (kind) => [kind, await sync.list(viewer, kind)])
       );
-      const runsheet = runsheetId ? byId(runsheets).get(runsheetId) : runsheets[0];
+      const rows = Object.fromEntries(lists);
+      const { pages, runsheets, members } = rows;
+      const runsheet = runsheets.find(({ id }) => !runsheetId || id === runsheetId);
       if (runsheetId && !runsheet) throw new Refusal('not_found');
       if (pages.length === 0)
         throw new Refusal('not_found', { message: 'The Book has no scenes to print yet.' });
 
-      const cues = {
-        beats: byId(beats),
-        cards: byId(cards),
-        cardsByBeat: groupBy(cards, ({ beatId }) => beatId),
-      };
-      const people = byId(members);
-      const marks = anchors
-        .map((anchor) => ({
-          ...toMark(anchor, cues),
-          author: people.get(anchor.authorId)?.displayName,
-        }))
-        .filter((mark) => belongsWith(mark, runsheet?.id));
+      const reader = members.find(({ id }) => id === viewer.userId);
       const printedAt = formatInZone(clock.now(), production.timeZone, 'D MMM YYYY HH:mm');
-      const credits = [production.name, runsheet?.title, people.get(viewer.userId).displayName];
+      const credits = [production.name, runsheet?.title, reader.displayName];
 
       return runIsolated(
         DRAW,
@@ -51,7 +39,7 @@ export function createPromptBookService({ sync, clock, limits }) {
           footer: [...credits, printedAt].filter(Boolean).join(' · '),
           paper,
           pages,
-          marks: inBookOrder(filterMarks(marks, filter, people), pages),
+          ...marksToPrint(rows, { runsheetId: runsheet?.id, filter }),
           departments: production.departments,
         },
         { timeoutMs: 60_000 }

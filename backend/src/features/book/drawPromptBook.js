@@ -10,6 +10,7 @@ const TOP = 66;
 const MARGIN_WIDTH = 178;
 const GUTTER = 10;
 const WIDOW_GUARD = 44;
+const MOST_WARNINGS = 3;
 
 const SETTINGS = {
   speaker: { font: 'bold', size: 8.5 },
@@ -18,6 +19,14 @@ const SETTINGS = {
   direction: { font: 'serifItalic', size: 10.5 },
   lyric: { font: 'serif', size: 11, indent: 18 },
 };
+
+function warningsOf({ thenCome = [] }, departments) {
+  const named = thenCome
+    .slice(0, MOST_WARNINGS)
+    .map((next) => `Then ${markTitle(next, departments)}: ${next.beat.trigger || next.beat.title}`);
+  const others = thenCome.length - named.length;
+  return others > 0 ? [...named, `and ${others} more, listed at the end`] : named;
+}
 
 /** A mark's entry as paragraphs of pieces. Cues are in bold, since prompt books print in black. */
 function entryOf(mark, departments) {
@@ -32,7 +41,7 @@ function entryOf(mark, departments) {
     )
   );
   const credit = [mark.author, audienceOf(mark, departments)].filter(Boolean).join(' · ');
-  const body = mark.body.split('\n').filter(Boolean);
+  const body = [...mark.body.split('\n'), ...warningsOf(mark, departments)].filter(Boolean);
   return [
     ...(cues.length > 0 ? cues : [titled(markTitle(mark, departments), credit)]),
     ...body.map((text) => [{ font: 'italic', text }]),
@@ -125,10 +134,11 @@ function createPrinter(doc, departments) {
     else text.turnTo(doc.bufferedPageRange().count);
   }
 
-  function writeLoose(mark, scene = 'a scene that has gone') {
+  /** A mark that has no place in the text, beside what it is called on and a remark. */
+  function writeListed(mark, words, remark) {
     const pieces = [
-      { font: 'serif', text: `${quoted(mark)} ` },
-      { font: 'italic', text: `Was in ${scene}` },
+      { font: 'serif', text: `${words} ` },
+      { font: 'italic', text: remark },
     ];
     const lines = wrap(doc, pieces, { size: 10, width: textWidth });
     writeBeside([mark], lines[0]);
@@ -136,11 +146,11 @@ function createPrinter(doc, departments) {
     text.y += 7;
   }
 
-  return { startSection, writeBlock, writeLoose };
+  return { startSection, writeBlock, writeListed };
 }
 
-/** The prompt book: each scene from a new page, then the marks that need placing. */
-export default function drawPromptBook({ pages, marks, departments, ...options }) {
+/** The prompt book: each scene from a new page, then whatever has no place in the text. */
+export default function drawPromptBook({ pages, marks, unmarked, departments, ...options }) {
   const LOOSE = 'loose';
   const marksOn = groupBy(marks, (mark) => (mark.detached ? LOOSE : mark.pageId));
 
@@ -152,9 +162,14 @@ export default function drawPromptBook({ pages, marks, departments, ...options }
       printer.startSection(page.scene);
       blocks.forEach((block, index) => printer.writeBlock(block, spread[index]));
     }
-    if (!marksOn.has(LOOSE)) return;
+
+    if (unmarked.length > 0) printer.startSection('Cues not on a line');
+    for (const mark of unmarked)
+      printer.writeListed(mark, `${mark.beat.order + 1}. ${mark.beat.title}`, mark.beat.trigger);
+
     const scenes = new Map(pages.map(({ id, scene }) => [id, scene]));
-    printer.startSection('Needs placing');
-    for (const mark of marksOn.get(LOOSE)) printer.writeLoose(mark, scenes.get(mark.pageId));
+    if (marksOn.has(LOOSE)) printer.startSection('Needs placing');
+    for (const mark of marksOn.get(LOOSE) ?? [])
+      printer.writeListed(mark, quoted(mark), scenes.get(mark.pageId) ?? '');
   });
 }

@@ -1,6 +1,6 @@
-import { memo, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import { memo, useCallback, useMemo, useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
 import { useTextSize } from '../../../hooks/book/useBookSettings.js';
 import { useSceneRows } from '../../../hooks/book/useSceneRows.js';
@@ -30,12 +30,6 @@ const renderMarks = (marks) =>
     )
   );
 
-const targetAt = ({ page, startOffset }, depth) => ({
-  pageId: page.id,
-  offset: startOffset,
-  depth,
-});
-
 /** The pages from `first` to `last` as one run of text, open at `place`, with `coming` in reach. */
 export default memo(function FollowedScenes({ runsheetId, first, last, place, coming }) {
   const allPages = useRows('pages');
@@ -46,9 +40,11 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
   const [skippedFrom, setSkippedFrom] = useState(null);
   const [inSight, setInSight] = useState([]);
 
-  const shown = (skippedFrom === place && coming) || place;
+  const shown = (skippedFrom === place?.id && coming) || place;
+  const { pageId, startOffset: offset } = shown ?? {};
   const depth = shown === coming ? DEPTH.ahead : DEPTH.now;
-  const target = useMemo(() => shown && targetAt(shown, depth), [shown, depth]);
+  // Made of plain values, so that somebody's edit elsewhere does not move the page being read.
+  const target = useMemo(() => ({ pageId, offset, depth }), [pageId, offset, depth]);
   const lastInSight = inSight.at(-1)?.item;
   const isOutOfSight =
     coming &&
@@ -56,6 +52,25 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
     shown !== coming &&
     (coming.page.order - lastInSight.page.order ||
       coming.startOffset - lastInSight.block.endOffset) > 0;
+
+  const renderRow = useCallback(
+    ({ item, index }) => (
+      <>
+        {item.opensScene && index > 0 && (
+          <Text role="heading" aria-level={2} variant="heading" tone="title" style={styles.scene}>
+            {item.page.scene}
+          </Text>
+        )}
+        <ScriptBlock
+          row={item}
+          textSize={textSize}
+          marginWidth={marginWidth}
+          renderMarks={renderMarks}
+        />
+      </>
+    ),
+    [textSize, marginWidth]
+  );
 
   return (
     <>
@@ -65,34 +80,14 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
         rows={rows}
         target={target}
         onViewableItemsChanged={({ viewableItems }) => setInSight(viewableItems)}
-        renderItem={({ item, index }) => (
-          <>
-            {item.opensScene && index > 0 && (
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="heading"
-                tone="title"
-                style={styles.scene}
-              >
-                {item.page.scene}
-              </Text>
-            )}
-            <ScriptBlock
-              row={item}
-              textSize={textSize}
-              marginWidth={marginWidth}
-              renderMarks={renderMarks}
-            />
-          </>
-        )}
+        renderItem={renderRow}
       />
       {isOutOfSight && (
         <Button
           compact
           icon={ArrowDown}
           title="Skip to the cue"
-          onPress={() => setSkippedFrom(place)}
+          onPress={() => setSkippedFrom(place.id)}
           style={styles.skip}
         />
       )}

@@ -1,7 +1,7 @@
+import { inBookOrder } from '@wingcall/rules/book/marks.js';
 import Check from 'lucide-react-native/icons/check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Trash from 'lucide-react-native/icons/trash';
-import { inBookOrder } from '@wingcall/rules/book/marks.js';
 import { useMarginRunsheet } from '../../../hooks/book/useBookSettings.js';
 import { useDeleteMark } from '../../../hooks/book/useDeleteMark.js';
 import { useLooseMarks } from '../../../hooks/book/useMarks.js';

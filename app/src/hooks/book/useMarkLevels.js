@@ -11,24 +11,24 @@ function positionOf({ lines }, offset) {
   return { index, before };
 }
 
-function middleOf({ y = 0, wrapped = [] } = {}, before) {
+function levelOf({ y = 0, wrapped = [] } = {}, before) {
   let reached = 0;
   const row = wrapped.find(({ text }) => (reached += text.length) > before) ?? wrapped.at(-1);
   return row ? y + row.y + row.height / 2 : y;
 }
 
 /**
- * How far down its block each mark's first word is: `middles`, in the order of `marks`.
+ * How far down its block each mark's first word is: `levels`, in the order of `marks`.
  * Spread `blockProps` on the text's column and `lineProps(index)` on each line's `Text`.
  */
-export function useMarkTops(block, marks) {
+export function useMarkLevels(block, marks) {
   const [layouts, setLayouts] = useState({});
   const note = (index, values) =>
     setLayouts((known) => ({ ...known, [index]: { ...known[index], ...values } }));
   const positions = marks.map((mark) => positionOf(block, mark.startOffset));
 
   return {
-    middles: positions.map(({ index, before }) => middleOf(layouts[index], before)),
+    levels: positions.map(({ index, before }) => levelOf(layouts[index], before)),
     lineProps: (index) =>
       positions.some((position) => position.index === index) && {
         onLayout: ({ nativeEvent }) => note(index, { y: nativeEvent.layout.y }),

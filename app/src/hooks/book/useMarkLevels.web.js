@@ -13,16 +13,16 @@ function measure(column, marks) {
 }
 
 /** How far down its block each mark's first word is, read from the page. */
-export function useMarkTops(block, marks) {
+export function useMarkLevels(block, marks) {
   const column = useRef(null);
-  const [middles, setMiddles] = useLayoutState([]);
+  const [levels, setLevels] = useLayoutState([]);
 
   function update() {
     if (marks.length === 0 || !column.current) return;
     const measured = measure(column.current, marks);
-    if (!sameValue(measured, middles)) setMiddles(measured);
+    if (!sameValue(measured, levels)) setLevels(measured);
   }
   useLayoutEffect(update);
 
-  return { middles, blockProps: { ref: column, onLayout: update }, lineProps: () => false };
+  return { levels, blockProps: { ref: column, onLayout: update }, lineProps: () => false };
 }

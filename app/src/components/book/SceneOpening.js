@@ -1,0 +1,30 @@
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/tokens.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { useAbilities, useRowsBy, useViewer } from '../../hooks/useProduction.js';
+import { Text } from '../kit/index.js';
+
+const HEADER_CHARS = 15;
+
+/** Above the text: a title that a phone's header cuts short, and a hint until the first mark. */
+export default function SceneOpening({ page }) {
+  const { isWide } = useLayout();
+  const { canWrite } = useAbilities();
+  const hasMarked = useRowsBy('anchors', 'authorId').has(useViewer().userId);
+  return (
+    <>
+      {!isWide && page.scene.length > HEADER_CHARS && (
+        <Text bold tone="soft" style={styles.line}>
+          {page.scene}
+        </Text>
+      )}
+      {canWrite && !hasMarked && (
+        <Text variant="caption" tone="muted" style={styles.line}>
+          Tap any words to add a cue, a note or an annotation.
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ line: { paddingTop: SPACE.gap } });

@@ -1,0 +1,40 @@
+import { belongsWith, filterMarks, inBookOrder, toMark } from '@wingcall/rules/book/marks.js';
+import { groupBy } from '@wingcall/rules/collections.js';
+
+const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
+
+/**
+ * A runsheet's `marks` in the order of the Book, and its `unmarked` beats, dressed as marks. Paper
+ * must lose no cue, so each link also names the unmarked beats that follow it, in `thenCome`.
+ */
+export function marksToPrint({ pages, anchors, beats, cards, members }, { runsheetId, filter }) {
+  const people = byId(members);
+  const cues = {
+    beats: byId(beats),
+    cards: byId(cards),
+    cardsByBeat: groupBy(cards, ({ beatId }) => beatId),
+  };
+  const everyMark = anchors
+    .map((anchor) => ({
+      ...toMark(anchor, cues),
+      author: people.get(anchor.authorId)?.displayName,
+      thenCome: [],
+    }))
+    .filter((mark) => belongsWith(mark, runsheetId));
+  const marks = inBookOrder(filterMarks(everyMark, filter, people), pages);
+
+  const linkByBeat = new Map(
+    marks.filter((mark) => !mark.detached).map((mark) => [mark.beat, mark])
+  );
+  const unmarked = [];
+  let lastLink;
+  for (const beat of beats.filter((other) => other.runsheetId === runsheetId)) {
+    lastLink = linkByBeat.get(beat) ?? lastLink;
+    if (linkByBeat.has(beat)) continue;
+    const asMark = toMark({ kind: 'cue', visibility: 'company', body: '', beatId: beat.id }, cues);
+    const shown = filterMarks([asMark], filter, people);
+    unmarked.push(...shown);
+    lastLink?.thenCome.push(...shown);
+  }
+  return { marks, unmarked };
+}
