@@ -1,5 +1,6 @@
 const NARROWEST_WRAP = 50;
 const WIDEST_WRAP = 140;
+const PAGE_BREAK = /^={3,}$/;
 
 const startsSmall = ({ words }) => /^\p{Ll}/u.test(words);
 
@@ -9,7 +10,7 @@ export function sourceLines(text) {
   let offset = 0;
   let opens = true;
   for (const raw of text.split('\n')) {
-    const words = raw.trim();
+    const words = raw.trim().replace(PAGE_BREAK, '');
     if (words) {
       const indent = raw.length - raw.trimStart().length;
       const width = indent + words.length;

@@ -1,3 +1,5 @@
+import { groupBy } from '../collections.js';
+
 // Scripts name their speakers in many ways, so a doubtful name is judged by the rest of its scene.
 const CAPS_WORD = "[\\p{Lu}\\d][\\p{Lu}\\d'’.ªº#-]*";
 const CAPS_NAME = `(?:Ma?c)?${CAPS_WORD}(?:(?:,? (?:and|et|und|[&ey]) |, | ?/ ?| )${CAPS_WORD}){0,7}`;
@@ -41,14 +43,19 @@ export function findSpeakers(lines) {
   const followsAThought = (index) =>
     lines[index].opens || ENDS_A_THOUGHT.test(lines[index - 1].words);
 
-  function isLikely({ form, to, rest }, index) {
+  const uses = groupBy(candidates.filter(Boolean), ({ name }) => name);
+
+  function isLikely({ form, name, to, rest }, index) {
     const { opens, indent, words } = lines[index];
     const next = lines[index + 1];
     const isSetOff = /:|\t| {3}/.test(words.slice(to, rest));
-    if (form === 'titled') return opens || (isSetOff ? followsAThought(index) : indent > margin);
+    if (form === 'titled') {
+      const looksNamed = isSetOff || uses.get(name).length > 2;
+      return opens || (looksNamed && followsAThought(index)) || (!isSetOff && indent > margin);
+    }
     if (form !== 'alone') return isSetOff || followsAThought(index);
     if (!next) return false;
-    if (next.opens) return rest < words.length;
+    if (next.opens) return isSetOff || rest < words.length;
     return opens || (followsAThought(index) && !isInCapitals(next.words));
   }
 

@@ -4,7 +4,7 @@ import { useLayout } from '../../hooks/useLayout.js';
 import { useAbilities, useRowsBy, useViewer } from '../../hooks/useProduction.js';
 import { Text } from '../kit/index.js';
 
-const HEADER_CHARS = 15;
+const HEADER_CHARS = 40;
 
 /** Above the text: a title that a phone's header cuts short, and a hint until the first mark. */
 export default function SceneOpening({ page }) {

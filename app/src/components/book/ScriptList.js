@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { jumpTo } from '../../utils/book/jumpTo.js';
 import { List } from '../kit/index.js';
 
 const KEEP_PLACE = { disabled: false };
@@ -19,17 +20,14 @@ export default function ScriptList({ rows, target, ...props }) {
       ({ page, block, opensScene }) =>
         page.id === pageId && (opensScene || block.startOffset <= offset)
     );
-    if (index < 0) return;
+    if (index < 0) return undefined;
     const { startOffset, endOffset } = rows[index].block;
     if (index === 0 && offset <= startOffset) return list.current.scrollToTop({ animated: false });
     const share = Math.min(1, Math.max(0, offset - startOffset) / (endOffset - startOffset));
-    const viewOffset = (share - depth) * list.current.getWindowSize().height;
-    list.current.scrollToIndex({ index, viewPosition: share, viewOffset, animated: false });
+    return jumpTo(list.current, { index, share, depth });
   });
 
-  useEffect(() => {
-    if (isLoaded) jump(target);
-  }, [isLoaded, target]);
+  useEffect(() => (isLoaded ? jump(target) : undefined), [isLoaded, target]);
 
   return (
     <List

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAnchors } from '../scripts/useAnchors.js';
 import { useDraftKey } from '../useKept.js';
 import { useRows, useTable } from '../useProduction.js';
@@ -44,6 +44,14 @@ export function useBookPlace({ route: { params }, navigation }) {
     [pageId, place]
   );
   const found = anchor?.pageId === pageId && !anchor?.detached ? anchor : undefined;
-  const remember = (reached) => drafts.getState().keep(key, { pageId, offset: reached });
+
+  const remember = useCallback(
+    (offset) => drafts.getState().keep(key, { pageId, offset }),
+    [drafts, key, pageId]
+  );
+  useEffect(() => {
+    if (pageId) remember(target.offset);
+  }, [pageId, remember, target]);
+
   return { page, target, found, goTo, remember };
 }

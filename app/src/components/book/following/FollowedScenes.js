@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
 import { useTextSize } from '../../../hooks/book/useBookSettings.js';
 import { useSceneRows } from '../../../hooks/book/useSceneRows.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useRows } from '../../../hooks/useProduction.js';
 import { Button, Header, Stack, Text } from '../../kit/index.js';
 import MarkChips from '../MarkChips.js';
@@ -35,6 +36,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
   const allPages = useRows('pages');
   const pages = useMemo(() => allPages.slice(first, last + 1), [allPages, first, last]);
   const rows = useSceneRows(pages, runsheetId);
+  const { isWide, isShort } = useLayout();
   const [textSize] = useTextSize();
   const marginWidth = MARGIN_WIDTH * useWindowDimensions().fontScale;
   const [skippedFrom, setSkippedFrom] = useState(null);
@@ -45,6 +47,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
   const depth = shown === coming ? DEPTH.ahead : DEPTH.now;
   // Made of plain values, so that somebody's edit elsewhere does not move the page being read.
   const target = useMemo(() => ({ pageId, offset, depth }), [pageId, offset, depth]);
+  const { scene } = pages.find((page) => page === inSight[0]?.item.page) ?? pages[0];
   const lastInSight = inSight.at(-1)?.item;
   const isOutOfSight =
     coming &&
@@ -74,7 +77,13 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
 
   return (
     <>
-      <Header title={(pages.find((page) => page === inSight[0]?.item.page) ?? pages[0]).scene} />
+      {isWide && !isShort ? (
+        <Header title={scene} />
+      ) : (
+        <Text variant="label" tone="title" numberOfLines={1} style={styles.label}>
+          {scene}
+        </Text>
+      )}
       <ScriptList
         key={pages[0].id}
         rows={rows}
@@ -97,6 +106,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
 
 const styles = StyleSheet.create({
   jotting: { alignItems: 'flex-start', marginBottom: SPACE.sm },
+  label: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   scene: { paddingTop: SPACE.xl },
   skip: { position: 'absolute', right: SPACE.md, bottom: SPACE.gap },
 });

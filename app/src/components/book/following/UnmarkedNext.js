@@ -14,6 +14,7 @@ export default function UnmarkedNext() {
   const { nextBeatId } = use(CallContext);
   const beat = useRow('beats', nextBeatId);
   const mark = {
+    kind: 'cue',
     beat,
     cards: useRowsWhere('cards', 'beatId', beat.id).filter(({ isCut }) => !isCut),
   };

@@ -1,18 +1,19 @@
 import { audienceOf, markTitle } from '@wingcall/rules/book/marks.js';
 import { quoted } from '@wingcall/rules/book/trigger.js';
-import { StyleSheet } from 'react-native';
-import { SPACE } from '../../../constants/tokens.js';
+import { StyleSheet, View } from 'react-native';
+import { SIZE, SPACE } from '../../../constants/tokens.js';
 import { useDepartments, useRow } from '../../../hooks/useProduction.js';
 import { markTone, VISIBILITY_ICONS } from '../../../utils/book/markLook.js';
 import { dotted, memberName } from '../../../utils/wording.js';
-import { Card, Chip, Stack, Text } from '../../kit/index.js';
+import { Card, Chip, Stack, Text, Touch } from '../../kit/index.js';
 import CueLabel from '../../runsheets/CueLabel.js';
 
 /** A mark in full: its words, cues or text, author and audience. Its children are its buttons. */
-export default function MarkCard({ mark, children }) {
+export default function MarkCard({ mark, onOpenCard, children }) {
   const departments = useDepartments();
   const author = useRow('members', mark.authorId);
   const page = useRow('pages', mark.pageId);
+  const CueRow = onOpenCard ? Touch : View;
   const formerly = mark.detached && `Was in ${page?.scene ?? 'a scene that has gone'}`;
 
   return (
@@ -31,12 +32,21 @@ export default function MarkCard({ mark, children }) {
         {quoted(mark)}
       </Text>
       {mark.cards.map((card) => (
-        <Stack key={card.id} row>
+        <CueRow
+          key={card.id}
+          onPress={onOpenCard && (() => onOpenCard(card))}
+          style={[styles.cue, onOpenCard && styles.target]}
+        >
           <CueLabel card={card} variant="body" />
           <Text variant="small" grow>
             {card.text}
           </Text>
-        </Stack>
+          {onOpenCard && (
+            <Text variant="caption" bold tone="accent">
+              Cue sheet
+            </Text>
+          )}
+        </CueRow>
       ))}
       {Boolean(mark.body) && <Text selectable>{mark.body}</Text>}
       <Text variant="caption" tone="soft">
@@ -49,4 +59,9 @@ export default function MarkCard({ mark, children }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: SPACE.sm }, audience: { maxWidth: '50%' } });
+const styles = StyleSheet.create({
+  card: { gap: SPACE.sm },
+  audience: { maxWidth: '50%' },
+  cue: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  target: { minHeight: SIZE.target },
+});

@@ -36,10 +36,14 @@ export default function MarksSheet({ ids, onMove, onMarkAgain, onClose }) {
     navigator.open(route, params);
   }
 
+  function handleOpenCard({ runsheetId }, { beatId, department }) {
+    handleOpen(RUNSHEET_ROUTES.runsheet, { runsheetId, beatId, department, view: 'cues' });
+  }
+
   return (
     <Sheet title={first.detached ? 'Needs placing' : 'On this line'} onClose={onClose}>
       {marks.map((mark) => (
-        <MarkCard key={mark.id} mark={mark}>
+        <MarkCard key={mark.id} mark={mark} onOpenCard={(card) => handleOpenCard(mark, card)}>
           {mark.beat && (
             <Button
               compact

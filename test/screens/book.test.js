@@ -1,0 +1,75 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import Margin from '../../app/src/components/book/Margin.js';
+import { placeOfWords } from '../support/markedScenes.js';
+import { press, renderApp, row, settle, type } from './support/renderApp.js';
+
+const page = row('pages', { scene: 'The attic', text: 'IDA\nWho left the window open all night?' });
+const runsheet = row('runsheets', { title: 'Full show' });
+const beat = row('beats', { runsheetId: runsheet.id, title: 'The draught' });
+const card = row('cards', { beatId: beat.id, type: 'sound', cueNumber: '12', text: 'Wind' });
+const link = row('anchors', {
+  ...placeOfWords(page, 'night'),
+  kind: 'cue',
+  visibility: 'company',
+  beatId: beat.id,
+});
+const rows = {
+  pages: [page],
+  runsheets: [runsheet],
+  beats: [{ ...beat, bookAnchorId: link.id }],
+  cards: [card],
+  anchors: [link],
+};
+
+async function touch(words) {
+  const target = await screen.findByText(words);
+  await settle(() => fireEvent.press(target));
+}
+
+test('an actor presses a speech, taps its first and last word, and queues a private note', async () => {
+  const { requests } = await renderApp({ path: 'book', role: 'cast', departments: ['cast'], rows });
+  await touch(/^Who left/);
+  await touch('window');
+  await touch('left');
+  await press('Note');
+  expect(screen.queryByRole('radio', { name: 'Company' })).toBeNull();
+  await type('Note', 'Look at Ben');
+  await press('Save');
+
+  const sent = () => requests.find(({ route }) => route === 'POST …/anchors')?.body;
+  await waitFor(() =>
+    expect(sent()).toMatchObject({
+      ...placeOfWords(page, 'left the window'),
+      body: 'Look at Ben',
+      visibility: 'private',
+    })
+  );
+});
+
+test('a cue drops to the line on which the phone has set its word', async () => {
+  await renderApp({ path: 'book', rows });
+  const speech = await screen.findByText(page.text.slice(4));
+  const lines = ['Who left the ', 'window open ', 'all night?'].map((text, index) => ({
+    text,
+    y: index * 26,
+    height: 26,
+  }));
+  await settle(() => {
+    fireEvent(speech, 'layout', { nativeEvent: { layout: { y: 18 } } });
+    fireEvent(speech, 'textLayout', { nativeEvent: { lines } });
+  });
+  const margin = screen.UNSAFE_getByType(Margin);
+  expect(margin.props.levels).toEqual([18 + 2.5 * 26]);
+});
+
+test('a beat leads to its line, and the line shows its cue', async () => {
+  await renderApp({ path: `beats/${beat.id}`, role: 'crew', rows });
+  await press(/^Show in the Book/);
+  await press('SQ 12 on “night”');
+  expect(await screen.findByRole('button', { name: 'Open beat' })).toBeOnTheScreen();
+});
+
+test('an empty Book offers an editor the way in', async () => {
+  await renderApp({ path: 'book' });
+  expect(await screen.findByRole('button', { name: 'Write a scene' })).toBeOnTheScreen();
+});
