@@ -69,6 +69,7 @@ export const sql = `
     "editedAt" timestamptz
   );
   CREATE UNIQUE INDEX ON messages ("roomId", position);
+  CREATE INDEX ON messages ("productionId", position);
   CREATE INDEX ON messages ("productionId", revision);
   CREATE INDEX ON messages ("replyToId") WHERE "replyToId" IS NOT NULL;
   CREATE UNIQUE INDEX ON messages ("fileId") WHERE "fileId" IS NOT NULL;

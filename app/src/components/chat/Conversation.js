@@ -18,7 +18,7 @@ const SHEETS = { menu: MessageMenu, report: ReportSheet, silence: SilenceSheet, 
 const READERS = {
   company: 'Everyone in the production can read this room.',
   department: 'This room is for the department, its stage managers and admins.',
-  direct: 'Only the two of you can read this. An admin sees a message only if you report it.',
+  direct: 'Only the two of you can read this. An admin sees a message only if it is reported.',
 };
 
 /** A room's messages and composer. It moves to `sought`, a message, whenever that changes. */

@@ -6,11 +6,12 @@ import { useChatTimes } from '../../hooks/chat/useChat.js';
 import { Button, List, Text } from '../kit/index.js';
 import MessageRow from './MessageRow.js';
 
-const AWAY_FROM_END = 240;
+/** Within this share of a screen from the end, the list follows new messages. */
+const NEAR_END = 0.3;
 const STAYING = { startRenderingFromBottom: true };
 const FOLLOWING = {
   ...STAYING,
-  autoscrollToBottomThreshold: 0.25,
+  autoscrollToBottomThreshold: NEAR_END,
   animateAutoScrollToBottom: false,
 };
 
@@ -47,7 +48,7 @@ export default function MessageList({ ref, conversation, ...rowProps }) {
   useImperativeHandle(ref, () => ({ showLatest }));
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
-    const isAway = contentSize.height - layoutMeasurement.height - contentOffset.y > AWAY_FROM_END;
+    const isAway = contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + NEAR_END);
     setLeftAtId((id) => (isAway ? (id ?? rows.at(-1).id) : null));
   }
 
@@ -81,6 +82,7 @@ export default function MessageList({ ref, conversation, ...rowProps }) {
         onStartReachedThreshold={1}
         onEndReached={loadNewer}
         onScroll={handleScroll}
+        keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
       {(hasNewer || leftAtId !== null) && (

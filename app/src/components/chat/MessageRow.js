@@ -36,7 +36,11 @@ function SpokenMessage({ message, startsRun, endsRun, times, canReact, onOpen, .
             </Text>
             {author && ` · ${author.title || ROLE_NAMES[author.role]}`}
           </Text>
-          <Text variant="caption" tone="muted">{` · ${times.time(message.createdAt)}`}</Text>
+          <Text
+            variant="caption"
+            tone="muted"
+            style={styles.whole}
+          >{` · ${times.time(message.createdAt)}`}</Text>
         </Stack>
       )}
       <View style={[styles.line, isOwn && styles.ownLine]}>
@@ -107,6 +111,7 @@ const useStyles = createStyles((palette) => ({
   rule: { flex: 1, height: 1, backgroundColor: fade(palette.title, 0.4) },
   byline: { paddingBottom: SPACE.xs, paddingLeft: SPACE.xs },
   shrink: { flexShrink: 1 },
+  whole: { flexShrink: 0 },
   aside: { marginLeft: AVATAR + SPACE.sm },
   ownAside: { justifyContent: 'flex-end' },
   line: { flexDirection: 'row', alignItems: 'flex-end', width: '100%', maxWidth: WIDEST },

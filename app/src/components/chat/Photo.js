@@ -1,35 +1,28 @@
 import { Image } from 'expo-image';
 import Picture from 'lucide-react-native/icons/image';
 import ImageOff from 'lucide-react-native/icons/image-off';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fade, RADIUS } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
-import { useMediaAddress } from '../../hooks/files/useMediaAddress.js';
-import { useIsOffline } from '../../hooks/useStore.js';
+import { usePhotoSource } from '../../hooks/chat/usePhotoSource.js';
 import { Icon } from '../kit/index.js';
 
 /** A chat photo in a frame of fixed size. It is never cached on disk, where a removal could not reach it. */
 export default function Photo({ fileId, thumbnail = false, style }) {
   const styles = useStyles();
-  const address = useMediaAddress(fileId, { thumbnail });
-  const isOffline = useIsOffline();
-  const [failedAttempt, setFailedAttempt] = useState(null);
-  // Regaining the connection makes it a new attempt.
-  const attempt = `${address} ${isOffline}`;
-  const hasFailed = address ? failedAttempt === attempt : isOffline;
+  const { address, hasFailed, onError } = usePhotoSource(fileId, { thumbnail });
 
   return (
     <View style={[styles.frame, style]}>
       <Icon icon={hasFailed ? ImageOff : Picture} tone="muted" size={28} />
-      {address && !hasFailed && (
+      {address && (
         <Image
           source={{ uri: address }}
           recyclingKey={fileId}
           cachePolicy="memory"
           contentFit={thumbnail ? 'cover' : 'contain'}
           accessibilityLabel="Photo"
-          onError={() => setFailedAttempt(attempt)}
+          onError={onError}
           style={StyleSheet.absoluteFill}
         />
       )}

@@ -1,29 +1,48 @@
+import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SPACE } from '../../constants/tokens.js';
 import { useChatTimes, useNameOf } from '../../hooks/chat/useChat.js';
-import { useAction } from '../../hooks/useAction.js';
-import { useIsOffline, useServices } from '../../hooks/useStore.js';
+import { usePhotoSource } from '../../hooks/chat/usePhotoSource.js';
+import { useShareFile } from '../../hooks/files/useShareFile.js';
+import { useIsOffline } from '../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
-import { Button, Sheet } from '../kit/index.js';
-import Photo from './Photo.js';
+import PictureView from '../files/PictureView.js';
+import { Button, EmptyState, Sheet } from '../kit/index.js';
 
-/** A message's photo, whole. */
+/** A message's photo, whole. Gestures in a sheet need a root of their own on Android. */
 export default function PhotoSheet({ message, onClose }) {
-  const { authorId, createdAt, fileId, fileMime: mime, position } = message;
-  const { transfers } = useServices();
+  const { authorId, createdAt, fileId: id, fileMime: mime, position } = message;
   const author = useNameOf(authorId);
   const times = useChatTimes();
   const isOffline = useIsOffline();
-
-  const [share, isBusy] = useAction(() => {
-    const name = `photo-${position}.${mime.split('/')[1]}`;
-    return transfers.share(`/files/${fileId}/content`, { name, mime });
+  const { address, hasFailed, onError } = usePhotoSource(id);
+  const [share, isBusy] = useShareFile({
+    id,
+    mime,
+    name: `photo-${position}.${mime?.split('/')[1]}`,
   });
 
   return (
     <Sheet tall title={author} subtitle={times.full(createdAt)} onClose={onClose}>
-      <Photo fileId={fileId} style={styles.photo} />
+      <GestureHandlerRootView style={styles.photo}>
+        {address && (
+          <PictureView address={address} name={`Photo from ${author}`} onError={onError} />
+        )}
+        {hasFailed && (
+          <EmptyState
+            icon={ImageOff}
+            tone="warning"
+            title="This photo did not load"
+            message={
+              isOffline
+                ? 'It will show when you are back online.'
+                : 'Save it to open it in another app.'
+            }
+          />
+        )}
+      </GestureHandlerRootView>
       {mime && (
         <Button
           compact

@@ -23,7 +23,6 @@ export default {
       title: 'Chat',
       component: RoomScreen,
       inProduction: true,
-      isUnique: true,
       parent: tab,
     },
     {

@@ -4,6 +4,7 @@ import { peopleIn, whyNotSpeak } from '@wingcall/rules/chat/rooms.js';
 import { SAY_SOMETHING, saysSomething } from '@wingcall/rules/chat/schemas.js';
 import { mentionIdsIn } from '@wingcall/rules/chat/textParts.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
+import { createTurns } from '../../services/turns.js';
 
 const EMPTIED = { text: '', replyToId: null, mentionIds: [], reactions: [] };
 
@@ -16,9 +17,13 @@ function assertOwn(message, { userId }) {
 export function createMessageService({ database, sync, clock }, { log, rooms, photos, pushes }) {
   const shown = (message, { blockedIds }) => presentMessages([message], blockedIds)[0];
 
+  // Waiting here instead of on the lock leaves the pool's connections free for a show.
+  const queueFor = createTurns();
   const inTurn = ({ productionId }, work) =>
-    database.transaction(async (transaction) =>
-      work(await log.takeTurn({ productionId, transaction }))
+    queueFor(productionId, () =>
+      database.transaction(async (transaction) =>
+        work(await log.takeTurn({ productionId, transaction }))
+      )
     );
 
   function assertMaySpeak(standing) {

@@ -47,8 +47,8 @@ export function createReadingService({ database, sync }, { log, rooms, blocks })
       if (roomIds.length === 0) throw new Refusal('not_found');
       if (words.length === 0) return [];
       const blockedIds = await blocks.idsFor(viewer);
-      const found = await log.latest(roomIds, { blockedIds, words, before, limit: pageSize });
-      return presentMessages(found.slice(-pageSize).reverse(), blockedIds);
+      const range = { roomIds, blockedIds, before, limit: pageSize };
+      return presentMessages(await log.matching(viewer.productionId, words, range), blockedIds);
     },
 
     /** What changed since a cursor, or with `reset` the latest of every room. */

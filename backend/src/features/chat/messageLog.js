@@ -63,16 +63,24 @@ export function createMessageLog({ database, bus }) {
       return find(id, transaction);
     },
 
-    /** The last `limit` of each room, oldest first. With `words`, only visible ones that hold them all. */
-    latest: (roomIds, { blockedIds, limit, before = LAST_POSITION, words = [] }) =>
+    /** The last `limit` of each room, oldest first. */
+    latest: (roomIds, { blockedIds, limit, before = LAST_POSITION }) =>
       read(
         `SELECT found.* FROM unnest($1::uuid[]) AS room, LATERAL (
            SELECT ${COLUMNS} FROM messages
            WHERE "roomId" = room AND position < $2 AND "authorId" <> ALL ($3::uuid[])
-             AND "searchText" LIKE ALL ($4::text[]) ${words.length > 0 ? "AND state = 'visible'" : ''}
-           ORDER BY position DESC LIMIT $5
+           ORDER BY position DESC LIMIT $4
          ) AS found ORDER BY position`,
-        [roomIds, before, blockedIds, words.map(containing), limit]
+        [roomIds, before, blockedIds, limit]
+      ),
+
+    /** Visible messages that hold all the words, newest first. */
+    matching: (productionId, words, { roomIds, blockedIds, limit, before = LAST_POSITION }) =>
+      where(
+        `"productionId" = $1 AND position < $2 AND "roomId" = ANY ($3::uuid[]) AND state = 'visible'
+         AND "authorId" <> ALL ($4::uuid[]) AND "searchText" LIKE ALL ($5::text[])
+         ORDER BY position DESC LIMIT $6`,
+        [productionId, before, roomIds, blockedIds, words.map(containing), limit]
       ),
 
     following: (roomId, { blockedIds, limit, after, before = LAST_POSITION }) =>
