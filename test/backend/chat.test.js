@@ -48,7 +48,7 @@ describe('chat', () => {
   });
 
   it('gives two people one direct conversation, which closes when one leaves', async () => {
-    const { at, sound, cast, directRoomId, removeMember, ask } = await open('sound', 'cast');
+    const { at, admin, sound, cast, directRoomId, ask } = await open('sound', 'cast');
     const [roomId, same] = await Promise.all([
       directRoomId(sound, cast),
       directRoomId(cast, sound),
@@ -56,7 +56,7 @@ describe('chat', () => {
     assert.equal(roomId, same);
     assert.equal((await cast.call('POST', `${at}/rooms`, { userId: cast.userId })).status, 400);
     assert.equal((await cast.call('POST', `${at}/rooms`, { userId: randomUUID() })).status, 404);
-    await removeMember(sound);
+    await admin.delete(`${at}/members/${sound.userId}`);
     assert.equal(
       (await ask(cast, { type: 'message', roomId, text: 'Hello?' })).code,
       'room_closed'

@@ -142,7 +142,7 @@ describe('what chat keeps from people', () => {
     );
     await admin.patch(`${at}/members/${sound.userId}`, { departments: ['video'] });
     await say(admin, secret, { roomId: company.roomIds.sound });
-    await company.removeMember(cast);
+    await admin.delete(`${at}/members/${cast.userId}`);
     await say(admin, secret, { roomId: company.roomIds.cast });
     await say(admin, 'Welcome', { roomId: company.roomIds.video });
     await company.flush(moved);

@@ -37,11 +37,6 @@ export async function createChatCompany(server, parts) {
     decide: (person, { id }, status) =>
       person.call('PATCH', `${at}/content-reports/${id}`, { status }),
 
-    removeMember: ({ userId }) =>
-      server.context.sync.write({ productionId }, async (change) =>
-        change.update('members', await change.load('members', userId), { status: 'removed' })
-      ),
-
     /** Sends one frame on a socket of its own, and resolves to the answer. */
     async ask(person, frame) {
       const client = await person.connect();

@@ -1,0 +1,115 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { NO_CONTENT } from '@wingcall/rules/chat/messages.js';
+import { Refusal } from '@wingcall/rules/errors.js';
+import { randomUUID } from 'expo-crypto';
+import {
+  answerRequests,
+  press,
+  PRODUCTION_ID,
+  renderApp,
+  row,
+  settle,
+  type,
+  USER,
+} from './support/renderApp.js';
+
+const kofiId = randomUUID();
+const kofi = row('members', {
+  id: kofiId,
+  userId: kofiId,
+  displayName: 'Kofi Asante',
+  role: 'crew',
+});
+const room = row('rooms', { name: 'Company', kind: 'company', department: null, memberIds: [] });
+const message = {
+  ...NO_CONTENT,
+  ...{ id: randomUUID(), productionId: PRODUCTION_ID, roomId: room.id, authorId: kofiId },
+  ...{ position: 1, revision: 1, state: 'visible', createdAt: room.createdAt },
+  text: 'Packs are at www.example.com/mics',
+  fileId: randomUUID(),
+  fileMime: 'image/jpeg',
+};
+
+const openChat = (path, { rows, api, ...options } = {}) =>
+  renderApp({
+    path,
+    rows: { rooms: [room], members: [kofi], ...rows },
+    api: {
+      'GET …/chat': () => ({ cursor: 'a.1', reset: true, messages: [message], marks: [] }),
+      ...api,
+    },
+    ...options,
+  });
+
+test('a member reads a room, follows a link, opens a photo, and keeps a refused message', async () => {
+  const { services } = await openChat('chat');
+  services.links.openOutside = jest.fn(async () => {});
+  await press(/^Company, 1 unread/);
+  await press('www.example.com/mics', 'link');
+  expect(services.links.openOutside).toHaveBeenCalledWith('https://www.example.com/mics');
+  await press('Open photo');
+  expect(await screen.findByText(/Save or share|Needs a connection/)).toBeOnTheScreen();
+  await press('Close');
+
+  services.socket.request = async (frame) => {
+    if (frame.type === 'message') throw new Refusal('silenced');
+    return { mark: { productionId: PRODUCTION_ID, roomId: room.id, readPosition: 1 } };
+  };
+  await type('Message', 'On my way');
+  await press('Send');
+  expect(await screen.findByText(/^Not sent. An admin has silenced you/)).toBeOnTheScreen();
+  expect(screen.getByText('On my way')).toBeOnTheScreen();
+});
+
+test('a long press reports and blocks with no network, and the list offers Unblock', async () => {
+  await openChat(`chat/${room.id}`);
+  const words = await screen.findByText(/^Packs are at/);
+  await settle(() => fireEvent(words, 'longPress'));
+  await press('Report message');
+  await press('Spam', 'radio');
+  await press('Also block Kofi Asante', 'switch');
+  await press('Send report');
+  expect(screen.queryByText(/Packs are at/)).toBeNull();
+
+  await press('Back');
+  await press('Blocked people (1)');
+  await press('Unblock Kofi Asante');
+  expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
+test('an admin upholds a report from the queue', async () => {
+  const report = row('content-reports', {
+    ...{ messageId: message.id, roomId: room.id, authorId: kofiId, sentAt: message.createdAt },
+    ...{
+      reporterId: USER.id,
+      reason: 'spam',
+      comment: '',
+      status: 'open',
+      text: 'As first written',
+    },
+  });
+  const decide = jest.fn(() => report);
+  await openChat('moderation', {
+    role: 'admin',
+    rows: { 'content-reports': [report] },
+    api: { [`PATCH …/content-reports/${report.id}`]: decide },
+  });
+  expect(await screen.findByText('As first written')).toBeOnTheScreen();
+  await press('Uphold');
+  await press('Remove');
+  expect(decide.mock.calls[0][0].body).toEqual({ status: 'upheld' });
+});
+
+test('leaving a production clears its messages, queue and drafts from the device', async () => {
+  const { services } = await openChat(`chat/${room.id}`);
+  await type('Message', 'Queued words');
+  await press('Send');
+  await type('Message', 'Draft words');
+  const stored = async () =>
+    JSON.stringify(await services.storage.entries()).match(/Packs are|(Queued|Draft) words/g);
+  expect(await stored()).toHaveLength(3);
+
+  answerRequests({ 'GET /productions': () => [] });
+  await settle(() => services.socket.emit('productions'));
+  await waitFor(async () => expect(await stored()).toBeNull());
+});
