@@ -4,6 +4,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import NextCallCard from '../../components/company/NextCallCard.js';
+import FilesEntry from '../../components/files/FilesEntry.js';
 import { Badge, Banner, IconButton, Row, Screen, Scroll } from '../../components/kit/index.js';
 import NotesEntry from '../../components/notes/NotesEntry.js';
 import AccountButton from '../../components/shell/AccountButton.js';
@@ -60,6 +61,7 @@ export default function CompanyScreen() {
           onPress={() => navigator.open(COMPANY_ROUTES.calls)}
         />
         <NotesEntry />
+        <FilesEntry />
         <Row
           icon={Users}
           tone="accent"

@@ -1,0 +1,146 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'expo-crypto';
+import { Linking, Platform, Share } from 'react-native';
+import {
+  API_URL,
+  press,
+  PRODUCTION_ID,
+  renderApp,
+  row,
+  settle,
+  type,
+} from './support/renderApp.js';
+
+const rosaId = randomUUID();
+const rosa = row('members', {
+  id: rosaId,
+  userId: rosaId,
+  displayName: 'Rosa Marchetti',
+  title: 'Nell',
+  departments: ['cast'],
+});
+const call = row('call-times', {
+  title: 'Fight call',
+  place: 'Main stage',
+  at: '2094-06-10T18:00:00.000Z',
+  version: 2,
+  previous: { at: '2094-06-10T18:30:00.000Z' },
+  confirmedIds: [],
+});
+const rows = { members: [rosa], 'call-times': [call] };
+
+const sentTo = (requests, route) => requests.find((request) => request.route === route)?.body;
+
+/** Chooses in the platform's own picker, which speaks in the phone's local time. */
+async function pick(label, mode, date) {
+  await press(label);
+  const picker =
+    Platform.OS === 'ios'
+      ? screen.UNSAFE_getByType('DateTimePicker').props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  expect(picker.mode).toBe(mode);
+  expect(picker.value.getTime()).not.toBeNaN();
+  await settle(() => picker.onValueChange({}, date));
+  if (Platform.OS === 'ios') await press('Done');
+}
+
+test('cast land on their next call and confirm it with no network', async () => {
+  const { requests } = await renderApp({ role: 'cast', departments: ['cast'], rows });
+  expect(await screen.findByText('Fight call · Main stage')).toBeOnTheScreen();
+  expect(screen.getByText('Moved from 18:30')).toBeOnTheScreen();
+  await press('Confirm');
+  expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(sentTo(requests, `PATCH …/call-times/${call.id}`)).toEqual({ confirmVersion: 2 })
+  );
+});
+
+test('a stage manager sets a call past midnight with the native pickers', async () => {
+  const { requests } = await renderApp({ path: 'company/calls', rows });
+  await press('New call');
+  await type('Title', 'Get-out');
+  await pick('Date', 'date', new Date(2094, 5, 12, 23, 59));
+  await pick('Starts', 'time', new Date(2001, 0, 15, 23, 30));
+  await pick('Ends', 'time', new Date(2001, 0, 15, 0, 45));
+  expect(screen.getByText('The next day')).toBeOnTheScreen();
+  await press('Choose people');
+  await press(/Rosa/, 'checkbox');
+  await press('Done');
+  await press('Add call');
+
+  await waitFor(() =>
+    expect(sentTo(requests, 'POST …/call-times')).toMatchObject({
+      at: '2094-06-12T23:30:00.000Z',
+      endsAt: '2094-06-13T00:45:00.000Z',
+      memberIds: [rosaId],
+    })
+  );
+  await press(/Get-out/);
+  expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+});
+
+test('Subscribe hands the feed to the phone’s calendar', async () => {
+  const open = jest.spyOn(Linking, 'openURL').mockResolvedValue();
+  const api = { 'GET …/calendar-feed': () => ({ url: `${API_URL}/calendars/a/b.ics` }) };
+  await renderApp({ path: 'company/calls', role: 'musician', api });
+  await press('Calendar feed');
+  await press('Subscribe');
+  expect(open).toHaveBeenCalledWith('webcal://wingcall.test/calendars/a/b.ics');
+});
+
+test('an admin changes a member, then shares the invite link', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+  const route = `PATCH …/members/${rosaId}`;
+  const { requests } = await renderApp({
+    path: 'company/members',
+    role: 'admin',
+    rows,
+    api: { [route]: () => rosa },
+  });
+  await press(/Rosa Marchetti/);
+  await press('Band', 'checkbox');
+  await press('Save');
+  expect(sentTo(requests, route)).toEqual({ departments: ['cast', 'band'] });
+
+  await press('Invite');
+  await press('Share link');
+  expect(share.mock.lastCall[0].message).toContain(`${API_URL}/join/ABCD2345`);
+});
+
+test('settings offer time zones on an engine that cannot list them', async () => {
+  const listing = jest.spyOn(Intl, 'supportedValuesOf').mockReturnValue(undefined);
+  const { requests } = await renderApp({ path: 'settings', role: 'admin' });
+  await press(/^Time zone/);
+  await type('Search cities', 'sydney');
+  await press(/^Sydney time/);
+  await waitFor(() =>
+    expect(sentTo(requests, 'PATCH …')).toEqual({ timeZone: 'Australia/Sydney' })
+  );
+  listing.mockRestore();
+
+  await press(/^Departments/);
+  await press(/Wardrobe/);
+  expect(await screen.findByDisplayValue('Wardrobe')).toBeOnTheScreen();
+});
+
+test('an invitation shows among the productions until it is declined', async () => {
+  const invitation = {
+    id: randomUUID(),
+    productionId: PRODUCTION_ID,
+    name: 'Winter Revue',
+    genre: 'cabaret',
+    startDate: '2027-11-01',
+    endDate: '2027-12-20',
+    role: 'crew',
+  };
+  const api = {
+    'GET /invitations': () => [invitation],
+    [`POST /invitations/${invitation.id}/decline`]: () => void (invitation.isDeclined = true),
+  };
+  await renderApp({ path: '/', api });
+  await press(/^Winter Revue/);
+  await press('Decline');
+  await screen.findByRole('button', { name: 'Create' });
+  await waitFor(() => expect(screen.queryByRole('button', { name: /^Winter Revue/ })).toBeNull());
+});
