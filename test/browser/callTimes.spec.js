@@ -34,8 +34,9 @@ test('a call is set, read in New York at London time, confirmed offline, and mov
   await input(desk, 'Date').fill(addDays(dateInZone(server.clock.now(), timeZone), 3));
   await input(desk, 'Starts').fill('18:55');
   await button(desk, 'Add call').click();
-  await expect(words(desk, 'Choose who is called.')).toBeInViewport();
-  await desk.getByRole('checkbox', { name: 'Cast', exact: true }).click();
+  await expect(words(desk, 'Choose who is called.').last()).toBeInViewport();
+  await desk.getByRole('checkbox', { name: 'All cast' }).click();
+  await expect(words(desk, 'Choose who is called.')).toHaveCount(0);
   await expectAccessible(desk);
   await button(desk, 'Add call').click();
   await expect(desk.getByRole('group', { name: 'Not confirmed' })).toContainText('Cat Cast');

@@ -1,10 +1,10 @@
 import { callForm, formToCall } from '@wingcall/rules/company/callForm.js';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useCallForm } from '../../hooks/callTimes/useCallForm.js';
 import { useProduction } from '../../hooks/useProduction.js';
 import { optionsFrom } from '../../utils/options.js';
 import { countOf } from '../../utils/wording.js';
-import { Button, DateField, FormField, Picker, Sheet, Toggle } from '../kit/index.js';
+import { Button, DateField, FormField, Picker, Sheet, Text, Toggle } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
 import { ROLE_GROUP_NAMES } from './callAudience.js';
 import CallTimeFields from './CallTimeFields.js';
@@ -15,17 +15,29 @@ export default function CallSheet({ call, original, day, onClose }) {
   const { timeZone } = useProduction();
   const form = useCallForm({ call, original, day, onSaved: onClose });
   const values = useWatch({ control: form.control });
+  const { errors } = useFormState({ control: form.control });
   // Overlaps show as soon as there is a time and someone to call, whatever the title.
-  const { data: sound } = callForm.safeParse({ ...values, title: 'Call', repeats: false });
-  const planned = sound && { id: call?.id, ...formToCall(sound, timeZone) };
+  const { data: valid } = callForm.safeParse({ ...values, title: 'Call', repeats: false });
+  const planned = valid && { id: call?.id, ...formToCall(valid, timeZone) };
+
+  // A text field with an error takes the focus. The others may be scrolled out of sight.
+  const problem = ['date', 'time', 'endTime', 'recipients', 'until'].find((name) => errors[name]);
+  const footer = (
+    <>
+      {problem && (
+        <Text aria-hidden centred variant="small" tone="danger">
+          {errors[problem].message}
+        </Text>
+      )}
+      <Button title={call ? 'Save' : 'Add call'} isBusy={form.isBusy} onPress={form.submit} />
+    </>
+  );
 
   return (
     <Sheet
       title={(call && 'Edit call') || (original && 'Copy to another day') || 'New call'}
       onClose={onClose}
-      footer={
-        <Button title={call ? 'Save' : 'Add call'} isBusy={form.isBusy} onPress={form.submit} />
-      }
+      footer={footer}
     >
       <FormField
         autoFocus={Boolean(day)}

@@ -7,6 +7,7 @@ import {
 } from '@wingcall/rules/company/callForm.js';
 import { callStart } from '@wingcall/rules/company/callWording.js';
 import { addDays } from '@wingcall/rules/zones.js';
+import { useEffect } from 'react';
 import { useDraftForm } from '../useDraftForm.js';
 import { useEditor, useProduction } from '../useProduction.js';
 import { useFeedback, useServices } from '../useStore.js';
@@ -48,5 +49,17 @@ export function useCallForm({ call, original, day, onSaved }) {
     defaultValues: { ...startingValues(), until: endDate },
     onSubmit: (values, row) => (row ? revise(values, row) : create(values)).then(onSaved),
   });
+
+  // The form rechecks only the field that changed, but here one field often settles another's error.
+  const { subscribe, trigger } = form;
+  const { isSubmitted } = form.formState;
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return subscribe({
+      formState: { values: true },
+      callback: ({ type }) => type === 'change' && trigger(),
+    });
+  }, [isSubmitted, subscribe, trigger]);
+
   return { ...form, laterWeeks };
 }
