@@ -7,6 +7,7 @@ import NextCallCard from '../../components/company/NextCallCard.js';
 import FilesEntry from '../../components/files/FilesEntry.js';
 import { Badge, Banner, IconButton, Row, Screen, Scroll } from '../../components/kit/index.js';
 import NotesEntry from '../../components/notes/NotesEntry.js';
+import ReportsEntry from '../../components/reports/ReportsEntry.js';
 import AccountButton from '../../components/shell/AccountButton.js';
 import TabHeader from '../../components/shell/TabHeader.js';
 import { COMPANY_ROUTES } from '../../constants/routes/company.js';
@@ -61,6 +62,7 @@ export default function CompanyScreen() {
           onPress={() => navigator.open(COMPANY_ROUTES.calls)}
         />
         <NotesEntry />
+        <ReportsEntry />
         <FilesEntry />
         <Row
           icon={Users}

@@ -1,17 +1,9 @@
 import { omit, pick, sameValue } from '@wingcall/rules/collections.js';
 import { changedDetails, isCalled } from '@wingcall/rules/company/calls.js';
-import { Refusal, refuseField } from '@wingcall/rules/errors.js';
-import { checkDepartments } from '../members/MemberService.js';
+import { Refusal } from '@wingcall/rules/errors.js';
+import { checkDepartments, checkPeople } from '../notes/checkRecipients.js';
 
 const KIND = 'call-times';
-
-async function checkPeople(change, memberIds = []) {
-  if (memberIds.length === 0) return;
-  // Someone who was removed while this edit waited offline is no reason to refuse it.
-  const known = await change.list('members', { id: memberIds, status: ['active', 'removed'] });
-  if (known.length < memberIds.length)
-    throw refuseField('memberIds', 'Only members of this production can be called.');
-}
 
 async function confirm(change, call, version) {
   const { viewer } = change;
@@ -48,8 +40,8 @@ export function createCallService(notices) {
 
   return {
     async prepare(change, { row, values: { confirmVersion, ...values } }) {
-      await checkDepartments(change, { row, values });
-      await checkPeople(change, values.memberIds);
+      await checkDepartments(change, 'departments', { row, values });
+      await checkPeople(change, 'memberIds', { row, values });
       if (row && confirmVersion) await confirm(change, row, confirmVersion);
       return values;
     },

@@ -1,6 +1,7 @@
 import { callLines, callWhen } from '@wingcall/rules/company/callWording.js';
 import { zoneName } from '@wingcall/rules/zones.js';
 import { html, mailPage } from '../../services/mailLayout.js';
+import { linkButton, withBreaks } from '../reports/mailParts.js';
 
 const KINDS = {
   new: { name: 'New call', several: 'new calls', colour: '#6200ee' },
@@ -59,9 +60,6 @@ export function callPush(production, news) {
   };
 }
 
-const withBreaks = (text) =>
-  text.split('\n').map((part, index) => (index === 0 ? part : html`<br />${part}`));
-
 const lineHtml = ({ label, value, was }) =>
   html`<tr>
     <td style="width:56px;padding:2px 0;vertical-align:top;color:#475569">${label}</td>
@@ -95,7 +93,7 @@ export function callMail(production, news, appUrl) {
 
   const body = html`${shown.map(itemHtml)}
     <p style="color:#475569;font-size:14px">${closing}</p>
-    <p><a href="${link}" style="color:#6200ee;font-weight:700">${action}</a></p>`;
+    ${linkButton(action, link)}`;
   return {
     subject: `${headlineOf(news)} · ${production.name}`,
     text: `${[...shown.map(itemText), closing, `${action}: ${link}`].join('\n\n')}\n`,

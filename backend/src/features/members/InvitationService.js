@@ -2,8 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { isActive, isInvited, MOST_INVITATIONS } from '@wingcall/rules/company/members.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { members as resource } from '@wingcall/rules/productions/resources.js';
+import { checkDepartments } from '../notes/checkRecipients.js';
 import { invitationMail } from './invitationMail.js';
-import { checkDepartments, createMemberService } from './MemberService.js';
+import { createMemberService } from './MemberService.js';
 
 /** Invitations by email. Nothing that an admin waits for or sees here depends on `users`. */
 export function createInvitationService(context) {
@@ -65,7 +66,7 @@ export function createInvitationService(context) {
     /** Inviting an address again changes its invitation and sends it again. */
     async invite(change, { email, ...grant }) {
       const { productionId, transaction, viewer } = change;
-      await checkDepartments(change, { values: grant });
+      await checkDepartments(change, 'departments', { values: grant });
       const everyone = await change.list('members');
       const known = everyone.filter((member) => member.email === email);
       if (known.some(isActive)) throw refuseField('email', 'They are already in the company.');

@@ -4,19 +4,11 @@ import { findDepartment } from '@wingcall/rules/departments.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { members } from '@wingcall/rules/productions/resources.js';
 import { isAdmin } from '@wingcall/rules/roles.js';
+import { checkDepartments } from '../notes/checkRecipients.js';
 import { renewInviteCode } from '../productions/inviteCodes.js';
 
 const accessOf = (member) => member && pick(member, ['role', 'departments', 'status']);
 const isActiveAdmin = (member) => isActive(member) && isAdmin(member);
-
-/** Refuses a write that adds a department which the production does not have. */
-export async function checkDepartments(change, { row, values }) {
-  const added = (values.departments ?? []).filter((key) => !row?.departments.includes(key));
-  if (added.length === 0) return;
-  const { departments } = await change.load('productions', change.productionId);
-  const unknown = added.find((key) => !findDepartment(departments, key));
-  if (unknown) throw refuseField('departments', `There is no department “${unknown}”.`);
-}
 
 export function createMemberService({ database, bus }) {
   async function keepAnAdmin(change, formerAdmin) {
@@ -59,7 +51,7 @@ export function createMemberService({ database, bus }) {
       const { status = row.status } = values;
       if (status !== row.status && !(isActive(row) && status === 'removed'))
         throw refuseField('status', 'Only an active member’s status can be changed, to removed.');
-      await checkDepartments(change, { row, values });
+      await checkDepartments(change, 'departments', { row, values });
       return values;
     },
 

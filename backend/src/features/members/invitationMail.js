@@ -1,6 +1,7 @@
 import { departmentNames } from '@wingcall/rules/departments.js';
 import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import { html, mailPage } from '../../services/mailLayout.js';
+import { linkButton } from '../reports/mailParts.js';
 
 /** The same words go to every address, whether or not it has an account. */
 export function invitationMail({ production, invited, inviterName, link }) {
@@ -15,7 +16,7 @@ export function invitationMail({ production, invited, inviterName, link }) {
 
   const body = html`<p>${lead}</p>
     <p>${part}</p>
-    <p><a href="${link}" style="color:#6200ee;font-weight:700">Open the invitation</a></p>
+    ${linkButton('Open the invitation', link)}
     <p style="color:#475569;font-size:14px">${advice}</p>`;
   return {
     subject: `Join ${production.name} on Wingcall`,
