@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { cuePrefix } from '../runsheets/cardTypes.js';
+import { bareNumber, CARD_TYPES, cuePrefix } from '../runsheets/cardTypes.js';
 import { withoutSpaces } from '../schemas.js';
 
 const PLACES = 4;
@@ -16,6 +16,9 @@ function readNumber(cueNumber) {
   const value = Number(whole) * UNIT + Number(point.padEnd(PLACES, '0'));
   return { lead, whole, point, value, letters: letters.toUpperCase() };
 }
+
+/** A size to put cue numbers in order by, or undefined for one like "Preshow". */
+export const numberValue = (cueNumber) => readNumber(cueNumber)?.value;
 
 function writeLike({ lead, whole }, value) {
   const [digits, point] = String(value / UNIT).split('.');
@@ -79,7 +82,8 @@ export function offerCueNumber(steps, index, card, departments) {
     );
   const earlier = numbersIn(steps.slice(0, index + 1));
   const later = numbersIn(steps.slice(index + 1));
-  if (card.type === 'blocking' && earlier.length + later.length === 0) return '';
+  const isBlocking = cuePrefix(card, departments) === CARD_TYPES.blocking.prefix;
+  if (isBlocking && earlier.length + later.length === 0) return '';
   return numberBetween(earlier, later);
 }
 
@@ -111,20 +115,21 @@ export const FLAG_NAMES = { duplicate: 'Duplicate number', outOfOrder: 'Out of o
 /** A Map from card id to a key of `FLAG_NAMES`. A cut cue is in nobody's way. */
 export function flagCueNumbers(steps, departments) {
   const flags = new Map();
+  const numberOf = (card) => numberKey(bareNumber(card, departments));
   const called = steps.flatMap(({ cards }) =>
     cards.filter((card) => card.cueNumber && !card.isCut)
   );
 
   for (const series of groupBy(called, (card) => seriesOf(card, departments)).values()) {
     const readable = series
-      .map(({ id, cueNumber }) => ({ id, ...readNumber(cueNumber) }))
+      .map((card) => ({ id: card.id, ...readNumber(numberOf(card)) }))
       .filter(({ whole }) => whole);
-    for (const run of groupBy(readable, ({ lead }) => numberKey(lead)).values()) {
+    for (const run of groupBy(readable, ({ lead }) => lead).values()) {
       const [decimal, counted] = [strays(run, asDecimals), strays(run, asCounted)];
       for (const { id } of counted.length < decimal.length ? counted : decimal)
         flags.set(id, 'outOfOrder');
     }
-    for (const twins of groupBy(series, (card) => numberKey(card.cueNumber)).values()) {
+    for (const twins of groupBy(series, numberOf).values()) {
       if (twins.length > 1) for (const { id } of twins) flags.set(id, 'duplicate');
     }
   }

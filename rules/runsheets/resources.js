@@ -7,6 +7,10 @@ import { CARD_TYPES, cueLabel } from './cardTypes.js';
 
 export const editorsOnly = { canCreate: isEditor, canUpdate: isEditor, canDelete: isEditor };
 
+export const CUE_NUMBER_CHARS = 24;
+export const LONGEST_BEAT_SEC = 86_400;
+export const TRIGGER_CHARS = 500;
+
 const title = line(LIMITS.titleChars, { required: true });
 
 export const runsheets = defineResource({
@@ -27,11 +31,11 @@ export const beats = defineResource({
   fields: {
     runsheetId: id,
     title,
-    durationSec: z.int().min(0).max(86_400, 'A beat lasts at most 24 hours.').nullable(),
+    durationSec: z.int().min(0).max(LONGEST_BEAT_SEC, 'A beat lasts at most 24 hours.').nullable(),
     // A beat that names an act or scene starts it; the beats after it inherit the heading.
     act: line(LIMITS.nameChars),
     scene: line(LIMITS.nameChars),
-    trigger: line(500),
+    trigger: line(TRIGGER_CHARS),
     isInterval: z.boolean(),
   },
   initial: () => ({
@@ -55,7 +59,7 @@ export const cards = defineResource({
   fields: {
     beatId: id,
     type: z.enum(Object.keys(CARD_TYPES), 'Choose a card type.'),
-    cueNumber: line(24),
+    cueNumber: line(CUE_NUMBER_CHARS),
     text: text(),
     department: departmentKey,
     isFollowOn: z.boolean(),

@@ -1,4 +1,4 @@
-import { cueLabel } from './cardTypes.js';
+import { bareNumber, cueLabel, cuePrefix } from './cardTypes.js';
 
 /** Lower case without accents, so that "cafe" finds "Café". */
 export const fold = (text) =>
@@ -12,10 +12,9 @@ const squeezed = (text) => fold(text).replace(/\s+/g, '');
 /** Whether "lx47", "LX 47" or "47" names this very card. */
 export function namesCue(query, card, departments) {
   const wanted = squeezed(query);
-  return (
-    Boolean(card.cueNumber) &&
-    [card.cueNumber, cueLabel(card, departments)].some((name) => squeezed(name) === wanted)
-  );
+  const number = bareNumber(card, departments);
+  const names = [card.cueNumber, number, cuePrefix(card, departments) + number];
+  return Boolean(number) && names.some((name) => squeezed(name) === wanted);
 }
 
 /** The outline's steps that match a cue number, or words from a title, scene, trigger or card. */
@@ -28,12 +27,12 @@ export function searchSteps(steps, query, departments) {
   if (exact.length > 0) return exact;
 
   const words = fold(query).trim().split(/\s+/);
-  return steps.filter(({ beat, cards, section }) => {
+  return steps.filter(({ beat, cards, section, calledOn = beat.trigger }) => {
     const names = [
       section.act + section.scene,
       ...cards.map((card) => cueLabel(card, departments)),
     ];
-    const prose = fold([beat.title, beat.trigger, ...cards.map((card) => card.text)].join('\n'));
+    const prose = fold([beat.title, calledOn, ...cards.map((card) => card.text)].join('\n'));
     return (
       names.some((name) => squeezed(name).includes(wanted)) ||
       words.every((word) => prose.includes(word))

@@ -1,9 +1,13 @@
 import { runsheets } from '@wingcall/rules/runsheets/resources.js';
 import { id } from '@wingcall/rules/schemas.js';
+import { z } from 'zod';
 import { ACCESS } from '../../http/access.js';
 import { duplicateRunsheet } from './duplicateRunsheet.js';
+import { mergeBeats, passOnHeading } from './mergeBeats.js';
 
 export default function createRunsheetsFeature({ sync }) {
+  sync.hook('beats', { removing: passOnHeading });
+
   return {
     routes: [
       {
@@ -15,6 +19,16 @@ export default function createRunsheetsFeature({ sync }) {
         handle: (call) =>
           sync.writeFor(call, { kind: 'runsheets' }, (change) =>
             duplicateRunsheet(sync, change, call.params.id, call.body)
+          ),
+      },
+      {
+        method: 'POST',
+        path: '/productions/:productionId/beats/:id/merge',
+        access: ACCESS.editor,
+        body: z.object({ intoId: id }),
+        handle: (call) =>
+          sync.writeFor(call, { kind: 'beats' }, (change) =>
+            mergeBeats(change, call.params.id, call.body.intoId)
           ),
       },
     ],

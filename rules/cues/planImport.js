@@ -1,0 +1,72 @@
+import { groupBy, pick } from '../collections.js';
+import { placeBeats } from './placeBeats.js';
+import { versionOf } from './schemas.js';
+
+const cardFrom = (cue) =>
+  pick(cue, ['type', 'department', 'cueNumber', 'text', 'isFollowOn', 'isCut']);
+
+const isSameSection = (a, b) => a.act === b?.act && a.scene === b?.scene;
+
+/** A heading among existing beats would rename those after it, unless it is theirs already. */
+function headingFor(beat, above, following) {
+  const fits = !following || isSameSection(beat, following.section);
+  if (!fits || isSameSection(beat, above)) return {};
+  return { act: beat.act === above?.act ? '' : beat.act, scene: beat.scene };
+}
+
+function newBeats(groups, chosenIn, steps, departments) {
+  const places = placeBeats(groups, steps, departments);
+  const sectionAt = new Map();
+  return groups.flatMap((group, index) => {
+    if (group.step || !chosenIn.has(group)) return [];
+    const place = places[index];
+    const above = sectionAt.get(place) ?? steps[place]?.section;
+    const heading = headingFor(group.beat, above, steps[place + 1]);
+    if (heading.act || heading.scene) sectionAt.set(place, group.beat);
+    return {
+      ...pick(group.beat, ['title', 'trigger', 'durationSec', 'isInterval']),
+      ...heading,
+      afterId: steps[place]?.beat.id ?? null,
+      cards: chosenIn.get(group).flatMap(({ cue }) => (cue ? cardFrom(cue) : [])),
+    };
+  });
+}
+
+/** New cues for a beat that exists. Each follows the card that is above it in the file. */
+function newCards({ cues, step }, chosen, cardOf) {
+  const beatId = step.beat.id;
+  let afterId = cues.some((cue) => cardOf.has(cue)) ? null : undefined;
+  return cues.flatMap((cue) => {
+    if (cardOf.get(cue)?.beatId === beatId) afterId = cardOf.get(cue).id;
+    return chosen.some((entry) => entry.cue === cue) ? { ...cardFrom(cue), beatId, afterId } : [];
+  });
+}
+
+const patches = (pairs) =>
+  pairs
+    .filter(([, patch]) => Object.keys(patch).length > 0)
+    .map(([{ id }, patch]) => ({ id, ...patch }));
+
+/**
+ * The body of an import that applies the `chosen` differences of a comparison: some of its `added`,
+ * `changed` and `missing`. Missing cues are cut, unless `deletesMissing`.
+ */
+export function planImport({ groups, cardOf }, chosen, { steps, departments }) {
+  const { added, changed, missing, deletesMissing } = chosen;
+  const chosenIn = groupBy(added, ({ group }) => group);
+  const missingIds = missing.map(({ card }) => card.id);
+
+  return {
+    beats: newBeats(groups, chosenIn, steps, departments),
+    cards: [...chosenIn].flatMap(([group, own]) =>
+      group.step ? newCards(group, own, cardOf) : []
+    ),
+    changedBeats: patches(changed.map(({ beat, beatPatch }) => [beat, beatPatch])),
+    changedCards: [
+      ...patches(changed.map(({ card, patch }) => [card, patch])),
+      ...(deletesMissing ? [] : missingIds.map((id) => ({ id, isCut: true }))),
+    ],
+    removedCardIds: deletesMissing ? missingIds : [],
+    baseVersion: versionOf(steps.flatMap(({ beat, cards }) => [beat, ...cards])),
+  };
+}
