@@ -1,4 +1,5 @@
 import { groupBy, pick } from '../collections.js';
+import { titleFromCue } from './cueSheet.js';
 import { placeBeats } from './placeBeats.js';
 import { versionOf } from './schemas.js';
 
@@ -42,6 +43,16 @@ function newCards({ cues, step }, chosen, cardOf) {
   });
 }
 
+/** A beat that was only ever its cue would be left as a GO with nothing on it. */
+function emptiedBeatIds(steps, deletedIds, departments) {
+  const isOnlyItsCue = ({ beat, cards }) =>
+    cards.length > 0 &&
+    cards.every(({ id }) => deletedIds.has(id)) &&
+    beat.title === titleFromCue(cards[0], departments) &&
+    !(beat.act || beat.scene || beat.isInterval);
+  return new Set(steps.filter(isOnlyItsCue).map(({ beat }) => beat.id));
+}
+
 const patches = (pairs) =>
   pairs
     .filter(([, patch]) => Object.keys(patch).length > 0)
@@ -54,7 +65,10 @@ const patches = (pairs) =>
 export function planImport({ groups, cardOf }, chosen, { steps, departments }) {
   const { added, changed, missing, deletesMissing } = chosen;
   const chosenIn = groupBy(added, ({ group }) => group);
-  const missingIds = missing.map(({ card }) => card.id);
+  const gone = missing.map(({ card }) => card);
+  const [cut, deleted] = deletesMissing ? [[], gone] : [gone, []];
+  const emptied = emptiedBeatIds(steps, new Set(deleted.map(({ id }) => id)), departments);
+  for (const { step } of groups) emptied.delete(step?.beat.id);
 
   return {
     beats: newBeats(groups, chosenIn, steps, departments),
@@ -64,9 +78,10 @@ export function planImport({ groups, cardOf }, chosen, { steps, departments }) {
     changedBeats: patches(changed.map(({ beat, beatPatch }) => [beat, beatPatch])),
     changedCards: [
       ...patches(changed.map(({ card, patch }) => [card, patch])),
-      ...(deletesMissing ? [] : missingIds.map((id) => ({ id, isCut: true }))),
+      ...cut.map(({ id }) => ({ id, isCut: true })),
     ],
-    removedCardIds: deletesMissing ? missingIds : [],
+    removedBeatIds: [...emptied],
+    removedCardIds: deleted.filter(({ beatId }) => !emptied.has(beatId)).map(({ id }) => id),
     baseVersion: versionOf(steps.flatMap(({ beat, cards }) => [beat, ...cards])),
   };
 }

@@ -45,6 +45,7 @@ export const importSchema = z.object({
   cards: rowsOf(cards.createSchema.extend(place)).default([]),
   changedBeats: rowsOf(beats.patchSchema.extend({ id })).default([]),
   changedCards: rowsOf(cards.patchSchema.omit({ beatId: true }).extend({ id })).default([]),
+  removedBeatIds: rowsOf(id).default([]),
   removedCardIds: rowsOf(id).default([]),
   baseVersion: z.string().optional(),
 });

@@ -6,7 +6,7 @@ import { looksLikeNumber } from './words.js';
 export const DITTO = '〃';
 
 export const isDitto = (cell) => /^(["“”„″〃]|''|ditto)$/i.test(cell);
-export const isNothing = (cell) => /^([-–—.]*|n\/a|none)$/i.test(cell);
+export const isNothing = (cell) => /^([-–—.]*|[*_=`~]{3,}|n\/a|none)$/i.test(cell);
 export const isYes = (cell) => !isNothing(cell) && !/^(no?|false|0|off|non|nein)$/i.test(cell);
 export const saysInterval = (cell) => /^(interval|intermission)\W*(\d+ ?min\w*\W*)?$/i.test(cell);
 

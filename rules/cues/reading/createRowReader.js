@@ -30,9 +30,10 @@ export function createRowReader({ names, rows, mapping, isLiteral }, { departmen
   function cellAt({ cells }, column) {
     const cell = unescapeFormula(cells[column] ?? '');
     if (isLiteral) return roles[column] === 'text' ? cell : cell.trim();
-    if (isDitto(cell.trim())) return departmentOfRole(roles[column]) ? '' : (above[column] ?? '');
-    above[column] = cell.trim() || above[column];
-    return isNothing(cell.trim()) ? '' : cell.trim();
+    const tidied = cell.replace(/[\t\u00a0]/g, ' ').trim();
+    if (isDitto(tidied)) return departmentOfRole(roles[column]) ? '' : (above[column] ?? '');
+    above[column] = tidied || above[column];
+    return isNothing(tidied) ? '' : tidied;
   }
 
   function kindOf(value, warnings) {
@@ -108,6 +109,8 @@ export function createRowReader({ names, rows, mapping, isLiteral }, { departmen
     if (warning) warnings.push(warning);
     const trigger = joined([counted('p.', value('page')), value('trigger')], ' · ');
 
+    const used = roles.filter((role, at) => role !== 'ignore' && !/^(false)?$/i.test(cells[at]));
+
     return {
       ...{ words, durationSec, warnings },
       cards: cards.map((card) => ({ ...card, ...marks })),
@@ -118,11 +121,7 @@ export function createRowReader({ names, rows, mapping, isLiteral }, { departmen
       scene: line('scene', counted('Scene', value('scene')), LIMITS.nameChars),
       isInterval: flag('interval'),
       continuesCue: !isLiteral && isDitto(row.cells[numberColumn]?.trim() ?? ''),
-      isOnlyWords:
-        Boolean(words) &&
-        cells.every(
-          (cell, at) => /^(false)?$/i.test(cell) || ['text', 'ignore'].includes(roles[at])
-        ),
+      only: new Set(used).size === 1 ? { role: used[0], text: value(used[0]) } : undefined,
     };
   };
 }

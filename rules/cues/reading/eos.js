@@ -1,4 +1,5 @@
 import { groupBy } from '../../collections.js';
+import { skipInStretches } from './skipInStretches.js';
 import { plainWords } from './words.js';
 
 // Eos's DURATION is the fade, not the time until the next cue, so it is no beat's duration.
@@ -11,22 +12,11 @@ const ROLES = new Map([
 ]);
 
 const isMarker = ({ cells }) => /^(start|end)_\w+$/i.test(cells[0].trim());
-const isTargetHeader = ({ cells }) =>
-  /^\s*target/i.test(cells.find(Boolean)) &&
-  ['target type as text', 'target id', 'label'].every((name) =>
-    cells.some((cell) => plainWords(cell) === name)
-  );
-
-/** One entry for each stretch of rows left out for one reason: levels can run to thousands. */
-function inStretches(skipped) {
-  const stretches = [];
-  for (const { row, reason } of skipped) {
-    const last = stretches.at(-1);
-    if (last?.reason === reason && (last.lastRow ?? last.row) === row - 1) last.lastRow = row;
-    else stretches.push({ row, reason });
-  }
-  return stretches;
-}
+const isHeaderWith =
+  (...wanted) =>
+  ({ cells }) =>
+    cells.some((cell) => /^\s*target/i.test(cell)) &&
+    wanted.every((name) => cells.some((cell) => plainWords(cell) === name));
 
 /** Folds parts into their cue, and moves each follow or hang onto the cue that it sets off. */
 function foldCueList(rows, { column, cell }, numberPrefix) {
@@ -56,8 +46,9 @@ function foldCueList(rows, { column, cell }, numberPrefix) {
 
 /** An ETC Eos export as a worksheet for each cue list, or null if the rows are something else. */
 export function eosCueLists(rows) {
-  const start = rows.findIndex(isTargetHeader);
-  if (start < 0) return null;
+  if (!rows.some(isHeaderWith('target type as text'))) return null;
+  const start = rows.findIndex(isHeaderWith('target id', 'label'));
+  if (start < 0) return [{ name: '', rows: [], known: {} }];
   const header = rows[start];
   const names = header.cells.map(plainWords);
   const column = (name) => names.indexOf(name);
@@ -67,10 +58,9 @@ export function eosCueLists(rows) {
   const targets = rows.slice(start + 1, end < 0 ? undefined : end);
   const isCue = (row) => /^cue$/i.test(cell(row, 'target type as text')) && cell(row, 'target id');
   const cueRows = new Set(targets.filter(isCue));
-  const others = inStretches(
-    rows
-      .filter((row) => row !== header && !cueRows.has(row))
-      .map(({ number }) => ({ row: number, reason: 'It is desk data, not a cue.' }))
+  const others = skipInStretches(
+    rows.filter((row) => row !== header && !cueRows.has(row)),
+    'This is desk data, not a cue.'
   );
 
   const lists = [...groupBy(cueRows, (row) => cell(row, 'target list number') || '1')];

@@ -5,6 +5,8 @@ const WEIGHTS = { cueNumber: 2, text: 2 };
 
 export const filledCells = ({ cells }) => cells.map((cell) => cell.trim()).filter(Boolean);
 
+export const isWide = (row) => filledCells(row).length > 1;
+
 /** A column's first values, which are enough to tell what it holds. */
 export const valuesIn = (rows, column) =>
   rows
@@ -14,18 +16,22 @@ export const valuesIn = (rows, column) =>
 
 export const shareOf = (values, test) => values.filter(test).length / (values.length || 1);
 
+const holdsNumber = (row) =>
+  filledCells(row).some((cell) => /\d/.test(cell) && looksLikeNumber(cell));
+
+const meaningsIn = (row, kinds) =>
+  filledCells(row).flatMap((cell) => readHeading(cell, kinds) ?? []);
+
 /** How much a row reads as a header: 0 unless it names two different things and holds no number. */
 function scoreOf(row, kinds) {
-  const cells = filledCells(row);
-  if (cells.some((cell) => /\d/.test(cell) && looksLikeNumber(cell))) return 0;
-  const meanings = cells.flatMap((cell) => readHeading(cell, kinds) ?? []);
-  const names = new Set(meanings.map(({ role, kind }) => role ?? kind.department));
+  if (holdsNumber(row)) return 0;
+  const names = new Set(meaningsIn(row, kinds).map(({ role, kind }) => role ?? kind.department));
   return names.size < 2 ? 0 : [...names].reduce((sum, name) => sum + (WEIGHTS[name] ?? 1), 0);
 }
 
 /** A header mostly in words that we do not know: a known one, or words above a column of numbers. */
 function plainHeader(rows, kinds) {
-  const firstWide = rows.findIndex((row) => filledCells(row).length > 1);
+  const firstWide = rows.findIndex(isWide);
   const hasKnownWord = (row) =>
     filledCells(row).some(
       (cell) => !/\s.*\s/.test(cell) && WEIGHTS[readHeading(cell, kinds)?.role]
@@ -33,12 +39,14 @@ function plainHeader(rows, kinds) {
   if (firstWide < 0) return rows.slice(0, 3).find(hasKnownWord);
 
   const [row, ...below] = rows.slice(firstWide);
-  if (filledCells(row).some((cell) => /\d/.test(cell))) return undefined;
+  if (holdsNumber(row)) return undefined;
   const headsNumbers = (cell, column) =>
     cell.trim() &&
     !looksLikeNumber(cell.trim()) &&
     shareOf(valuesIn(below, column), looksLikeNumber) >= 0.8;
-  return hasKnownWord(row) || row.cells.some(headsNumbers) ? row : undefined;
+  const isHeader =
+    hasKnownWord(row) || meaningsIn(row, kinds).length > 1 || row.cells.some(headsNumbers);
+  return isHeader ? row : undefined;
 }
 
 /** `{ number, score }` of the row that names the columns. Its number is 0 if there is none. */

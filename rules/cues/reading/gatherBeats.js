@@ -5,7 +5,8 @@ import { departmentKey } from '../../schemas.js';
 import { shortened, titleFromCue, titleFromText } from '../cueSheet.js';
 import { readSectionHeading, saysInterval } from './cells.js';
 import { createRowReader } from './createRowReader.js';
-import { filledCells } from './findHeader.js';
+import { filledCells, isWide } from './findHeader.js';
+import { looksLikeNumber } from './words.js';
 
 function faultIn({ cueNumber, text, department }) {
   if (cueNumber.length > CUE_NUMBER_CHARS)
@@ -68,22 +69,35 @@ export function gatherBeats(table, production) {
     return fault ?? `It continues the cue in row ${cue.row}, and its text is added there.`;
   }
 
-  function headingIn(alone, { isOnlyWords, words }) {
-    const isShort = isOnlyWords && words.length <= LIMITS.nameChars;
-    const named = readSectionHeading(alone || (isShort ? words : ''));
-    return named ?? (isShort && mapping.unnumberedAreHeadings ? { scene: words } : undefined);
+  /** The act or scene that a row with one thing in it stands for, if it is no cue. */
+  function headingIn({ role, text }) {
+    if (isLiteral || !text || text.length > LIMITS.nameChars) return undefined;
+    const isTitle =
+      role === 'text'
+        ? mapping.unnumberedAreHeadings
+        : role === 'cueNumber' &&
+          mapping.columns.includes('text') &&
+          !looksLikeNumber(text) &&
+          /\p{L}{4}/u.test(text);
+    return readSectionHeading(text) ?? (isTitle ? { scene: text } : undefined);
   }
 
   /** Returns why the row gave no cue or beat of its own, if it gave none. */
   function take(row) {
     if (asOneText(row) === headerText) return 'It repeats the header.';
-    const [first, ...others] = filledCells(row);
-    const alone = others.length === 0 ? first : '';
     const read = readRow(row);
-    if (saysInterval(alone)) Object.assign(read, { cards: [], title: alone, act: '', scene: '' });
-    else if (!isLiteral && headingIn(alone, read)) {
-      enterSection(headingIn(alone, read));
-      return `“${shortened(alone || read.words, LIMITS.nameChars)}” is read as a heading.`;
+    const only = read.only ?? { text: isWide(row) ? '' : filledCells(row)[0] };
+    if (saysInterval(only.text)) {
+      Object.assign(read, {
+        cards: [],
+        title: titleFromText(only.text),
+        trigger: '',
+        act: '',
+        scene: '',
+      });
+    } else if (headingIn(only)) {
+      enterSection(headingIn(only));
+      return `“${only.text}” is read as a heading.`;
     }
     enterSection(read);
 

@@ -44,7 +44,9 @@ function keepOneOfEachRole(columns) {
 function placeDepartmentColumns(columns) {
   const has = (role) => columns.find((column) => column.role === role);
   const named = columns.filter(({ kind }) => kind);
-  const [first, ...others] = named.filter(({ isNotes }) => !isNotes);
+  const [first, ...others] = named
+    .filter(({ isNotes }) => !isNotes)
+    .sort((a, b) => holdsNumbers(b) - holdsNumbers(a));
   for (const column of named) column.role = cuesOf(column.kind.department);
   if (!first) return undefined;
 

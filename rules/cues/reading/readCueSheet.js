@@ -1,26 +1,14 @@
-import { groupBy } from '../../collections.js';
 import { Refusal, refuseField } from '../../errors.js';
-import { formatCount, LIMITS } from '../../limits.js';
-import { usualType } from '../../runsheets/cardTypes.js';
 import { columnLetter } from '../columnRoles.js';
 import { shortened } from '../cueSheet.js';
-import { EXPORT_COLUMNS, isExportHeader } from '../exportTable.js';
-import { MOST_COLUMNS } from '../schemas.js';
 import { eosCueLists } from './eos.js';
-import { filledCells, findHeader, shareOf, valuesIn } from './findHeader.js';
+import { filledCells, findHeader, valuesIn } from './findHeader.js';
 import { gatherBeats } from './gatherBeats.js';
-import { guessColumns } from './guessColumns.js';
+import { layOut } from './layOut.js';
+import { skipInStretches } from './skipInStretches.js';
 import { createKindFinder } from './words.js';
 
-const LIGHTING = { department: 'lighting', type: 'light' };
 const CLEAR_HEADER = 4;
-
-function checkSize(count, most, noun) {
-  if (count <= most) return;
-  throw new Refusal('over_limit', {
-    message: `A cue sheet can have ${formatCount(most)} ${noun} at most, and this has ${formatCount(count)}.`,
-  });
-}
 
 /** The first worksheet that is plainly a cue sheet, else the likeliest: covers come first too. */
 function likeliestWorksheet(worksheets, kinds) {
@@ -29,58 +17,6 @@ function likeliestWorksheet(worksheets, kinds) {
       Math.min(findHeader(rows, kinds).score, CLEAR_HEADER) + Math.min(rows.length, 2) / 3
   );
   return scores.indexOf(scores.reduce((a, b) => Math.max(a, b), 0));
-}
-
-/** The kind that most rows name, else what the title or the worksheet's or file's name suggests. */
-function impliedKind({ rows, columns, titles }, kinds) {
-  const kindsIn = (role, find) => {
-    const values = valuesIn(rows, columns.indexOf(role));
-    const found = values.flatMap((value) => find(value) ?? []);
-    return found.length >= values.length / 2 ? found : [];
-  };
-  const named = [
-    ...kindsIn('department', kinds.named),
-    ...kindsIn('type', kinds.named),
-    ...kindsIn('cueNumber', kinds.ofNumber),
-  ];
-  const [commonest] = [...groupBy(named, ({ department }) => department).values()].sort(
-    (a, b) => b.length - a.length
-  );
-  return commonest?.[0] ?? titles.map(kinds.inTitle).find(Boolean) ?? LIGHTING;
-}
-
-function layOut(sheet, given, { kinds, fileName }) {
-  const { known = {} } = sheet;
-  const headerRow = given.headerRow ?? known.headerRow ?? findHeader(sheet.rows, kinds).number;
-  const header = sheet.rows.find(({ number }) => number === headerRow)?.cells ?? [];
-  const above = sheet.rows.filter(({ number }) => number < headerRow);
-  const rows = sheet.rows.filter(({ number }) => number > headerRow);
-  const widthOf = (cells) => cells.findLastIndex((cell) => cell.trim()) + 1;
-  const width = rows.reduce((most, { cells }) => Math.max(most, widthOf(cells)), widthOf(header));
-  checkSize(rows.length, LIMITS.cueSheetRows, 'rows');
-  checkSize(above.length, LIMITS.cueSheetRows, 'rows');
-  checkSize(width, MOST_COLUMNS, 'columns');
-
-  const names = Array.from({ length: width }, (_, index) => shortened(header[index] ?? '', 60));
-  const isLiteral = isExportHeader(header);
-  const guessed = guessColumns(names, rows, kinds);
-  const exported = isLiteral ? EXPORT_COLUMNS.map(({ role }) => role) : undefined;
-  const roles = given.columns ?? known.columns ?? exported ?? guessed.roles;
-  const columns = names.map((name, index) => roles[index] ?? 'ignore');
-
-  const numberColumn = columns.indexOf('cueNumber');
-  const titles = [filledCells(above[0] ?? { cells: [] }).join(' '), sheet.name, fileName];
-  const kind = known.kind ?? guessed.kind ?? impliedKind({ rows, columns, titles }, kinds);
-  const department = given.department ?? kind.department;
-  const isMostlyNumbered = shareOf(rows, ({ cells }) => cells[numberColumn]?.trim()) > 0.7;
-  const mapping = {
-    ...{ headerRow, columns, department },
-    type: given.type ?? (department === kind.department ? kind.type : usualType(department)),
-    unnumberedAreHeadings:
-      numberColumn >= 0 &&
-      (given.unnumberedAreHeadings ?? (isMostlyNumbered && !columns.includes('scene'))),
-  };
-  return { names, above, rows, mapping, isLiteral };
 }
 
 function whyNoCues({ rows, mapping }, skipped, isEos) {
@@ -125,7 +61,7 @@ export function readCueSheet(tables, { given = {}, departments, fileName = '' })
     mapping: { worksheet, ...table.mapping },
     ...read,
     skipped: [
-      ...table.above.map(({ number }) => ({ row: number, reason: 'It is above the header.' })),
+      ...skipInStretches(table.above, 'This is above the table.'),
       ...(sheet.leftOut?.() ?? []),
       ...skipped,
     ].sort((a, b) => a.row - b.row),

@@ -42,7 +42,8 @@ async function orderCards(change, families) {
   );
   await change.updateMany(
     'cards',
-    pairs.filter(([row, { order }]) => row.order !== order)
+    pairs.filter(([row, { order }]) => row.order !== order),
+    { isEdit: false }
   );
 }
 
@@ -54,15 +55,21 @@ export async function applyImport(change, runsheetId, plan) {
   if (plan.baseVersion && plan.baseVersion !== versionOf([...oldBeats, ...oldCards]))
     throw new Refusal('runsheet_changed');
 
-  const findBeat = finderOf(beats, oldBeats);
   const newBeats = plan.beats.map((beat) => beats.build({ ...beat, runsheetId, id: randomUUID() }));
   const joining = plan.cards.map((card) => cards.build({ ...card, id: randomUUID() }));
   const newCards = newBeats
     .flatMap((beat) => beat.cards.map((card) => cards.build({ ...card, beatId: beat.id })))
     .concat(joining);
-  const beatOrder = interleave(beats, oldBeats, newBeats).map(({ id }) => id);
+  const removedBeats = new Set(plan.removedBeatIds.map(finderOf(beats, oldBeats)));
+  const beatOrder = interleave(beats, oldBeats, newBeats)
+    .filter((beat) => !removedBeats.has(beat))
+    .map(({ id }) => id);
   const cardsByBeat = groupBy(oldCards, ({ beatId }) => beatId);
-  const families = [...groupBy(joining, ({ beatId }) => findBeat(beatId).id)].map(([id, added]) =>
+  const findKept = finderOf(
+    beats,
+    oldBeats.filter((beat) => !removedBeats.has(beat))
+  );
+  const families = [...groupBy(joining, ({ beatId }) => findKept(beatId).id)].map(([id, added]) =>
     interleave(cards, cardsByBeat.get(id) ?? [], added)
   );
   const removed = [...new Set(plan.removedCardIds)].map(finderOf(cards, oldCards));
@@ -71,6 +78,7 @@ export async function applyImport(change, runsheetId, plan) {
   await change.updateMany('beats', patchPairs(beats, oldBeats, plan.changedBeats));
   await change.updateMany('cards', changedCards);
   await change.remove('cards', removed);
+  await change.remove('beats', [...removedBeats]);
   await change.insertMany(
     'beats',
     newBeats.map((beat) => ({ ...beat, cards: undefined }))

@@ -5,7 +5,7 @@ import { changedFields } from '@wingcall/rules/sync/merge.js';
 
 const KINDS_ON_A_BEAT = ['cards', 'anchors', 'notes'];
 
-/** Moves all that hangs on one beat to another, which keeps its own title and place. */
+/** Moves all that hangs on one beat to another, which keeps its own title, place and line. */
 export async function mergeBeats(change, beatId, intoId) {
   const merged = await change.load('beats', beatId);
   const kept = await change.load('beats', intoId);
@@ -17,10 +17,12 @@ export async function mergeBeats(change, beatId, intoId) {
     const rows = await change.list(kind, { beatId });
     await change.updateMany(
       kind,
-      rows.map((row) => [row, { beatId: intoId }])
+      rows.map((row) => [row, { beatId: intoId }]),
+      { isEdit: false }
     );
   }
   await change.remove('beats', [merged]);
+  if (kept.bookAnchorId) await change.update('beats', kept, { bookAnchorId: kept.bookAnchorId });
   return change.find('beats', intoId);
 }
 
