@@ -93,6 +93,7 @@ test('a stage manager builds a runsheet, entering beats and cards one after anot
   await field(page, 'Title').fill('Storm');
   await button(page, 'Add beat').click();
 
+  await button(page, /^2 Storm/).click();
   await button(page, 'New card').click();
   for (const [type, number, text] of [
     ['Sound', '007', 'Thunder'],
@@ -171,4 +172,20 @@ test('a runsheet is renamed, duplicated and deleted, and crew only read it', asy
   await button(crew, /^Matinee \(copy\)/).click();
   await expect(button(crew, /Dawn/)).toHaveCount(1);
   await expect(button(crew, 'New beat')).toBeHidden();
+});
+
+test('in a short window, a beat added at the end of a long list is brought into view', async ({
+  server,
+  openApp,
+}) => {
+  const plot = Array.from({ length: 20 }, (_, index) => `Beat ${index + 1}`);
+  const { page } = await openEditor({ server, openApp }, plot, {
+    viewport: { width: 360, height: 430 },
+  });
+  await button(page, 'New beat').click();
+  await field(page, 'Title').fill('Bows');
+  await button(page, 'Add beat').click();
+  await expect(handle(page, 'Bows')).toBeInViewport({ ratio: 0.9 });
+  await button(page, /^21 Bows/).click();
+  await expect(button(page, 'New card')).toBeInViewport();
 });

@@ -1,6 +1,7 @@
 import ArrowDownToLine from 'lucide-react-native/icons/arrow-down-to-line';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import ArrowUpToLine from 'lucide-react-native/icons/arrow-up-to-line';
+import Merge from 'lucide-react-native/icons/merge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -9,26 +10,42 @@ import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
-import { useEditor } from '../../hooks/useProduction.js';
-import { useFeedback } from '../../hooks/useStore.js';
-import { countOf } from '../../utils/wording.js';
+import { useEditor, useProductionApi } from '../../hooks/useProduction.js';
+import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
+import { countOf, NEEDS_CONNECTION } from '../../utils/wording.js';
 import { Button, Menu } from '../kit/index.js';
 import BeatPicker from './BeatPicker.js';
 import BeatSheet from './BeatSheet.js';
 
 /** An editor's menu for one beat, and the sheets that it leads to. */
-export default function BeatActions({ beat, onDeleted, onClose }) {
+export default function BeatActions({ beat, onAdded, onMerged, onDeleted, onClose }) {
   const { runsheetId } = beat;
   const navigator = useNavigator();
   const editor = useEditor();
-  const { confirm } = useFeedback();
+  const api = useProductionApi();
+  const isOffline = useIsOffline();
+  const { confirm, say } = useFeedback();
   const { steps, stepByBeatId } = useOutline(runsheetId);
   const [form, setForm] = useState(null);
-  const [isMoving, setIsMoving] = useState(false);
+  const [picker, setPicker] = useState(null);
 
   const [moveAfter] = useAction(async (afterId) => {
     await editor.move('beats', beat, afterId);
     onClose();
+  });
+
+  const [mergeInto] = useAction(async (kept) => {
+    if (kept.id === beat.id) return say('Choose another beat.', { tone: 'warning' });
+    const question = {
+      title: `Merge into “${kept.title}”?`,
+      message: `The cues of “${beat.title}” move there and go on the same GO.`,
+      confirmLabel: 'Merge',
+    };
+    if (!(await confirm(question))) return;
+    await api.post(`/beats/${beat.id}/merge`, { intoId: kept.id });
+    onClose();
+    onMerged?.(kept);
+    say(`Merged into “${kept.title}”`);
   });
 
   const [remove] = useAction(async () => {
@@ -49,16 +66,26 @@ export default function BeatActions({ beat, onDeleted, onClose }) {
     onDeleted?.();
   });
 
-  if (form) return <BeatSheet runsheetId={runsheetId} {...form} onClose={onClose} />;
-  if (isMoving) {
+  if (form)
+    return <BeatSheet runsheetId={runsheetId} {...form} onAdded={onAdded} onClose={onClose} />;
+  const picking = { runsheetId, nearBeatId: beat.id, onClose };
+  if (picker === 'merge') {
+    return (
+      <BeatPicker
+        {...picking}
+        title={`Merge “${beat.title}”`}
+        subtitle="Choose the beat that its cues should go with."
+        onPick={mergeInto}
+      />
+    );
+  }
+  if (picker === 'move') {
     return (
       <BeatPicker
         title={`Move “${beat.title}”`}
         subtitle="Choose the beat that it should follow."
-        runsheetId={runsheetId}
-        nearBeatId={beat.id}
         onPick={({ id }) => moveAfter(id)}
-        onClose={onClose}
+        {...picking}
       >
         <Button
           compact
@@ -86,7 +113,15 @@ export default function BeatActions({ beat, onDeleted, onClose }) {
       staysOpen: true,
       onPress: () => setForm({ afterId: beat.id }),
     },
-    { label: 'Move to…', icon: ArrowUpDown, staysOpen: true, onPress: () => setIsMoving(true) },
+    { label: 'Move to…', icon: ArrowUpDown, staysOpen: true, onPress: () => setPicker('move') },
+    {
+      label: 'Merge with…',
+      icon: Merge,
+      staysOpen: true,
+      disabled: isOffline,
+      hint: isOffline && NEEDS_CONNECTION,
+      onPress: () => setPicker('merge'),
+    },
     {
       label: 'History',
       icon: RotateCcw,

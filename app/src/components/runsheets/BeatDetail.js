@@ -1,3 +1,5 @@
+import { departmentName } from '@wingcall/rules/departments.js';
+import { cueLabel } from '@wingcall/rules/runsheets/cardTypes.js';
 import { formatDuration } from '@wingcall/rules/time.js';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
@@ -6,8 +8,10 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { useCueFlags } from '../../hooks/cueSheets/useCueFlags.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useOutline } from '../../hooks/useOutline.js';
-import { useAbilities, useEditor } from '../../hooks/useProduction.js';
+import { useAbilities, useDepartments, useEditor } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
 import { dotted } from '../../utils/wording.js';
 import BeatTrigger from '../book/BeatTrigger.js';
@@ -26,10 +30,13 @@ import CardActions from './CardActions.js';
 import CardRow from './CardRow.js';
 import CardSheet from './CardSheet.js';
 
-/** A beat's details and its cards, in the order that they are called. */
-export default function BeatDetail({ beat, onDeleted }) {
+/** A beat's details and its cards, in the order that they are called. Other props go to its menu. */
+export default function BeatDetail({ beat, ...beatEvents }) {
   const editor = useEditor();
   const { canEdit } = useAbilities();
+  const departments = useDepartments();
+  const flags = useCueFlags(beat.runsheetId);
+  const { isShort } = useLayout();
   const { fail } = useFeedback();
   const { cards, section } = useOutline(beat.runsheetId).stepByBeatId.get(beat.id);
   const [{ sheet, card }, setOpen] = useState({});
@@ -40,58 +47,69 @@ export default function BeatDetail({ beat, onDeleted }) {
     beat.durationSec !== null && formatDuration(beat.durationSec)
   );
 
-  const renderRow = (row) => (
-    <CardRow
-      card={row}
-      onPress={canEdit ? () => setOpen({ sheet: 'card', card: row }) : undefined}
-      renderTrailing={(label) =>
-        canEdit && (
-          <DragHandle
-            label={`Move or change ${label}`}
-            onPress={() => setOpen({ sheet: 'cardMenu', card: row })}
-          />
-        )
-      }
-    />
+  function renderRow(row) {
+    const label = cueLabel(row, departments);
+    const show = (name) => () => setOpen({ sheet: name, card: row });
+    return (
+      <CardRow
+        card={row}
+        caption={departmentName(departments, row.department)}
+        flag={flags.get(row.id)}
+        onPress={show(canEdit ? 'card' : 'cardMenu')}
+        trailing={
+          canEdit ? (
+            <DragHandle label={`Move or change ${label}`} onPress={show('cardMenu')} />
+          ) : (
+            <IconButton
+              bare
+              icon={Ellipsis}
+              label={`Options for ${label}`}
+              onPress={show('cardMenu')}
+            />
+          )
+        }
+      />
+    );
+  }
+
+  const opens = (name) => ({ onPress: () => setOpen({ sheet: name }) });
+  const summary = (
+    <Stack gap="xs" style={styles.summary}>
+      <Stack row>
+        <Stack grow gap="xs">
+          {Boolean(facts) && (
+            <Text variant="label" tone="muted">
+              {facts}
+            </Text>
+          )}
+          <Text
+            role="heading"
+            aria-level={2}
+            variant={isShort ? 'heading' : 'title'}
+            numberOfLines={3}
+          >
+            {beat.title}
+          </Text>
+        </Stack>
+        {canEdit && <IconButton icon={Pencil} label="Edit beat" {...opens('beat')} />}
+        {canEdit && <IconButton icon={Ellipsis} label="Beat options" {...opens('beatMenu')} />}
+        {canEdit && isShort && (
+          <IconButton isActive icon={Plus} label="New card" {...opens('card')} />
+        )}
+      </Stack>
+      <BeatTrigger beat={beat} opensBook />
+    </Stack>
   );
 
   return (
     <>
-      <Stack gap="xs" style={styles.summary}>
-        <Stack row>
-          <Stack grow gap="xs">
-            {Boolean(facts) && (
-              <Text variant="label" tone="muted">
-                {facts}
-              </Text>
-            )}
-            <Text role="heading" aria-level={2} variant="title" numberOfLines={3}>
-              {beat.title}
-            </Text>
-          </Stack>
-          {canEdit && (
-            <IconButton
-              icon={Pencil}
-              label="Edit beat"
-              onPress={() => setOpen({ sheet: 'beat' })}
-            />
-          )}
-          {canEdit && (
-            <IconButton
-              icon={Ellipsis}
-              label="Beat options"
-              onPress={() => setOpen({ sheet: 'beatMenu' })}
-            />
-          )}
-        </Stack>
-        <BeatTrigger beat={beat} opensBook />
-      </Stack>
       <SortableList
         data={cards}
         canDrag={canEdit}
         renderRow={renderRow}
         onMove={(moved, after) => editor.move('cards', moved, after?.id ?? null).catch(fail)}
-        empty={
+        ListHeaderComponent={summary}
+        ListEmptyComponent={
           <EmptyState
             icon={Layers}
             title="No cards on this beat"
@@ -99,27 +117,20 @@ export default function BeatDetail({ beat, onDeleted }) {
           />
         }
       />
-      {canEdit && (
-        <Button
-          icon={Plus}
-          title="New card"
-          onPress={() => setOpen({ sheet: 'card' })}
-          style={styles.add}
-        />
+      {canEdit && !isShort && (
+        <Button icon={Plus} title="New card" {...opens('card')} style={styles.add} />
       )}
       {sheet === 'beat' && (
         <BeatSheet runsheetId={beat.runsheetId} beat={beat} onClose={handleClose} />
       )}
-      {sheet === 'beatMenu' && (
-        <BeatActions beat={beat} onDeleted={onDeleted} onClose={handleClose} />
-      )}
+      {sheet === 'beatMenu' && <BeatActions beat={beat} {...beatEvents} onClose={handleClose} />}
       {sheet === 'card' && <CardSheet beat={beat} card={card} onClose={handleClose} />}
-      {sheet === 'cardMenu' && <CardActions card={card} siblings={cards} onClose={handleClose} />}
+      {sheet === 'cardMenu' && <CardActions card={card} beat={beat} onClose={handleClose} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: { paddingHorizontal: SPACE.md, paddingTop: SPACE.md },
+  summary: { paddingTop: SPACE.xs, paddingBottom: SPACE.gap },
   add: { marginHorizontal: SPACE.md, marginVertical: SPACE.gap },
 });

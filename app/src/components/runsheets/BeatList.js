@@ -1,17 +1,26 @@
 import { searchSteps } from '@wingcall/rules/runsheets/search.js';
-import SearchX from 'lucide-react-native/icons/search-x';
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
+import { useReveal } from '../../hooks/cueSheets/useReveal.js';
 import { useDepartments, useAbilities, useEditor } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
-import { DragHandle, EmptyState, SortableList } from '../kit/index.js';
+import { DragHandle, SortableList } from '../kit/index.js';
 import BeatActions from './BeatActions.js';
 import BeatRow from './BeatRow.js';
+import NothingFound from './NothingFound.js';
 import StepHeading from './StepHeading.js';
 
 const beatIdOf = (step) => step.beat.id;
 
 /** A runsheet's beats. Editors drag a beat by its handle, or tap the handle for its menu. */
-export default function BeatList({ outline, query, selectedId, onOpen }) {
+export default function BeatList({
+  outline,
+  query,
+  aboveList,
+  selectedId,
+  revealedId,
+  onOpen,
+  onAdded,
+}) {
   const editor = useEditor();
   const departments = useDepartments();
   const { canEdit } = useAbilities();
@@ -20,6 +29,12 @@ export default function BeatList({ outline, query, selectedId, onOpen }) {
   const steps = useMemo(
     () => searchSteps(outline.steps, query, departments),
     [outline, query, departments]
+  );
+  const listRef = useRef(null);
+  useReveal(
+    listRef,
+    revealedId,
+    steps.findIndex(({ beat }) => beat.id === revealedId)
   );
 
   const renderRow = (step) => (
@@ -41,7 +56,9 @@ export default function BeatList({ outline, query, selectedId, onOpen }) {
   return (
     <>
       <SortableList
+        ref={listRef}
         data={steps}
+        ListHeaderComponent={aboveList}
         keyExtractor={beatIdOf}
         canDrag={canEdit && steps === outline.steps}
         renderRow={renderRow}
@@ -49,15 +66,11 @@ export default function BeatList({ outline, query, selectedId, onOpen }) {
         onMove={(step, after) =>
           editor.move('beats', step.beat, after?.beat.id ?? null).catch(fail)
         }
-        empty={
-          <EmptyState
-            icon={SearchX}
-            title="Nothing found"
-            message="Try a cue number like LX 47, or a word from a title."
-          />
-        }
+        empty={<NothingFound />}
       />
-      {menuBeat && <BeatActions beat={menuBeat} onClose={() => setMenuBeat(null)} />}
+      {menuBeat && (
+        <BeatActions beat={menuBeat} onAdded={onAdded} onClose={() => setMenuBeat(null)} />
+      )}
     </>
   );
 }

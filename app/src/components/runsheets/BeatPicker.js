@@ -36,7 +36,7 @@ export default function BeatPicker({ runsheetId, nearBeatId, onPick, children, .
             <BeatRow
               step={item}
               isSelected={item.beat.id === nearBeatId}
-              onPress={() => onPick(item.beat)}
+              onPress={() => onPick(item.beat, item)}
             />
           </>
         )}

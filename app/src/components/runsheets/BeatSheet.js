@@ -26,7 +26,7 @@ const valuesOf = (beat) => ({
 });
 
 /** Edits `beat`, or adds beats one after another, last or after `afterId`. */
-export default function BeatSheet({ runsheetId, beat, afterId, onCreated, onClose }) {
+export default function BeatSheet({ runsheetId, beat, afterId, onAdded, onClose }) {
   const editor = useEditor();
   const { say } = useFeedback();
   const previousId = useRef(afterId);
@@ -43,10 +43,8 @@ export default function BeatSheet({ runsheetId, beat, afterId, onCreated, onClos
         { runsheetId, ...values },
         { afterId: previousId.current }
       );
-      if (isLast) {
-        onClose();
-        return onCreated?.(added);
-      }
+      onAdded?.(added);
+      if (isLast) return onClose();
       previousId.current = added.id;
       say(`Added “${added.title}”`);
       form.startAgain(BLANK, 'title');

@@ -11,13 +11,18 @@ export const BLANK_CARD = {
   isFollowOn: false,
 };
 
-/** A card's fields, for a form that starts from `BLANK_CARD` or a card. */
-export default function CardFields({ form }) {
+/**
+ * A card's fields, for a form that starts from `BLANK_CARD` or a card. With `offerNumber(card)`, a
+ * number that was only offered follows the type and department.
+ */
+export default function CardFields({ form, offerNumber }) {
   const departments = useDepartments();
 
-  function handleTypeChange(type) {
-    form.setValue('type', type);
-    form.setValue('department', CARD_TYPES[type].department);
+  function handleKindChange(kind) {
+    const before = form.getValues();
+    const wasOffered = offerNumber && ['', offerNumber(before)].includes(before.cueNumber);
+    const offer = wasOffered && { cueNumber: offerNumber({ ...before, ...kind }) };
+    for (const [name, value] of Object.entries({ ...kind, ...offer })) form.setValue(name, value);
   }
 
   return (
@@ -28,7 +33,7 @@ export default function CardFields({ form }) {
         as={Picker}
         label="Type"
         options={CARD_TYPE_OPTIONS}
-        onChange={handleTypeChange}
+        onChange={(type) => handleKindChange({ type, department: CARD_TYPES[type].department })}
       />
       <FormField
         form={form}
@@ -36,6 +41,7 @@ export default function CardFields({ form }) {
         label="Cue number"
         autoCapitalize="characters"
         autoCorrect={false}
+        selectTextOnFocus
         enterKeyHint="next"
         onSubmit={() => form.setFocus('text')}
       />
@@ -46,6 +52,7 @@ export default function CardFields({ form }) {
         as={Picker}
         label="Department"
         options={departmentOptions(departments)}
+        onChange={(department) => handleKindChange({ department })}
       />
       <FormField
         form={form}

@@ -1,37 +1,41 @@
-import { departmentName } from '@wingcall/rules/departments.js';
-import { cueLabel } from '@wingcall/rules/runsheets/cardTypes.js';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
-import { useDepartments } from '../../hooks/useProduction.js';
-import { dotted } from '../../utils/wording.js';
 import { Card, Stack, Text, Touch } from '../kit/index.js';
 import CueLabel from './CueLabel.js';
+import CueMarks from './CueMarks.js';
 
-/** A card in its beat. `renderTrailing(label)` draws its handle. */
-export default function CardRow({ card, onPress, renderTrailing }) {
-  const departments = useDepartments();
+/** A cue in a list. `caption` goes beside its label, children under its text, `trailing` at its end. */
+export default function CardRow({ card, caption, flag, place, onPress, trailing, children }) {
   const Main = onPress ? Touch : View;
   return (
-    <Card edge={card.type} style={styles.card}>
-      <Main onPress={onPress} style={styles.main}>
-        <Stack row wrap>
+    <Card edge={card.type} tint={place === 'now' && 'live'} style={styles.card}>
+      <Main onPress={onPress} style={[styles.main, trailing && styles.beforeTrailing]}>
+        <Stack row wrap style={styles.top}>
           <CueLabel card={card} />
-          <Text variant="caption" tone="muted">
-            {dotted(
-              departmentName(departments, card.department),
-              card.isFollowOn && 'Follow-on',
-              card.isCut && 'Cut'
-            )}
-          </Text>
+          {Boolean(caption) && (
+            <Text variant="caption" tone="muted">
+              {caption}
+            </Text>
+          )}
+          <CueMarks card={card} flag={flag} place={place} />
         </Stack>
-        {Boolean(card.text) && <Text>{card.text}</Text>}
+        {Boolean(card.text) && <Text tone={card.isCut ? 'muted' : 'text'}>{card.text}</Text>}
+        {children}
       </Main>
-      {renderTrailing(cueLabel(card, departments))}
+      {trailing}
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    gap: 0,
+  },
   main: { flex: 1, gap: 2, paddingVertical: SPACE.gap, paddingHorizontal: 14 },
+  beforeTrailing: { paddingRight: 0 },
+  top: { rowGap: 2 },
 });

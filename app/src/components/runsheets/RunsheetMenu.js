@@ -1,9 +1,12 @@
 import Copy from 'lucide-react-native/icons/copy';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
 import { SHOW_ROUTES } from '../../constants/routes/show.js';
 import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -12,11 +15,15 @@ import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useEditor, useProductionApi } from '../../hooks/useProduction.js';
 import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
 import { countOf, NEEDS_CONNECTION } from '../../utils/wording.js';
+import ExportSheet from '../cueSheets/ExportSheet.js';
 import { Menu } from '../kit/index.js';
 import RunsheetTitleSheet from './RunsheetTitleSheet.js';
 
-/** What can be done with a whole runsheet. `children(open)` draws the button that opens it. */
-export default function RunsheetMenu({ runsheet, onDeleted, children }) {
+/**
+ * What can be done with a whole runsheet. `children(open)` draws the button that opens it, and
+ * `asked` is the view on screen, which printing starts from.
+ */
+export default function RunsheetMenu({ runsheet, asked, onDeleted, children }) {
   const navigator = useNavigator();
   const editor = useEditor();
   const api = useProductionApi();
@@ -46,15 +53,17 @@ export default function RunsheetMenu({ runsheet, onDeleted, children }) {
     onDeleted?.();
   });
 
+  const whenOnline = { disabled: isOffline, hint: isOffline && NEEDS_CONNECTION };
   const items = [
-    canEdit && { label: 'Rename', icon: Pencil, onPress: () => setSheet('rename') },
     canEdit && {
-      label: 'Duplicate',
-      icon: Copy,
-      disabled: isOffline,
-      hint: isOffline && NEEDS_CONNECTION,
-      onPress: duplicate,
+      label: 'Import a cue sheet',
+      icon: FileSpreadsheet,
+      ...whenOnline,
+      onPress: () => navigator.open(RUNSHEET_ROUTES.import, { runsheetId: runsheet.id }),
     },
+    { label: 'Print or export', icon: Printer, ...whenOnline, onPress: () => setSheet('export') },
+    canEdit && { label: 'Rename', icon: Pencil, onPress: () => setSheet('rename') },
+    canEdit && { label: 'Duplicate', icon: Copy, ...whenOnline, onPress: duplicate },
     {
       label: 'Past runs',
       icon: Timer,
@@ -73,6 +82,9 @@ export default function RunsheetMenu({ runsheet, onDeleted, children }) {
       {children(() => setSheet('menu'))}
       {sheet === 'menu' && (
         <Menu title={runsheet.title} items={items} onClose={() => setSheet(null)} />
+      )}
+      {sheet === 'export' && (
+        <ExportSheet runsheet={runsheet} asked={asked} onClose={() => setSheet(null)} />
       )}
       {sheet === 'rename' && (
         <RunsheetTitleSheet runsheet={runsheet} onClose={() => setSheet(null)} />

@@ -1,1 +1,6 @@
-export const RUNSHEET_ROUTES = { tab: 'Show', runsheet: 'Runsheet', beat: 'Beat' };
+export const RUNSHEET_ROUTES = {
+  tab: 'Show',
+  runsheet: 'Runsheet',
+  beat: 'Beat',
+  import: 'ImportCues',
+};

@@ -1,5 +1,6 @@
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
+import ImportCuesScreen from '../../screens/cueSheets/ImportCuesScreen.js';
 import BeatScreen from '../../screens/runsheets/BeatScreen.js';
 import RunsheetScreen from '../../screens/runsheets/RunsheetScreen.js';
 import RunsheetsScreen from '../../screens/runsheets/RunsheetsScreen.js';
@@ -27,6 +28,14 @@ export default {
       path: 'beats/:beatId',
       title: 'Beat',
       component: BeatScreen,
+      inProduction: true,
+      parent: tab,
+    },
+    {
+      name: RUNSHEET_ROUTES.import,
+      path: 'import-cues/:runsheetId',
+      title: 'Import cues',
+      component: ImportCuesScreen,
       inProduction: true,
       parent: tab,
     },

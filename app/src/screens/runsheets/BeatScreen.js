@@ -30,7 +30,12 @@ export default function BeatScreen({ route, navigation }) {
         <IconButton icon={ChevronUp} label="Previous beat" {...stepTo(steps[beat.order - 1])} />
         <IconButton icon={ChevronDown} label="Following beat" {...stepTo(steps[beat.order + 1])} />
       </Header>
-      <BeatDetail key={beat.id} beat={beat} onDeleted={navigator.back} />
+      <BeatDetail
+        key={beat.id}
+        beat={beat}
+        onMerged={({ id }) => navigation.setParams({ beatId: id })}
+        onDeleted={navigator.back}
+      />
     </Screen>
   );
 }

@@ -3,20 +3,15 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
-import {
-  Button,
-  EmptyState,
-  IconButton,
-  Screen,
-  SearchField,
-  Stack,
-  TwoPane,
-} from '../../components/kit/index.js';
+import { StyleSheet, View } from 'react-native';
+import CueSheet from '../../components/cueSheets/CueSheet.js';
+import ImportButton from '../../components/cueSheets/ImportButton.js';
+import { Button, EmptyState, IconButton, Screen, TwoPane } from '../../components/kit/index.js';
 import BeatDetail from '../../components/runsheets/BeatDetail.js';
 import BeatList from '../../components/runsheets/BeatList.js';
 import BeatSheet from '../../components/runsheets/BeatSheet.js';
 import RunsheetMenu from '../../components/runsheets/RunsheetMenu.js';
+import RunsheetViews from '../../components/runsheets/RunsheetViews.js';
 import MissingScreen from '../../components/shell/MissingScreen.js';
 import TabHeader from '../../components/shell/TabHeader.js';
 import StartShowCard from '../../components/show/StartShowCard.js';
@@ -27,90 +22,132 @@ import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useRow } from '../../hooks/useProduction.js';
 
-/** The runsheet editor, with the chosen beat beside it on a wide screen. */
+// In a window any shorter, the start card scrolls away with the beats.
+const ROOMY_HEIGHT = 720;
+const SHORT_TITLE_CHARS = 9;
+
+/** A runsheet as beats, with the chosen one beside them on a wide screen, or as a cue sheet. */
 export default function RunsheetScreen({ route, navigation }) {
-  const { runsheetId, beatId } = route.params;
+  const { runsheetId, beatId, department, type } = route.params;
   const navigator = useNavigator();
   const runsheet = useRow('runsheets', runsheetId);
   const outline = useOutline(runsheetId);
   const { canEdit } = useAbilities();
-  const { isWide } = useLayout();
-  const [query, setQuery] = useState(null);
-  const [isAdding, setIsAdding] = useState(false);
+  const { isWide, width, height } = useLayout();
+  const [search, setSearch] = useState({});
+  const [adding, setAdding] = useState(null);
+  const [addedId, setAddedId] = useState(null);
 
   if (!runsheet) return <MissingScreen noun="runsheet" />;
   const chosen = (outline.stepByBeatId.get(beatId) ?? outline.steps[0])?.beat;
+  const view = chosen && route.params.view === 'cues' ? 'cues' : 'beats';
+  const query = search.runsheetId === runsheetId ? search.query : null;
+  const setQuery = (typed) => setSearch({ runsheetId, query: typed });
+  const noun = view === 'cues' ? 'Cue' : 'Beat';
+  const addButton = {
+    icon: Plus,
+    label: `New ${noun.toLowerCase()}`,
+    onPress: handleAdd,
+  };
+  const hasRoomForWords = isWide || (width > 360 && runsheet.title.length <= SHORT_TITLE_CHARS);
 
   function handleOpen({ id }) {
     if (isWide) navigation.setParams({ beatId: id });
     else navigator.open(RUNSHEET_ROUTES.beat, { beatId: id });
   }
 
+  function handleAdd() {
+    setQuery(null);
+    setAdding(view);
+  }
+
+  function handleAdded(beat) {
+    setAddedId(beat.id);
+    if (isWide) handleOpen(beat);
+  }
+
+  const startCard = <StartShowCard runsheetId={runsheetId} />;
+  const aboveList =
+    height < ROOMY_HEIGHT && query === null ? <View style={styles.start}>{startCard}</View> : null;
+  const views = (
+    <RunsheetViews
+      view={view}
+      onViewChange={(next) => navigation.setParams({ view: next })}
+      query={query}
+      onQueryChange={setQuery}
+    >
+      {height >= ROOMY_HEIGHT && startCard}
+    </RunsheetViews>
+  );
+
   return (
     <Screen fullWidth key={runsheetId}>
       <TabHeader title={runsheet.title}>
-        <IconButton
-          icon={Search}
-          label="Search"
-          isActive={query !== null}
-          onPress={() => setQuery(query === null ? '' : null)}
-        />
-        <RunsheetMenu runsheet={runsheet} onDeleted={navigator.back}>
-          {(open) => <IconButton icon={Ellipsis} label="Runsheet options" onPress={open} />}
-        </RunsheetMenu>
-        {canEdit && (
-          <Button
-            compact
-            icon={Plus}
-            title="Beat"
-            label="New beat"
-            onPress={() => setIsAdding(true)}
+        {chosen && (
+          <IconButton
+            icon={Search}
+            label="Search"
+            isActive={query !== null}
+            onPress={() => setQuery(query === null ? '' : null)}
           />
         )}
+        <RunsheetMenu
+          runsheet={runsheet}
+          asked={{ view, department, type }}
+          onDeleted={navigator.back}
+        >
+          {(open) => <IconButton icon={Ellipsis} label="Runsheet options" onPress={open} />}
+        </RunsheetMenu>
+        {canEdit && hasRoomForWords && <Button compact title={noun} {...addButton} />}
+        {canEdit && !hasRoomForWords && <IconButton isActive {...addButton} />}
       </TabHeader>
-      {chosen ? (
-        <TwoPane detail={<BeatDetail key={chosen.id} beat={chosen} />}>
-          <Stack style={styles.top}>
-            {query === null ? (
-              <StartShowCard runsheetId={runsheetId} />
-            ) : (
-              <SearchField
-                autoFocus
-                label="Search beats and cues"
-                value={query}
-                onChange={setQuery}
-              />
-            )}
-          </Stack>
+      {view === 'cues' && (
+        <CueSheet
+          runsheet={runsheet}
+          asked={{ view, department, type }}
+          onAsk={navigation.setParams}
+          query={query ?? ''}
+          isAdding={adding === 'cues'}
+          onAddingEnd={() => setAdding(null)}
+        >
+          {views}
+        </CueSheet>
+      )}
+      {view === 'beats' && chosen && (
+        <TwoPane
+          detail={
+            <BeatDetail key={chosen.id} beat={chosen} onAdded={handleAdded} onMerged={handleOpen} />
+          }
+        >
+          {views}
           <BeatList
             outline={outline}
             query={query ?? ''}
-            selectedId={isWide ? chosen.id : null}
+            aboveList={aboveList}
+            selectedId={isWide ? chosen.id : addedId}
+            revealedId={addedId}
             onOpen={handleOpen}
+            onAdded={handleAdded}
           />
         </TwoPane>
-      ) : (
+      )}
+      {!chosen && (
         <EmptyState
           icon={ListPlus}
           title="No beats yet"
           message="A beat is one GO: a moment in the show, with every cue that goes on it."
         >
+          {canEdit && <Button icon={Plus} title="Add the first beat" onPress={handleAdd} />}
           {canEdit && (
-            <Button icon={Plus} title="Add the first beat" onPress={() => setIsAdding(true)} />
+            <ImportButton onPress={() => navigator.open(RUNSHEET_ROUTES.import, { runsheetId })} />
           )}
         </EmptyState>
       )}
-      {isAdding && (
-        <BeatSheet
-          runsheetId={runsheetId}
-          onCreated={handleOpen}
-          onClose={() => setIsAdding(false)}
-        />
+      {adding === 'beats' && (
+        <BeatSheet runsheetId={runsheetId} onAdded={handleAdded} onClose={() => setAdding(null)} />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({
-  top: { paddingHorizontal: SPACE.md, paddingTop: SPACE.gap, paddingBottom: SPACE.xs },
-});
+const styles = StyleSheet.create({ start: { paddingBottom: SPACE.sm } });

@@ -2,6 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import ImportButton from '../../components/cueSheets/ImportButton.js';
 import { Button, EmptyState, IconButton, List, Row, Screen } from '../../components/kit/index.js';
 import RunsheetMenu from '../../components/runsheets/RunsheetMenu.js';
 import RunsheetTitleSheet from '../../components/runsheets/RunsheetTitleSheet.js';
@@ -42,9 +43,15 @@ export default function RunsheetsScreen() {
   const navigator = useNavigator();
   const runsheets = useRows('runsheets');
   const { canEdit } = useAbilities();
-  const [isCreating, setIsCreating] = useState(false);
+  // Where the runsheet that is being named will open.
+  const [nextRoute, setNextRoute] = useState(null);
 
-  const handleOpen = ({ id }) => navigator.open(RUNSHEET_ROUTES.runsheet, { runsheetId: id });
+  const openAt =
+    (route) =>
+    ({ id }) =>
+      navigator.open(route, { runsheetId: id });
+  const handleOpen = openAt(RUNSHEET_ROUTES.runsheet);
+  const handleCreate = () => setNextRoute(RUNSHEET_ROUTES.runsheet);
 
   return (
     <Screen>
@@ -55,7 +62,7 @@ export default function RunsheetsScreen() {
             icon={Plus}
             title="Runsheet"
             label="New runsheet"
-            onPress={() => setIsCreating(true)}
+            onPress={handleCreate}
           />
         )}
         <AccountButton />
@@ -73,14 +80,13 @@ export default function RunsheetsScreen() {
                 : 'It will appear here once your stage manager has made one.'
             }
           >
-            {canEdit && (
-              <Button icon={Plus} title="New runsheet" onPress={() => setIsCreating(true)} />
-            )}
+            {canEdit && <Button icon={Plus} title="New runsheet" onPress={handleCreate} />}
+            {canEdit && <ImportButton onPress={() => setNextRoute(RUNSHEET_ROUTES.import)} />}
           </EmptyState>
         }
       />
-      {isCreating && (
-        <RunsheetTitleSheet onCreated={handleOpen} onClose={() => setIsCreating(false)} />
+      {nextRoute && (
+        <RunsheetTitleSheet onCreated={openAt(nextRoute)} onClose={() => setNextRoute(null)} />
       )}
     </Screen>
   );
