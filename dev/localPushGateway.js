@@ -8,7 +8,10 @@ export function createLocalPushGateway({ onSend } = {}) {
 
   const gateway = {
     async register(token, { userId, deviceId }) {
-      if (!inboxes.has(deviceId)) inboxes.set(deviceId, { userId, waiting: [] });
+      inboxes.set(deviceId, { waiting: [], ...inboxes.get(deviceId), userId, token });
+    },
+    async unregister(token, { deviceId }) {
+      if (inboxes.get(deviceId)?.token === token) inboxes.delete(deviceId);
     },
     async send(userIds, payload) {
       for (const inbox of inboxes.values()) {
@@ -25,7 +28,7 @@ export function createLocalPushGateway({ onSend } = {}) {
     access: ACCESS.signedIn,
     async handle({ actor }) {
       // Inboxes are lost when the dev server restarts, so polling registers again.
-      await gateway.register(actor.deviceId, actor);
+      if (!inboxes.has(actor.deviceId)) await gateway.register(actor.deviceId, actor);
       return inboxes.get(actor.deviceId).waiting.splice(0);
     },
   };

@@ -3,9 +3,16 @@
  *
  * @typedef {object} PushGateway
  * @property {(token: string, owner: { userId: string, deviceId: string }) => Promise<void>} register
- *   Makes a device reachable under its token.
+ *   Makes a device reachable under its token, in place of whoever had that token before.
  * @property {(userIds: string[], payload: PushPayload) => Promise<void>} send
  *   Notifies every registered device of these people. A rejection is retried.
+ * @property {(token: string, owner: { userId: string, deviceId: string }) => Promise<void>} [unregister]
+ *   Stops notifying a device that was signed out or has a new token. A rejection is retried.
+ *
+ * @typedef {object} PushReceiver A gateway's half on the device: the app's `pushGateway` service.
+ * @property {(deviceId: string) => Promise<string>} getToken The token to `register`.
+ * @property {(show: (payload: PushPayload) => void) => () => void} listen
+ *   Hands over each push that the system does not show by itself. Returns the function that stops.
  *
  * @typedef {object} PushPayload
  * @property {string} id The same on each retry.

@@ -11,7 +11,6 @@ export const SIGN_IN = {
   attempts: 5,
   attemptsPerDay: 30,
   lockoutMs: 15 * MINUTE_MS,
-  approvalLifeMs: 2 * MINUTE_MS,
 };
 
 const NOT_A_CODE = 'Enter the 6 digits from the email.';
@@ -20,14 +19,16 @@ export const oneTimeCode = z
   .string(NOT_A_CODE)
   .overwrite(withoutSpaces)
   .regex(/^\d{6}$/, NOT_A_CODE);
-export const platform = z.enum(['ios', 'android', 'web']);
+export const platform = z.enum(['ios', 'android', 'web']).default('web');
+export const deviceName = line(LIMITS.nameChars)
+  .optional()
+  .transform((name) => name || 'Unnamed device');
 export const codeRequest = z.object({ email });
-export const codeAnswer = z.object({
-  email,
-  code: oneTimeCode,
-  deviceName: line(LIMITS.nameChars).default('Unnamed device'),
-  platform: platform.default('web'),
-});
+export const codeAnswer = z.object({ email, code: oneTimeCode, deviceName, platform });
+
+/** `randomInt(n)` must be a secure source of whole numbers below n. */
+export const newCode = (randomInt) =>
+  String(randomInt(10 ** SIGN_IN.codeDigits)).padStart(SIGN_IN.codeDigits, '0');
 
 /** What is remembered about an address. Times are epoch milliseconds. */
 export const NO_CHALLENGE = {

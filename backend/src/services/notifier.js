@@ -1,7 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { wantsNotification } from '@wingcall/rules/PushGateway.js';
 
-/** Queues mail and pushes inside the transaction that causes them, honouring people's settings. */
+// With the queue's backoff this is about half an hour, after which a push is no longer news.
+const PUSH_ATTEMPTS = 8;
+
+/** A queued notice's key names the people that it is about, so that it can be withdrawn. */
+const keyFor = (...userIds) => ['notice', randomUUID(), ...userIds].filter(Boolean).join('/');
+const REMOVE_NOTICES_SQL = `SELECT graphile_worker.remove_job(key) IS NULL
+  FROM graphile_worker.jobs WHERE key LIKE 'notice/%'`;
+
+const ownerOf = ({ id, userId }) => ({ userId, deviceId: id });
+
+/**
+ * Queues mail and pushes inside the transaction that causes them, honouring people's settings.
+ * A notice that holds someone's name or words gives their id as `senderId`.
+ */
 export function createNotifier({ database, jobs, clock, settings, mailSender, pushGateway }) {
   const mailDomain = () => new URL(settings.publicUrl).hostname;
 
@@ -11,12 +24,8 @@ export function createNotifier({ database, jobs, clock, settings, mailSender, pu
   }
 
   jobs.define('send-push', async ({ userIds, payload }) => {
-    const users = await willing(userIds, payload.kind, 'push');
-    if (users.length > 0)
-      await pushGateway?.send(
-        users.map(({ id }) => id),
-        payload
-      );
+    const willingIds = (await willing(userIds, payload.kind, 'push')).map(({ id }) => id);
+    if (willingIds.length > 0) await pushGateway?.send(willingIds, payload);
   });
 
   jobs.define('send-mail', async ({ userId, kind, mail }) => {
@@ -24,18 +33,43 @@ export function createNotifier({ database, jobs, clock, settings, mailSender, pu
     if (user) await mailSender.send({ ...mail, to: user.email });
   });
 
+  jobs.define('unregister-push', async ({ token, owner }) => {
+    await pushGateway?.unregister?.(token, owner);
+  });
+
+  jobs.define(
+    'forget-failed-notices',
+    async () => {
+      await database.sql(`${REMOVE_NOTICES_SQL} AND attempts >= max_attempts`);
+    },
+    { cron: '47 4 * * *' }
+  );
+
   return {
-    /** `notice` is `{ kind, title, body, link }`. */
-    async push(userIds, notice, transaction) {
+    /** `notice` is `{ kind, title, body, link, senderId? }`. */
+    async push(userIds, { senderId, ...notice }, transaction) {
       if (!pushGateway || userIds.length === 0) return;
       const payload = { id: randomUUID(), sentAt: new Date(clock.now()).toISOString(), ...notice };
-      await jobs.add('send-push', { userIds, payload }, { transaction });
+      const options = { transaction, key: keyFor(senderId), maxAttempts: PUSH_ATTEMPTS };
+      await jobs.add('send-push', { userIds, payload }, options);
     },
 
     /** One mail to one person, so that no address is shown to another. */
-    email(userId, { kind, ...content }, transaction) {
+    email(userId, { kind, senderId, ...content }, transaction) {
       const mail = { messageId: `<${randomUUID()}@${mailDomain()}>`, ...content };
-      return jobs.add('send-mail', { userId, kind, mail }, { transaction });
+      const options = { transaction, key: keyFor(userId, senderId) };
+      return jobs.add('send-mail', { userId, kind, mail }, options);
+    },
+
+    /** Drops the waiting mail to a person, and every waiting notice from them. */
+    withdraw: (userId) => database.sql(`${REMOVE_NOTICES_SQL} AND strpos(key, $1) > 0`, [userId]),
+
+    register: async (device) => pushGateway?.register(device.pushToken, ownerOf(device)),
+
+    async unregister(device, transaction) {
+      if (!pushGateway || !device.pushToken) return;
+      const payload = { token: device.pushToken, owner: ownerOf(device) };
+      await jobs.add('unregister-push', payload, { transaction });
     },
   };
 }

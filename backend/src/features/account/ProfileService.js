@@ -1,7 +1,9 @@
+import { mergeNotificationSettings } from '@wingcall/rules/account/profile.js';
+
 export function createProfileService({ database, sync, hub }) {
   const { User, Membership } = database.models;
 
-  const get = (userId, transaction) => User.findByPk(userId, { transaction, raw: true });
+  const get = (userId, options) => User.findByPk(userId, { ...options, raw: true });
 
   async function renameMember(userId, displayName, transaction) {
     // Locks are taken in one order, so that two renames cannot deadlock.
@@ -18,15 +20,28 @@ export function createProfileService({ database, sync, hub }) {
     }
   }
 
+  /** Stores the patch that `patchFor(user, transaction)` gives, and tells the person's devices. */
+  const change = (userId, patchFor) =>
+    database.transaction(async (transaction) => {
+      // The weaker lock lets the person's other writes, which may hold a production's lock, go on.
+      const before = await get(userId, { lock: transaction.LOCK.NO_KEY_UPDATE, transaction });
+      const patch = await patchFor(before, transaction);
+      await User.update(patch, { where: { id: userId }, transaction });
+      const user = { ...before, ...patch };
+      await hub.sendToUsers([userId], { type: 'me', user }, transaction);
+      return user;
+    });
+
   return {
     get,
-    update: (userId, patch) =>
-      database.transaction(async (transaction) => {
-        await User.update(patch, { where: { id: userId }, transaction });
-        if (patch.displayName) await renameMember(userId, patch.displayName, transaction);
-        const user = await get(userId, transaction);
-        await hub.sendToUsers([userId], { type: 'me', user }, transaction);
-        return user;
+    change,
+    update: (userId, { displayName, notificationSettings: switched = {} }) =>
+      change(userId, async (user, transaction) => {
+        if (displayName) await renameMember(userId, displayName, transaction);
+        return {
+          displayName: displayName ?? user.displayName,
+          notificationSettings: mergeNotificationSettings(user.notificationSettings, switched),
+        };
       }),
   };
 }

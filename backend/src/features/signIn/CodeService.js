@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { Refusal } from '@wingcall/rules/errors.js';
-import { attemptCode, issueCode, NO_CHALLENGE, SIGN_IN } from '@wingcall/rules/signIn.js';
+import { attemptCode, issueCode, newCode, NO_CHALLENGE, SIGN_IN } from '@wingcall/rules/signIn.js';
 import { DAY_MS, MINUTE_MS } from '@wingcall/rules/time.js';
 import { Op } from 'sequelize';
 import { html, mailPage } from '../../services/mailLayout.js';
@@ -49,7 +49,7 @@ export function createCodeService(
   return {
     // Sent at once and not as a job, since a queued job would hold the code in clear.
     async send(email) {
-      const code = String(randomInt(10 ** SIGN_IN.codeDigits)).padStart(SIGN_IN.codeDigits, '0');
+      const code = newCode(randomInt);
       await withChallenge(email, (challenge, now) => ({
         challenge: issueCode(challenge, hashOf(email, code), now),
       }));

@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { Refusal } from '@wingcall/rules/errors.js';
 import { createCodeService } from './CodeService.js';
 
 export function createSignInService(context) {
-  const { database, identity, bus, clock } = context;
+  const { database, identity, clock } = context;
   const { User, Device } = database.models;
   const codes = createCodeService(context, { purpose: 'sign-in', action: 'sign in to Wingcall' });
 
@@ -19,13 +18,6 @@ export function createSignInService(context) {
         ...(await identity.addDevice({ userId: user.id, name: deviceName, platform })),
         user,
       };
-    },
-
-    /** Signs one of a person's devices out and closes its sockets. */
-    async revoke({ userId, deviceId }) {
-      if (!(await Device.destroy({ where: { id: deviceId, userId } })))
-        throw new Refusal('not_found');
-      await bus.publish('device-revoked', { deviceId });
     },
   };
 }

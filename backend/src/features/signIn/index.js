@@ -1,5 +1,6 @@
 import { codeAnswer, codeRequest } from '@wingcall/rules/signIn.js';
 import { ACCESS } from '../../http/access.js';
+import { approvalRoutes } from './approvalRoutes.js';
 import { forgetOldChallenges } from './CodeService.js';
 import { createSignInService } from './SignInService.js';
 
@@ -32,12 +33,7 @@ export default function createSignInFeature(context) {
           return signIn.withCode(body);
         },
       },
-      {
-        method: 'POST',
-        path: '/auth/sign-out',
-        access: ACCESS.signedIn,
-        handle: ({ actor }) => signIn.revoke(actor),
-      },
+      ...approvalRoutes(context),
     ],
   };
 }
