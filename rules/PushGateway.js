@@ -24,13 +24,25 @@
  */
 
 export const NOTIFICATION_KINDS = {
-  approvals: { name: 'Sign-in approvals', channels: ['push'] },
-  showCalls: { name: 'Calls during a show', channels: ['push'] },
-  callTimes: { name: 'Call times', channels: ['push', 'email'] },
-  reports: { name: 'Reports', channels: ['push', 'email'] },
-  notes: { name: 'Notes', channels: ['push', 'email'] },
-  chat: { name: 'Chat', channels: ['push'] },
-  moderation: { name: 'Moderation', channels: ['push'] },
+  approvals: {
+    name: 'Sign-in approvals',
+    hint: 'A new device asks to sign in',
+    channels: ['push'],
+  },
+  showCalls: {
+    name: 'Calls during a show',
+    hint: 'The half, beginners and places',
+    channels: ['push'],
+  },
+  callTimes: {
+    name: 'Call times',
+    hint: 'A call is set, moved or cancelled',
+    channels: ['push', 'email'],
+  },
+  reports: { name: 'Reports', hint: 'A report is published to you', channels: ['push', 'email'] },
+  notes: { name: 'Notes', hint: 'A note for you or your department', channels: ['push', 'email'] },
+  chat: { name: 'Chat', hint: 'Messages and mentions', channels: ['push'] },
+  moderation: { name: 'Moderation', hint: 'Reported messages, for admins', channels: ['push'] },
 };
 
 /** Settings hold only what a person changed, as `{ [kind]: { [channel]: boolean } }`. */

@@ -8,7 +8,10 @@
     />
     <meta name="color-scheme" content="dark" />
     <meta name="theme-color" content="#0a0e17" />
-    <link rel="icon" href="data:," />
+    <meta name="description" content="Run the show, from first rehearsal to closing night." />
+    <link rel="icon" href="/favicon.png" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
+    <link rel="manifest" href="/manifest.webmanifest" />
     <title>Wingcall</title>
     <style>
       html,

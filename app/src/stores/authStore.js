@@ -3,7 +3,8 @@ import { together } from '../utils/emitter.js';
 
 const SIGNED_OUT = { user: null, deviceId: null, token: null };
 
-export function createAuthStore({ services: { api, socket, vault, storage, links } }) {
+export function createAuthStore({ services }) {
+  const { api, socket, vault, storage, links, notifications } = services;
   return createStore((set, get) => ({
     ...SIGNED_OUT,
 
@@ -53,6 +54,7 @@ export function createAuthStore({ services: { api, socket, vault, storage, links
         storage.within('people').clear(),
       ]);
       links.forget();
+      await notifications.dismissAll();
     },
   }));
 }

@@ -1,77 +1,58 @@
-import { oneTimeCode, SIGN_IN } from '@wingcall/rules/signIn.js';
 import { formatDuration, secondsUntil } from '@wingcall/rules/time.js';
 import Lock from 'lucide-react-native/icons/lock';
 import MailOpen from 'lucide-react-native/icons/mail-open';
-import { useState } from 'react';
+import { useCodeEntry } from '../../hooks/account/useCodeEntry.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useActions, useServices } from '../../hooks/useStore.js';
-import { countOf } from '../../utils/wording.js';
+import { useServices } from '../../hooks/useStore.js';
 import { Button, Text } from '../kit/index.js';
 import CodeField from './CodeField.js';
+import ResendButton from './ResendButton.js';
 import SignInFrame from './SignInFrame.js';
 
 /** Takes the emailed code, or counts down a lockout. */
 export default function CodeStep({
   email,
-  resendAt = 0,
+  resendAt,
   lockedUntil = 0,
-  onResend,
+  onSession,
+  onAskApproval,
+  onAskCode,
   onLockout,
   onLeave,
 }) {
   const { api, device } = useServices();
-  const { signIn } = useActions('auth');
-  const now = useNow(1000, lockedUntil || resendAt);
-  const [code, setCode] = useState('');
-  const [problem, setProblem] = useState(null);
-  const [resend, isResending] = useAction(onResend);
-
-  const [verify, isVerifying] = useAction(async (typed) => {
-    const { error: malformed } = oneTimeCode.safeParse(typed);
-    if (malformed) return setProblem(malformed.issues[0].message);
-    try {
-      await signIn(
-        await api.post('/auth/code/verify', {
-          email,
-          code: typed,
-          deviceName: device.name,
-          platform: device.platform,
-        })
-      );
-      onLeave();
-    } catch (error) {
-      if (error.code === 'locked_out') onLockout(error.details.retryAfterSec);
-      else if (error.code === 'wrong_code')
-        setProblem(`${error.message} ${countOf(error.details.attemptsLeft, 'try', 'tries')} left.`);
-      else throw error;
-      setCode('');
-    }
+  const lockedSec = secondsUntil(lockedUntil, useNow(1000, lockedUntil));
+  const [askApproval, isAsking] = useAction(onAskApproval);
+  const { field, submit, isBusy } = useCodeEntry({
+    onLockout,
+    async verify(code) {
+      const answer = { email, code, deviceName: device.name, platform: device.platform };
+      await onSession(await api.post('/auth/code/verify', answer));
+    },
   });
 
-  function handleChange(digits) {
-    setCode(digits);
-    setProblem(null);
-    if (digits.length === SIGN_IN.codeDigits && digits !== code) verify(digits);
-  }
-
-  const leave = <Button compact kind="quiet" title="Use a different email" onPress={onLeave} />;
-  if (lockedUntil > now) {
+  if (lockedSec > 0) {
     return (
       <SignInFrame
         icon={Lock}
         title="Too many wrong codes"
         message={`Sign-in by code for ${email} is locked. Try again in`}
-        footer={leave}
+        onLeave={onLeave}
       >
         <Text role="timer" variant="display" centred>
-          {formatDuration(secondsUntil(lockedUntil, now))}
+          {formatDuration(lockedSec)}
         </Text>
+        <Button
+          kind="secondary"
+          title="Approve from another device"
+          isBusy={isAsking}
+          onPress={askApproval}
+        />
       </SignInFrame>
     );
   }
 
-  const waitSec = secondsUntil(resendAt, now);
   return (
     <SignInFrame
       icon={MailOpen}
@@ -81,23 +62,11 @@ export default function CodeStep({
           ? `Ask for a new code for ${email}.`
           : `We sent a 6-digit code to ${email}. It works for 10 minutes.`
       }
-      footer={<Button title="Sign in" isBusy={isVerifying} onPress={() => verify(code)} />}
+      footer={<Button title="Sign in" isBusy={isBusy} onPress={submit} />}
+      onLeave={onLeave}
     >
-      <CodeField
-        value={code}
-        error={problem}
-        onChange={handleChange}
-        onSubmit={() => verify(code)}
-      />
-      <Button
-        compact
-        kind="quiet"
-        title={waitSec ? `Resend in ${waitSec} s` : 'Resend'}
-        disabled={waitSec > 0}
-        isBusy={isResending}
-        onPress={resend}
-      />
-      {leave}
+      <CodeField {...field} />
+      <ResendButton resendAt={resendAt} onResend={onAskCode} />
     </SignInFrame>
   );
 }

@@ -1,22 +1,43 @@
 import { codeRequest } from '@wingcall/rules/signIn.js';
 import Mail from 'lucide-react-native/icons/mail';
+import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
+import { useState } from 'react';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { Button, FormField } from '../kit/index.js';
+import LegalLinks from './LegalLinks.js';
 import SignInFrame from './SignInFrame.js';
 
-/** Asks where to send the code. */
-export default function EmailStep({ email, onRequest }) {
+/** Asks who is signing in, and whether by code or by approval. */
+export default function EmailStep({ email, onAskCode, onAskApproval }) {
+  const [chosenWay, setChosenWay] = useState(null);
   const form = useDraftForm({
     schema: codeRequest,
     defaultValues: { email },
-    onSubmit: (values) => onRequest(values.email),
+    onSubmit(values, opened, way = 'code') {
+      setChosenWay(way);
+      return (way === 'code' ? onAskCode : onAskApproval)(values.email);
+    },
   });
+  const choosing = (way) => ({
+    isBusy: form.isBusy && chosenWay === way,
+    onPress: () => form.submit(way),
+  });
+
   return (
     <SignInFrame
       title="Wingcall"
       message="Run the show, from first rehearsal to closing night."
       footer={
-        <Button icon={Mail} title="Email me a code" isBusy={form.isBusy} onPress={form.submit} />
+        <>
+          <Button icon={Mail} title="Email me a code" {...choosing('code')} />
+          <Button
+            kind="secondary"
+            icon={MonitorSmartphone}
+            title="Approve from another device"
+            {...choosing('approval')}
+          />
+          <LegalLinks />
+        </>
       }
     >
       <FormField

@@ -1,24 +1,40 @@
-import Drama from 'lucide-react-native/icons/drama';
-import { StyleSheet } from 'react-native';
+import { Image, StyleSheet } from 'react-native';
+import logo from '../../../assets/logo.png';
 import { SPACE } from '../../constants/tokens.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { IconDisc, Scroll, Stack, Text } from '../kit/index.js';
+import { Button, IconDisc, Scroll, Stack, Text } from '../kit/index.js';
 
-/** A step of signing in, centred under the mark, with its main button in `footer`. */
-export default function SignInFrame({ icon = Drama, title, message, footer, children }) {
+const MARK_SIZE = 104;
+
+/** A step of signing in, centred under its `icon` or the logo, with its main button in `footer`. */
+export default function SignInFrame({ icon, title, message, footer, onLeave, children }) {
   const { isShort } = useLayout();
+  const mark = icon ? (
+    <IconDisc icon={icon} size={MARK_SIZE} />
+  ) : (
+    <Image aria-hidden source={logo} style={styles.logo} />
+  );
+  const roomyVariant = icon ? 'title' : 'display';
+
   return (
     <Scroll footer={footer} style={styles.hugging}>
       <Stack style={styles.welcome}>
-        {!isShort && <IconDisc icon={icon} size={104} />}
-        <Text role="heading" variant={isShort ? 'heading' : 'display'} tone="title" centred>
+        {!isShort && mark}
+        <Text
+          role="heading"
+          aria-live="polite"
+          variant={isShort ? 'heading' : roomyVariant}
+          tone="title"
+          centred
+        >
           {title}
         </Text>
-        <Text tone="muted" centred>
+        <Text tone="muted" centred style={styles.message}>
           {message}
         </Text>
       </Stack>
       {children}
+      {onLeave && <Button compact kind="quiet" title="Use a different email" onPress={onLeave} />}
     </Scroll>
   );
 }
@@ -26,4 +42,6 @@ export default function SignInFrame({ icon = Drama, title, message, footer, chil
 const styles = StyleSheet.create({
   hugging: { flexGrow: 0 },
   welcome: { alignItems: 'center', marginBottom: SPACE.gap },
+  logo: { width: MARK_SIZE, height: MARK_SIZE },
+  message: { alignSelf: 'stretch' },
 });

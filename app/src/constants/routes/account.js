@@ -1,1 +1,7 @@
-export const ACCOUNT_ROUTES = { account: 'Account' };
+export const ACCOUNT_ROUTES = {
+  account: 'Account',
+  devices: 'Devices',
+  notifications: 'NotificationSettings',
+  deletion: 'DeleteData',
+  approve: 'ApproveSignIn',
+};

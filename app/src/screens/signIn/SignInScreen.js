@@ -1,31 +1,45 @@
-import { SIGN_IN } from '@wingcall/rules/signIn.js';
+import { APPROVAL } from '@wingcall/rules/account/approvals.js';
+import { deviceTimeZone } from '@wingcall/rules/zones.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '../../components/kit/index.js';
+import ApprovalStep from '../../components/signIn/ApprovalStep.js';
 import CodeStep from '../../components/signIn/CodeStep.js';
 import EmailStep from '../../components/signIn/EmailStep.js';
 import { SIZE } from '../../constants/tokens.js';
+import { useCodeRequest } from '../../hooks/account/useCodeEntry.js';
 import { usePreference } from '../../hooks/useKept.js';
-import { useServices } from '../../hooks/useStore.js';
+import { useActions, useServices } from '../../hooks/useStore.js';
 
-/** An email address, then its code. The step is kept, as a phone may close the app during the mail. */
+/**
+ * An email address, then its code or another device's approval. The step is kept, as a phone may
+ * close the app during the mail.
+ */
 export default function SignInScreen() {
-  const { api, clock } = useServices();
+  const { api, clock, device } = useServices();
+  const { signIn } = useActions('auth');
+  const requestCode = useCodeRequest();
   const [attempt, setAttempt] = usePreference('signInAttempt');
   const [lastEmail, setLastEmail] = useState('');
-  const after = (seconds) => clock.now() + seconds * 1000;
 
-  async function handleRequest(email) {
-    try {
-      await api.post('/auth/code/request', { email });
-      setAttempt({ email, resendAt: clock.now() + SIGN_IN.resendAfterMs });
-    } catch (error) {
-      if (error.code === 'locked_out')
-        setAttempt({ email, lockedUntil: after(error.details.retryAfterSec) });
-      else if (error.code === 'code_just_sent')
-        setAttempt({ email, resendAt: after(error.details.retryAfterSec) });
-      else throw error;
-    }
+  async function handleAskCode(email = attempt.email) {
+    setAttempt({ email, ...(await requestCode('/auth/code/request', { email })) });
+  }
+
+  async function handleAskApproval(email = attempt.email) {
+    const approval = await api.post('/auth/approvals', {
+      email,
+      newDeviceName: device.name,
+      platform: device.platform,
+      timeZone: deviceTimeZone(),
+    });
+    // A new device has not learnt the server's time, so it counts by its own clock.
+    setAttempt({ email, approval: { ...approval, endsAt: clock.now() + APPROVAL.lifeMs } });
+  }
+
+  async function handleSession(session) {
+    await signIn(session);
+    setAttempt(undefined);
   }
 
   function handleLeave() {
@@ -33,18 +47,15 @@ export default function SignInScreen() {
     setAttempt(undefined);
   }
 
+  const ways = { onAskCode: handleAskCode, onAskApproval: handleAskApproval };
+  const step = { ...attempt, ...ways, onSession: handleSession, onLeave: handleLeave };
   return (
     <Screen>
       <View style={styles.form}>
-        {attempt ? (
-          <CodeStep
-            {...attempt}
-            onResend={() => handleRequest(attempt.email)}
-            onLockout={(seconds) => setAttempt({ ...attempt, lockedUntil: after(seconds) })}
-            onLeave={handleLeave}
-          />
-        ) : (
-          <EmailStep email={lastEmail} onRequest={handleRequest} />
+        {!attempt && <EmailStep email={lastEmail} {...ways} />}
+        {attempt?.approval && <ApprovalStep key={attempt.approval.id} {...step} />}
+        {attempt && !attempt.approval && (
+          <CodeStep {...step} onLockout={(lockout) => setAttempt({ ...attempt, ...lockout })} />
         )}
       </View>
     </Screen>

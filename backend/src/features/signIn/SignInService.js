@@ -3,7 +3,7 @@ import { createCodeService } from './CodeService.js';
 
 export function createSignInService(context) {
   const { database, identity, clock } = context;
-  const { User, Device } = database.models;
+  const { User } = database.models;
   const codes = createCodeService(context, { purpose: 'sign-in', action: 'sign in to Wingcall' });
 
   return {

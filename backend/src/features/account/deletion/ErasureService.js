@@ -11,24 +11,23 @@ export function createErasureService(context) {
   const { User, Membership, HistoryEntry } = database.models;
   const devices = createDeviceService(context);
 
-  /** Each feature's `erasing` hook removes its own part. What sync itself keeps is removed here. */
-  async function eraseFromProduction(change, userId) {
-    const { productionId, transaction } = change;
+  /** Each feature's `erasing` hook removes its own part, and then the member's row goes. */
+  async function eraseMember(change, userId) {
     for (const erase of sync.hooksOf('members', 'erasing')) await erase(change, userId);
     for (const kind of ['conflicts', 'members'])
       await change.remove(kind, await change.list(kind, { userId }), { keepInHistory: false });
-    await HistoryEntry.destroy({
-      where: { productionId, kind: 'members', rowId: userId },
-      transaction,
-    });
   }
 
-  async function erase({ id: userId }) {
-    await devices.revokeAll(userId);
-    for (const { productionId } of await Membership.findAll({ where: { id: userId }, raw: true }))
-      await sync.write({ productionId }, (change) => eraseFromProduction(change, userId));
-    await notifier.withdraw(userId);
-    await User.destroy({ where: { id: userId } });
+  async function erase({ id, email }) {
+    await devices.revokeAll(id);
+    // By address, which also finds the invitations that they never took up.
+    for (const { productionId, userId } of await Membership.findAll({ where: { email } }))
+      await sync.write({ productionId }, (change) => eraseMember(change, userId));
+    await HistoryEntry.destroy({
+      where: { kind: 'members', [Op.or]: [{ rowId: id }, { values: { email } }] },
+    });
+    await notifier.withdraw(id);
+    await User.destroy({ where: { id } });
   }
 
   return {

@@ -56,6 +56,7 @@ export const legalPage = ({ title, body }, { appUrl, operatorContact }) =>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
         <meta name="color-scheme" content="dark" />
+        <link rel="icon" href="/favicon.png" />
         <title>${title} · Wingcall</title>
         ${STYLE}
       </head>

@@ -1,0 +1,72 @@
+import { devicePatch } from '@wingcall/rules/account/profile.js';
+import dayjs from 'dayjs';
+import LogOut from 'lucide-react-native/icons/log-out';
+import { useAction } from '../../hooks/useAction.js';
+import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useFeedback, useServices } from '../../hooks/useStore.js';
+import { FormField, Sheet, Toggle } from '../kit/index.js';
+import OnlineButton from './OnlineButton.js';
+
+/** Renames a device, sets whether it may approve sign-ins, or revokes it. */
+export default function DeviceSheet({ device, onChanged, onClose }) {
+  const { api } = useServices();
+  const { confirm, say } = useFeedback();
+  const path = `/devices/${device.id}`;
+
+  function finish() {
+    onChanged();
+    onClose();
+  }
+
+  const form = useDraftForm({
+    name: `device:${device.id}`,
+    schema: devicePatch,
+    row: { trusted: device.trusted },
+    defaultValues: { name: device.name, trusted: device.trusted },
+    async onSubmit({ name, trusted }, opened) {
+      await api.patch(path, trusted === opened.trusted ? { name } : { name, trusted });
+      finish();
+    },
+  });
+
+  const [revoke, isRevoking] = useAction(async () => {
+    const isSure = await confirm({
+      title: `Revoke “${device.name}”?`,
+      message:
+        'It is signed out at once. When it next connects it clears your productions, and any changes that it has not sent.',
+      confirmLabel: 'Revoke',
+      isDestructive: true,
+    });
+    if (!isSure) return;
+    await api.delete(path);
+    finish();
+    say(`Revoked “${device.name}”`);
+  });
+
+  return (
+    <Sheet
+      title={device.name}
+      subtitle={`Signed in on ${dayjs(device.createdAt).format('D MMMM YYYY')}`}
+      onClose={onClose}
+      footer={<OnlineButton title="Save" isBusy={form.isBusy} onPress={form.submit} />}
+    >
+      <FormField form={form} name="name" label="Device name" />
+      <FormField
+        as={Toggle}
+        form={form}
+        name="trusted"
+        label="Trusted"
+        hint="It can approve sign-ins. Switch this off on a shared tablet."
+      />
+      {!device.current && (
+        <OnlineButton
+          kind="danger"
+          icon={LogOut}
+          title="Revoke this device"
+          isBusy={isRevoking}
+          onPress={revoke}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,31 @@
+import { StyleSheet } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { SIZE } from '../../constants/tokens.js';
+import { useLegalLinks } from '../../hooks/account/useLegalLinks.js';
+import { useLayout } from '../../hooks/useLayout.js';
+import { Stack, Text, Touch } from '../kit/index.js';
+
+/** The privacy policy and terms, to read before signing in. They give way to a keyboard. */
+export default function LegalLinks() {
+  const links = useLegalLinks();
+  const { isShort } = useLayout();
+  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
+  if (isShort || isTyping) return null;
+  return (
+    <Stack row wrap gap="lg" style={styles.links}>
+      {Object.values(links).map(({ title, ...link }) => (
+        <Touch key={title} {...link} style={styles.link}>
+          <Text variant="small" tone="muted" style={styles.title}>
+            {title}
+          </Text>
+        </Touch>
+      ))}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  links: { justifyContent: 'center' },
+  link: { minHeight: SIZE.target, justifyContent: 'center' },
+  title: { textDecorationLine: 'underline' },
+});
