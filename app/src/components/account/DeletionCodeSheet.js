@@ -3,10 +3,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useCodeEntry } from '../../hooks/account/useCodeEntry.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useActions, useServices, useUser } from '../../hooks/useStore.js';
+import OnlineButton from '../company/OnlineButton.js';
 import { Banner, Sheet } from '../kit/index.js';
 import CodeField from '../signIn/CodeField.js';
 import ResendButton from '../signIn/ResendButton.js';
-import OnlineButton from './OnlineButton.js';
 
 /** Takes the emailed code that starts the days of grace. */
 export default function DeletionCodeSheet({

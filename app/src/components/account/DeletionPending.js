@@ -6,9 +6,9 @@ import { useNow } from '../../hooks/useNow.js';
 import { useActions, useFeedback, useServices, useUser } from '../../hooks/useStore.js';
 import { deletionDay } from '../../utils/accountWording.js';
 import { countOf } from '../../utils/wording.js';
+import OnlineButton from '../company/OnlineButton.js';
 import { HeroCard, Scroll, Text } from '../kit/index.js';
 import DeletionTerms from './DeletionTerms.js';
-import OnlineButton from './OnlineButton.js';
 
 /** The day on which the data goes, and the way back. */
 export default function DeletionPending() {

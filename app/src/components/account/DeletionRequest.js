@@ -6,10 +6,10 @@ import { useAction } from '../../hooks/useAction.js';
 import { useDraft } from '../../hooks/useKept.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useServices } from '../../hooks/useStore.js';
+import OnlineButton from '../company/OnlineButton.js';
 import { Loaded, Scroll, SectionLabel, Text } from '../kit/index.js';
 import DeletionCodeSheet from './DeletionCodeSheet.js';
 import DeletionTerms from './DeletionTerms.js';
-import OnlineButton from './OnlineButton.js';
 import OwnedProduction from './OwnedProduction.js';
 
 /** The steps to a deletion. The code step is kept, as a phone may close the app during the mail. */

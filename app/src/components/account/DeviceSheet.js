@@ -1,16 +1,17 @@
 import { devicePatch } from '@wingcall/rules/account/profile.js';
 import dayjs from 'dayjs';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useFeedback, useServices } from '../../hooks/useStore.js';
+import OnlineButton from '../company/OnlineButton.js';
 import { FormField, Sheet, Toggle } from '../kit/index.js';
-import OnlineButton from './OnlineButton.js';
 
 /** Renames a device, sets whether it may approve sign-ins, or revokes it. */
 export default function DeviceSheet({ device, onChanged, onClose }) {
   const { api } = useServices();
-  const { confirm, say } = useFeedback();
+  const { say } = useFeedback();
+  const ask = useConfirmedAction();
   const path = `/devices/${device.id}`;
 
   function finish() {
@@ -29,19 +30,19 @@ export default function DeviceSheet({ device, onChanged, onClose }) {
     },
   });
 
-  const [revoke, isRevoking] = useAction(async () => {
-    const isSure = await confirm({
+  function handleRevoke() {
+    const question = {
       title: `Revoke “${device.name}”?`,
       message:
         'It is signed out at once. When it next connects it clears your productions, and any changes that it has not sent.',
       confirmLabel: 'Revoke',
-      isDestructive: true,
+    };
+    ask(question, async () => {
+      await api.delete(path);
+      finish();
+      say(`Revoked “${device.name}”`);
     });
-    if (!isSure) return;
-    await api.delete(path);
-    finish();
-    say(`Revoked “${device.name}”`);
-  });
+  }
 
   return (
     <Sheet
@@ -63,8 +64,8 @@ export default function DeviceSheet({ device, onChanged, onClose }) {
           kind="danger"
           icon={LogOut}
           title="Revoke this device"
-          isBusy={isRevoking}
-          onPress={revoke}
+
+          onPress={handleRevoke}
         />
       )}
     </Sheet>

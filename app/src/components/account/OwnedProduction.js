@@ -2,19 +2,20 @@ import Crown from 'lucide-react-native/icons/crown';
 import Drama from 'lucide-react-native/icons/drama';
 import { useState } from 'react';
 import { MEMBER_ROUTES } from '../../constants/routes/members.js';
+import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useFeedback, useServices } from '../../hooks/useStore.js';
+import { useServices } from '../../hooks/useStore.js';
 import { memberName } from '../../utils/wording.js';
+import OnlineButton from '../company/OnlineButton.js';
 import { Picker, Row, Sheet } from '../kit/index.js';
-import OnlineButton from './OnlineButton.js';
 
 /** A production that stands in the way of a deletion, with the step that frees it. */
 export default function OwnedProduction({ production, onFreed }) {
   const { id, name, admins, isAlone, archived } = production;
   const navigator = useNavigator();
   const { api } = useServices();
-  const { confirm } = useFeedback();
+  const ask = useConfirmedAction();
   const [heirId, setHeirId] = useState(null);
 
   const [transfer, isTransferring] = useAction(async () => {
@@ -23,20 +24,17 @@ export default function OwnedProduction({ production, onFreed }) {
     onFreed();
   });
 
-  const [remove] = useAction(async () => {
-    const isSure = await confirm({
+  function handleDelete() {
+    const question = {
       title: `Delete “${name}”?`,
       message: 'Its runsheets, Book and files go now, not in 14 days. This cannot be undone.',
       confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isSure) return;
-    await api.delete(`/productions/${id}`);
-    onFreed();
-  });
+    };
+    ask(question, () => api.delete(`/productions/${id}`).then(onFreed));
+  }
 
   function nextStep() {
-    if (isAlone) return { subtitle: 'Only you are in it. Delete it.', onPress: () => remove() };
+    if (isAlone) return { subtitle: 'Only you are in it. Delete it.', onPress: handleDelete };
     if (admins.length > 0)
       return {
         subtitle: 'Transfer it to another admin.',

@@ -1,8 +1,8 @@
 import { profilePatch } from '@wingcall/rules/account/profile.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useActions, useServices, useUser } from '../../hooks/useStore.js';
+import OnlineButton from '../company/OnlineButton.js';
 import { FormField, Sheet } from '../kit/index.js';
-import OnlineButton from './OnlineButton.js';
 
 /** Changes the person's name in every production. */
 export default function ProfileSheet({ onClose }) {

@@ -15,7 +15,7 @@ const STORED = [
 const SEEN_BY = [
   'Members of a production see your name, role and departments. Its admins and stage managers also see your email address.',
   'What you share is seen by those whom you share it with. No other member, not even an admin, sees your private marks in the Book.',
-  'A direct message is seen by the two people in it. If one of them reports it, the production’s admins see it too.',
+  'A direct message is seen by the two people in it. If one of them reports it, the production’s admins see that message too. Of a message reported in a room, they also see those around it.',
   'The operator can read the database and the stored files. Wingcall encrypts data on its way to and from the server, but not end to end.',
   'Email passes through the operator’s mail server. If the operator has set up a push service, the title and text of notifications pass through that.',
 ];
