@@ -7,7 +7,7 @@ export function createPushStore({ services, stores }) {
   const tappedIds = new Set();
   let isRegistered = false;
 
-  return createStore((set, get) => {
+  return createStore((set) => {
     async function register() {
       if (isRegistered) return;
       const { deviceId } = stores.auth.getState();
