@@ -69,7 +69,11 @@ export function createFrameReader({ clock, logger }, frames) {
       const message = decode(data);
       // The heartbeat measures the link, so it does not wait behind slower frames.
       if (message.type === 'ping')
-        return send({ type: 'pong', at: Number(message.at), now: clock.now() });
+        return send({
+          type: 'pong',
+          at: Number.isFinite(message.at) ? message.at : null,
+          now: clock.now(),
+        });
 
       queued += 1;
       if (queued === MOST_QUEUED_FRAMES) socket.pause();
