@@ -1,3 +1,4 @@
+import './src/utils/withoutEval.js';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';

@@ -8,6 +8,7 @@ import { useRunSummary } from '../../hooks/show/useRunSummary.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted } from '../../utils/wording.js';
 import { Banner, HeroCard, Loaded, Row, Scroll, SectionLabel, Text } from '../kit/index.js';
+import ReportFromRunButton from '../reports/ReportFromRunButton.js';
 
 const withHours = (seconds) => formatDuration(seconds, { withHours: true });
 
@@ -30,7 +31,10 @@ export default function RunTimings({ session, children }) {
   return (
     <Loaded request={request}>
       {({ startedAt, endedAt, totalSec, playingSec, acts, intervals, holds, marks }) => (
-        <Scroll gap="sm">
+        <Scroll
+          gap="sm"
+          footer={!request.isUnsent && <ReportFromRunButton sessionId={session.id} />}
+        >
           {children}
           {request.isUnsent && (
             <Banner

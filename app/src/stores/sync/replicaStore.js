@@ -1,4 +1,5 @@
 import { omit } from '@wingcall/rules/collections.js';
+import { Refusal } from '@wingcall/rules/errors.js';
 import { hasReached } from '@wingcall/rules/sync/cursor.js';
 import { applyChanges } from '@wingcall/rules/sync/replica.js';
 import { createStore } from 'zustand/vanilla';
@@ -119,7 +120,10 @@ export function createReplicaStore({ services: { api, socket }, stores, storage 
       forget(id) {
         const cache = opened.get(id)?.cache ?? createReplicaCache(storage.within(`replicas/${id}`));
         opened.delete(id);
-        set({ replicas: omit(get().replicas, [id]) });
+        set({
+          replicas: omit(get().replicas, [id]),
+          failures: { ...get().failures, [id]: new Refusal('not_found') },
+        });
         return cache.erase();
       },
 
