@@ -1,0 +1,121 @@
+import { screen } from '@testing-library/react-native';
+import { applyEvent, beatFrame, newShow } from '@wingcall/rules/show/showState.js';
+import * as Haptics from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { press, renderApp, row, settle, type } from './support/renderApp.js';
+
+jest.mock('expo-keep-awake', () => ({
+  activateKeepAwakeAsync: jest.fn(async () => {}),
+  deactivateKeepAwake: jest.fn(async () => {}),
+}));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+}));
+
+const runsheet = row('runsheets', { title: 'Full show' });
+const beats = ['Preset', 'Storm'].map((title, order) =>
+  row('beats', { runsheetId: runsheet.id, title, order })
+);
+const cards = [
+  row('cards', { beatId: beats[0].id, type: 'sound', cueNumber: '19A', text: 'Thunder' }),
+];
+const session = row('sessions', {
+  runsheetId: runsheet.id,
+  title: runsheet.title,
+  callerId: 'someone',
+  endedAt: null,
+});
+const rows = { runsheets: [runsheet], beats, cards };
+
+test('a stage manager calls and ends a show with no network, on a screen that stays lit', async () => {
+  await renderApp({ path: `show/${runsheet.id}`, rows });
+  await press(/^Start performance/);
+  expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  await press('Next');
+  expect(screen.getByRole('heading', { name: 'Preset' })).toBeOnTheScreen();
+
+  await press('Mark');
+  await press('Add words');
+  await type('What happened', 'Late on the tabs');
+  for (const name of ['Save', 'Show options', 'End the show', 'End']) await press(name);
+  expect(screen.getByText('Late on the tabs')).toBeOnTheScreen();
+  await press('Back');
+  expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.calls[0][0]);
+});
+
+test('a follower is stood by, feels the GO, and is told when the link goes', async () => {
+  const { services } = await renderApp({
+    path: `live/${session.id}`,
+    role: 'crew',
+    departments: ['sound'],
+    rows: { ...rows, sessions: [session] },
+  });
+  const moment = Date.now();
+  services.clock.now = () => moment;
+  let show = newShow({ userId: 'someone', deviceId: 'theirs' });
+  async function hear(event) {
+    const before = event && show;
+    if (event) show = applyEvent(show, { ...event, at: new Date(moment).toISOString() });
+    await settle(() => services.socket.emit('beat', beatFrame(session.id, show, before)));
+  }
+
+  await hear();
+  await hear({ type: 'standby', beatIds: [beats[0].id] });
+  expect(screen.getByText('Standby · next beat')).toBeOnTheScreen();
+  Haptics.impactAsync.mockClear();
+  await hear({ type: 'next', kind: 'next', beatId: beats[0].id });
+  expect(screen.getByText('GO SQ 19A')).toBeOnTheScreen();
+  expect(Haptics.impactAsync.mock.calls).toEqual([['heavy']]);
+
+  await settle(() => services.socket.emit('link', 'stale'));
+  expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+});
+
+test('a past run shows its timings and its log', async () => {
+  const at = '2027-01-05T19:30:00.000Z';
+  const summary = {
+    startedAt: at,
+    totalSec: 4500,
+    playingSec: 4500,
+    acts: [],
+    intervals: [],
+    holds: [],
+    marks: [],
+  };
+  const api = {
+    [`GET …/sessions/${session.id}/summary`]: () => summary,
+    [`GET …/sessions/${session.id}/log`]: () => [
+      { type: 'next', kind: 'next', at, beatId: beats[0].id, beatTitle: 'Preset' },
+    ],
+  };
+  await renderApp({
+    path: 'runs',
+    api,
+    rows: { ...rows, sessions: [{ ...session, startedAt: at, endedAt: at }] },
+  });
+  await press(/Tue 5 Jan, 19:30/);
+  expect(screen.getByText('1:15:00')).toBeOnTheScreen();
+  await press('Log', 'tab');
+  expect(await screen.findByText('GO Preset')).toBeOnTheScreen();
+});
+
+test('the loser of a conflict finds their value in history', async () => {
+  const entry = {
+    id: 'entry',
+    kind: 'beats',
+    rowId: beats[0].id,
+    reason: 'conflict',
+    values: { durationSec: 90 },
+    at: session.createdAt,
+    canRestore: true,
+  };
+  const conflicts = [row('conflicts', { rowKind: 'beats', rowId: beats[0].id })];
+  await renderApp({
+    path: 'edits',
+    rows: { ...rows, conflicts },
+    api: { 'GET …/history': () => [entry] },
+  });
+  await press(/Beat · Preset/);
+  expect(await screen.findByText('Duration: 1:30')).toBeOnTheScreen();
+});
