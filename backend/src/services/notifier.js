@@ -3,9 +3,15 @@ import { wantsNotification } from '@wingcall/rules/PushGateway.js';
 
 // With the queue's backoff this is about half an hour, after which a push is no longer news.
 const PUSH_ATTEMPTS = 8;
+const LONGEST_JOB_KEY = 512;
 
-/** A queued notice's key names the people that it is about, so that it can be withdrawn. */
-const keyFor = (...userIds) => ['notice', randomUUID(), ...userIds].filter(Boolean).join('/');
+/** A queued notice's key tags the people that it is about, so that it can be withdrawn. Fifty fit. */
+const tagOf = (userId) => `@${userId.slice(0, 8)}`;
+function keyFor(...userIds) {
+  const tags = new Set(userIds.flat().filter(Boolean).map(tagOf));
+  return ['notice/', randomUUID(), ...tags].join('').slice(0, LONGEST_JOB_KEY);
+}
+
 const REMOVE_NOTICES_SQL = `SELECT graphile_worker.remove_job(key) IS NULL
   FROM graphile_worker.jobs WHERE key LIKE 'notice/%'`;
 
@@ -13,7 +19,7 @@ const ownerOf = ({ id, userId }) => ({ userId, deviceId: id });
 
 /**
  * Queues mail and pushes inside the transaction that causes them, honouring people's settings.
- * A notice that holds someone's name or words gives their id as `senderId`.
+ * A notice that holds someone's name or words gives their id, or a list of ids, as `senderId`.
  */
 export function createNotifier({ database, jobs, clock, settings, mailSender, pushGateway }) {
   const mailDomain = () => new URL(settings.publicUrl).hostname;
@@ -62,7 +68,8 @@ export function createNotifier({ database, jobs, clock, settings, mailSender, pu
     },
 
     /** Drops the waiting mail to a person, and every waiting notice from them. */
-    withdraw: (userId) => database.sql(`${REMOVE_NOTICES_SQL} AND strpos(key, $1) > 0`, [userId]),
+    withdraw: (userId) =>
+      database.sql(`${REMOVE_NOTICES_SQL} AND strpos(key, $1) > 0`, [tagOf(userId)]),
 
     register: async (device) => pushGateway?.register(device.pushToken, ownerOf(device)),
 

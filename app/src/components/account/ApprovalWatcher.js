@@ -1,6 +1,7 @@
 import { approvalStatus } from '@wingcall/rules/account/approvals.js';
 import { useEffect, useRef } from 'react';
 import { ACCOUNT_ROUTES } from '../../constants/routes/account.js';
+import { SHOW_ROUTES } from '../../constants/routes/show.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useFeedback, useServices, useStore } from '../../hooks/useStore.js';
 
@@ -20,6 +21,8 @@ export default function ApprovalWatcher() {
     const newest = Object.values(byId).sort(oldestFirst).at(-1);
     if (!newest || newest.id === lastOpenedId.current || isPerforming) return;
     if (approvalStatus(newest, clock.now()) !== 'pending') return;
+    // After a reload the show is the current screen before it has drawn.
+    if (navigator.currentRoute()?.name === SHOW_ROUTES.performance) return;
     if (isInSheet) {
       say('A new device is asking to sign in. Close this to answer it.', { tone: 'warning' });
       return;
