@@ -6,13 +6,22 @@ import { deviceTimeZone } from '@wingcall/rules/zones.js';
 import { seedBook } from './book.js';
 import { seedCallTimes } from './callTimes.js';
 import { seedChat } from './chat.js';
+import { seedDevices } from './devices.js';
 import { seedMedia } from './media.js';
 import { seedPaperwork } from './paperwork.js';
 import { PEOPLE } from './people.js';
 import { seedRunsheet } from './runsheet.js';
 
 /** Each part gets `{ context, productionId, people }`, with people by their key in `PEOPLE`. */
-const PARTS = [seedRunsheet, seedBook, seedMedia, seedChat, seedCallTimes, seedPaperwork];
+const PARTS = [
+  seedRunsheet,
+  seedBook,
+  seedMedia,
+  seedChat,
+  seedCallTimes,
+  seedPaperwork,
+  seedDevices,
+];
 
 const dateIn = (days) => new Date(Date.now() + days * DAY_MS).toISOString().slice(0, 10);
 
