@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { DAY_MS } from '@wingcall/rules/time.js';
 import { createCompany } from '../support/company.js';
+import { eventually } from '../support/eventually.js';
 import { draftReport, madeOffline, mailsOf, pdfPages, pushedAbout } from '../support/paperwork.js';
 import { startTestServer } from '../support/testServer.js';
 
@@ -20,6 +21,13 @@ const mailedTo = (report) =>
     .flatMap(({ recipients }) => recipients)
     .sort();
 const deliveryOf = async (report) => (await company.stageManager.get(report.path)).delivery;
+
+/** Runs retries early until no copy waits. One hurry can miss a round that is under way. */
+const retriesDone = (report) =>
+  eventually(async () => {
+    await server.hurryJobs();
+    return (await deliveryOf(report)).waiting === 0;
+  });
 
 async function whileMailIsDown(work) {
   server.mail.isDown = true;
@@ -188,12 +196,33 @@ test('mail queued while SMTP is down arrives afterwards, and the author sees the
     assert.deepEqual([isRetrying, waiting, mailedTo(report)], [true, 2, []]);
     await company.deputy.patch(incident.path, { isConfidential: true });
   });
-  await server.hurryJobs();
+  await retriesDone(report);
 
   assert.deepEqual(mailedTo(report), sorted([company.sound, company.soundAssistant], 'email'));
   assert.doesNotMatch(mailsOf(server, report)[0].text, /private matter/);
   const { isRetrying, sent } = await deliveryOf(report);
   assert.deepEqual([isRetrying, sent], [false, 2]);
+});
+
+test('an address that the mail server refuses holds up nobody else', async (t) => {
+  const { sound, soundAssistant, cast } = company;
+  const { mailSender } = server.context;
+  const { send } = mailSender;
+  const replies = { [sound.email]: 550, [cast.email]: 451 };
+  t.mock.method(mailSender, 'send', async (mail) => {
+    const responseCode = replies[mail.to];
+    if (!responseCode) return send(mail);
+    throw Object.assign(new Error('Refused'), { command: 'RCPT TO', responseCode });
+  });
+  const report = await draftReport(company, { recipientIds: [cast.userId] });
+  await report.publish();
+  await server.jobsDone();
+  assert.deepEqual(mailedTo(report), [soundAssistant.email]);
+
+  delete replies[cast.email];
+  await retriesDone(report);
+  assert.deepEqual(mailedTo(report), sorted([soundAssistant, cast], 'email'));
+  assert.deepEqual((await deliveryOf(report)).failedIds, [sound.userId]);
 });
 
 test('deleting a report stops its mail, and restoring it brings back mail and parts', async () => {
@@ -222,7 +251,7 @@ test('after two days the mail is given up, until the author tries again', async 
     await report.publish();
     await server.jobsDone();
     server.clock.advance(2 * DAY_MS + 1);
-    await server.hurryJobs();
+    await retriesDone(report);
   });
   assert.deepEqual((await deliveryOf(report)).failedIds, [cast.userId]);
 
