@@ -218,6 +218,19 @@ describe('confirming', () => {
     assert.deepEqual(await confirmedAsSeenBy(cast, call), []);
   });
 
+  it('is forgotten when the person’s data is erased', async () => {
+    const call = await schedule();
+    await confirm(sound, call);
+    const { sync } = server.context;
+    const forget = sync
+      .hooksOf('members', 'erasing')
+      .find(({ name }) => name === 'forgetConfirmations');
+    await sync.write({ productionId: company.productionId }, (write) =>
+      forget(write, sound.userId)
+    );
+    assert.deepEqual(await confirmedAsSeenBy(stageManager, call), [stageManager.userId]);
+  });
+
   it('is all that the company may do to a call', async () => {
     const call = await schedule();
     const attempts = [

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen, waitFor } from '@testing-library/react-native';
+import { DAY_MS } from '@wingcall/rules/time.js';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform, Share } from 'react-native';
 import {
@@ -78,6 +79,27 @@ test('a stage manager sets a call past midnight with the native pickers', async 
   );
   await press(/Get-out/);
   expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+});
+
+test('the list shows one’s own calls or everyone’s, from the chosen week', async () => {
+  const past = row('call-times', {
+    title: 'Read-through',
+    at: new Date(Date.now() - 2 * DAY_MS).toISOString(),
+  });
+  const focus = row('call-times', { title: 'Focus', at: call.at, departments: ['lighting'] });
+  await renderApp({
+    path: 'company/calls',
+    role: 'cast',
+    rows: { 'call-times': [past, call, focus] },
+  });
+  const shown = () => screen.getAllByText(/^(Read-through|Fight call|Focus)$/).length;
+  await screen.findByText('Fight call');
+  expect(shown()).toBe(1);
+  await press('Everyone', 'tab');
+  expect(shown()).toBe(2);
+  await press('Previous week');
+  expect(shown()).toBe(3);
+  expect(screen.queryByRole('button', { name: 'New call' })).toBeNull();
 });
 
 test('Subscribe hands the feed to the phone’s calendar', async () => {

@@ -89,6 +89,6 @@ export default function CallDetail({ call, onDeleted }) {
 const styles = StyleSheet.create({
   apart: { justifyContent: 'space-between' },
   struck: { textDecorationLine: 'line-through' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
   fact: { alignItems: 'flex-start' },
 });

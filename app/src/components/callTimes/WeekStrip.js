@@ -18,6 +18,11 @@ function weekOf(date) {
 export default function WeekStrip({ day, today, hasCalls, onChange }) {
   const styles = useStyles();
 
+  function handleWeek(days) {
+    const week = weekOf(addDays(day, days));
+    onChange(week.includes(today) ? today : week[0]);
+  }
+
   function renderDay(date) {
     const isChosen = date === day;
     const isBusy = hasCalls(date);
@@ -51,18 +56,8 @@ export default function WeekStrip({ day, today, hasCalls, onChange }) {
         {day !== today && (
           <Button compact kind="quiet" title="Today" onPress={() => onChange(today)} />
         )}
-        <IconButton
-          bare
-          icon={ChevronLeft}
-          label="Previous week"
-          onPress={() => onChange(addDays(day, -7))}
-        />
-        <IconButton
-          bare
-          icon={ChevronRight}
-          label="Next week"
-          onPress={() => onChange(addDays(day, 7))}
-        />
+        <IconButton bare icon={ChevronLeft} label="Previous week" onPress={() => handleWeek(-7)} />
+        <IconButton bare icon={ChevronRight} label="Next week" onPress={() => handleWeek(7)} />
       </Stack>
       <Stack row gap="none" role="radiogroup" aria-label="First day shown">
         {weekOf(day).map(renderDay)}

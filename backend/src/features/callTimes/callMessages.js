@@ -1,4 +1,4 @@
-import { callLines, callWhen } from '@wingcall/rules/company/callWording.js';
+import { callLines } from '@wingcall/rules/company/callWording.js';
 import { zoneName } from '@wingcall/rules/zones.js';
 import { html, mailPage } from '../../services/mailLayout.js';
 import { linkButton, withBreaks } from '../reports/mailParts.js';
@@ -43,10 +43,11 @@ export function callPush(production, news) {
       .map(withEarlier),
     first.kind === 'changed' && first.was.note !== first.now.note && 'The note has changed.',
   ];
+  const whenOf = (item) => linesOf(item, zone).find(({ label }) => label === 'When');
   const inBrief = [
     ...news
       .slice(0, MOST_IN_A_PUSH)
-      .map((item) => `${headingOf(item)}, ${callWhen(detailsOf(item), zone)}`),
+      .map((item) => `${headingOf(item)}, ${withEarlier(whenOf(item))}`),
     andMore(news, MOST_IN_A_PUSH),
   ];
   const lines = [
@@ -62,8 +63,10 @@ export function callPush(production, news) {
 
 const lineHtml = ({ label, value, was }) =>
   html`<tr>
-    <td style="width:56px;padding:2px 0;vertical-align:top;color:#475569">${label}</td>
-    <td style="padding:2px 0;overflow-wrap:anywhere">
+    <td style="white-space:nowrap;padding:2px 12px 2px 0;vertical-align:top;color:#475569">
+      ${label}
+    </td>
+    <td style="padding:2px 0">
       <div style="font-weight:${was ? 700 : 400}">${withBreaks(value || 'None')}</div>
       ${was && html`<div style="color:#475569;font-size:14px">was <s>${withBreaks(was)}</s></div>`}
     </td>
@@ -91,7 +94,7 @@ export function callMail(production, news, appUrl) {
   const action = news.some(({ now }) => now) ? 'Confirm in Wingcall' : 'See your calls';
   const closing = `${andMore(news, MOST_IN_A_MAIL)} Times are in ${zoneName(zone)}.`.trim();
 
-  const body = html`${shown.map(itemHtml)}
+  const body = html`<div style="word-break:break-word">${shown.map(itemHtml)}</div>
     <p style="color:#475569;font-size:14px">${closing}</p>
     ${linkButton(action, link)}`;
   return {
