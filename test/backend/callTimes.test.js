@@ -219,16 +219,15 @@ describe('confirming', () => {
   });
 
   it('is forgotten when the person’s data is erased', async () => {
-    const call = await schedule();
-    await confirm(sound, call);
+    const own = await createCompany(server, ['cast']);
+    const { id } = await own.admin.post(`${own.at}/call-times`, { at: london('10:00') });
+    const path = `${own.at}/call-times/${id}`;
+    await own.cast.patch(path, { confirmVersion: 1 });
     const { sync } = server.context;
-    const forget = sync
-      .hooksOf('members', 'erasing')
-      .find(({ name }) => name === 'forgetConfirmations');
-    await sync.write({ productionId: company.productionId }, (write) =>
-      forget(write, sound.userId)
-    );
-    assert.deepEqual(await confirmedAsSeenBy(stageManager, call), [stageManager.userId]);
+    await sync.write({ productionId: own.productionId }, async (write) => {
+      for (const erase of sync.hooksOf('members', 'erasing')) await erase(write, own.cast.userId);
+    });
+    assert.deepEqual((await own.admin.get(path)).confirmedIds, [own.admin.userId]);
   });
 
   it('is all that the company may do to a call', async () => {
