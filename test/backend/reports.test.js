@@ -166,10 +166,16 @@ test('markup and line breaks stay text in the mail, its headers and the PDF', as
 test('a long report runs over numbered pages and loses no line', async () => {
   const lines = Array.from({ length: 200 }, (_, index) => `Point ${index} ends`);
   const report = await draftReport(company, { body: lines.map((line) => `- ${line}`).join('\n') });
-  const pages = await pdfPages(await company.admin.get(`${report.path}/report.pdf?paper=letter`));
+  const pages = await pdfPages(await company.admin.get(`${report.path}/report.pdf?paper=Letter`));
   assert.ok(pages.length > 2);
   assert.match(pages.at(-1), new RegExp(`Draft.*Page ${pages.length} of ${pages.length}`));
   assert.deepEqual(pages.join('\n').match(/Point \d+ ends/g), lines);
+});
+
+test('a body that is one enormous word still prints', async () => {
+  const report = await draftReport(company, { body: 'z'.repeat(50_000) });
+  const pages = await pdfPages(await company.admin.get(`${report.path}/report.pdf`));
+  assert.equal(pages.join('').match(/z/g).length, 50_000);
 });
 
 test('someone who turned report mail off gets none, and the author is told', async () => {

@@ -60,7 +60,8 @@ export function createReminderService({ database, sync, jobs, notifier, settings
       const unread = isActive(member) ? own.filter((one) => isWaiting(noteOf(one))) : [];
       if (!unread.some((reminder) => reminder.seq <= seq)) continue;
       const mail = mailOf(unread.map(noteOf).sort(oldestFirst), subjects);
-      await notifier.email(userId, { kind: 'notes', ...mail }, transaction);
+      const senderId = unread.map((reminder) => noteOf(reminder).authorId);
+      await notifier.email(userId, { kind: 'notes', senderId, ...mail }, transaction);
       mailedIds.push(userId);
     }
     const isSettled = { [Op.or]: [{ userId: mailedIds }, { seq: { [Op.lte]: seq } }] };

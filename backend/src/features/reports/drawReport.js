@@ -14,8 +14,8 @@ const LENGTH_WIDTH = 70;
 const leftOf = (doc) => doc.page.margins.left;
 const widthOf = (doc) => doc.page.width - doc.page.margins.left - doc.page.margins.right;
 const pen = (doc, font, size, colour = INK) => doc.font(font).fontSize(size).fillColor(colour);
-// The fonts have no glyph for a tab.
-const printable = (text) => text.replaceAll('\t', '  ');
+// The fonts have no tab, and pdfkit needs gigabytes to wrap a very long word with no break in it.
+const printable = (text) => text.replaceAll('\t', '  ').replace(/\S{60}| {60}/gu, '$&\u200b');
 const write = (doc, text, options) =>
   doc.text(printable(text), leftOf(doc), doc.y, { width: widthOf(doc), lineGap: 2, ...options });
 

@@ -1,3 +1,4 @@
+import { PAPERS } from '@wingcall/rules/cues/schemas.js';
 import { PART_KINDS, reports } from '@wingcall/rules/reports/resources.js';
 import { z } from 'zod';
 import { ACCESS } from '../../http/access.js';
@@ -51,11 +52,7 @@ export default function createReportsFeature(context) {
         streams: true,
         query: z.object({
           confidential: z.stringbool().default(false),
-          paper: z
-            .string()
-            .toLowerCase()
-            .pipe(z.enum(['a4', 'letter'], 'Choose A4 or Letter.'))
-            .optional(),
+          paper: z.enum(PAPERS, 'Choose A4 or Letter.').optional(),
         }),
         async handle({ viewer, params, query, response }) {
           const { name, bytes } = await service.pdf(viewer, params.id, query);
