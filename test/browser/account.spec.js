@@ -124,8 +124,7 @@ test('a person changes their name and settings, and revokes a lost phone', async
 });
 
 test('an owner hands over, asks for deletion by code, and cancels', async ({ server, openApp }) => {
-  const { admin, stageManager, at } = await createCompany(server, ['stageManager']);
-  await admin.patch(`${at}/members/${stageManager.userId}`, { role: 'admin' });
+  const { admin, stageManager } = await createCompany(server, ['stageManager']);
   await admin.post('/productions', { ...PRODUCTION, name: 'Solo Sketches' });
   const page = await openApp(admin, '/delete-account');
   await expectAccessible(page);
@@ -136,6 +135,7 @@ test('an owner hands over, asks for deletion by code, and cancels', async ({ ser
   await button(page, /^Solo Sketches/).click();
   await button(sheet(page), 'Delete').click();
   await button(page, /^The Test Piece/).click();
+  await page.getByRole('radio', { name: 'Sam Stage' }).click();
   await button(sheet(page), 'Transfer').click();
   await button(page, 'Email me a code to confirm').click();
   await expect(field(page, '6-digit code')).toBeVisible();

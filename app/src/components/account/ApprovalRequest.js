@@ -1,11 +1,13 @@
 import { approvalStatus } from '@wingcall/rules/account/approvals.js';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import { useState } from 'react';
 import { useAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useRequest } from '../../hooks/useRequest.js';
-import { useActions, useFeedback, useServices } from '../../hooks/useStore.js';
+import { useActions, useFeedback, useIsOffline, useServices } from '../../hooks/useStore.js';
+import { NEEDS_CONNECTION } from '../../utils/wording.js';
 import { Banner, Button, Scroll, Stack, Text } from '../kit/index.js';
 import ApprovalFacts from './ApprovalFacts.js';
 import ApprovalOutcome from './ApprovalOutcome.js';
@@ -18,6 +20,7 @@ export default function ApprovalRequest({ approval }) {
   const { api, screenLock } = useServices();
   const { decide } = useActions('approvals');
   const { say } = useFeedback();
+  const isOffline = useIsOffline();
   const now = useNow(1000, Date.parse(approval.expiresAt));
   const [number, setNumber] = useState(null);
   const devices = useRequest(() => api.get('/devices'));
@@ -53,6 +56,9 @@ export default function ApprovalRequest({ approval }) {
 
   return (
     <Scroll footer={buttons}>
+      {isOffline && (
+        <Banner icon={CloudOff} title={NEEDS_CONNECTION} message="Reconnect to answer." />
+      )}
       <ApprovalFacts approval={approval} now={now} />
       {obstacle ? (
         <Banner icon={ShieldAlert} title="This device can only deny" message={obstacle} />

@@ -1,28 +1,20 @@
-import Crown from 'lucide-react-native/icons/crown';
+import { isAdmin } from '@wingcall/rules/roles.js';
 import Drama from 'lucide-react-native/icons/drama';
 import { useState } from 'react';
-import { MEMBER_ROUTES } from '../../constants/routes/members.js';
+import { COMPANY_ROUTES } from '../../constants/routes/company.js';
 import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
-import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useServices } from '../../hooks/useStore.js';
-import { memberName } from '../../utils/wording.js';
-import OnlineButton from '../company/OnlineButton.js';
-import { Picker, Row, Sheet } from '../kit/index.js';
+import { Row } from '../kit/index.js';
+import SuccessorSheet from './SuccessorSheet.js';
 
 /** A production that stands in the way of a deletion, with the step that frees it. */
 export default function OwnedProduction({ production, onFreed }) {
-  const { id, name, admins, isAlone, archived } = production;
+  const { id, name, successors, isAlone, archived } = production;
   const navigator = useNavigator();
   const { api } = useServices();
   const ask = useConfirmedAction();
-  const [heirId, setHeirId] = useState(null);
-
-  const [transfer, isTransferring] = useAction(async () => {
-    await api.post(`/productions/${id}/transfer`, { userId: heirId });
-    setHeirId(null);
-    onFreed();
-  });
+  const [isTransferring, setIsTransferring] = useState(false);
 
   function handleDelete() {
     const question = {
@@ -35,43 +27,26 @@ export default function OwnedProduction({ production, onFreed }) {
 
   function nextStep() {
     if (isAlone) return { subtitle: 'Only you are in it. Delete it.', onPress: handleDelete };
-    if (admins.length > 0)
-      return {
-        subtitle: 'Transfer it to another admin.',
-        onPress: () => setHeirId(admins[0].userId),
-      };
+    // Nobody can be made an admin of an archived production.
+    if (archived ? successors.some(isAdmin) : successors.length > 0)
+      return { subtitle: 'Transfer it to another admin.', onPress: () => setIsTransferring(true) };
     return {
       subtitle: archived
-        ? 'It has no other admin. Restore it from the archive, and make one.'
-        : 'It has no other admin. Make one, then come back.',
-      onPress: () => navigator.open(MEMBER_ROUTES.list, { productionId: id }),
+        ? 'It has no other admin. Restore it from the archive first.'
+        : 'Everyone else in it is leaving too. Remove them, or invite someone.',
+      onPress: () => navigator.open(COMPANY_ROUTES.tab, { productionId: id }),
     };
   }
 
   return (
     <>
       <Row icon={Drama} title={name} {...nextStep()} />
-      {heirId && (
-        <Sheet
-          title={`Transfer “${name}”`}
-          onClose={() => setHeirId(null)}
-          footer={
-            <OnlineButton
-              icon={Crown}
-              title="Transfer"
-              isBusy={isTransferring}
-              onPress={transfer}
-            />
-          }
-        >
-          <Picker
-            label="New owner"
-            hint="You stay an admin until your data is deleted."
-            options={admins.map((admin) => ({ value: admin.userId, label: memberName(admin) }))}
-            value={heirId}
-            onChange={setHeirId}
-          />
-        </Sheet>
+      {isTransferring && (
+        <SuccessorSheet
+          production={production}
+          onTransferred={onFreed}
+          onClose={() => setIsTransferring(false)}
+        />
       )}
     </>
   );

@@ -10,11 +10,13 @@ const OWNED_SQL = `
     count(others.id) = 0 AS "isAlone",
     coalesce(
       jsonb_agg(
-        jsonb_build_object('userId', others.id, 'displayName', others."displayName")
+        jsonb_build_object(
+          'userId', others.id, 'displayName', others."displayName", 'role', others.role
+        )
         ORDER BY others."displayName"
-      ) FILTER (WHERE others.role = 'admin' AND users."deletionRequestedAt" IS NULL),
+      ) FILTER (WHERE users.id IS NOT NULL AND users."deletionRequestedAt" IS NULL),
       '[]'
-    ) AS admins
+    ) AS successors
   FROM productions
   LEFT JOIN memberships others
     ON others."productionId" = productions.id AND others.status = 'active' AND others.id <> $1

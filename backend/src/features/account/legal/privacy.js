@@ -8,6 +8,7 @@ const STORED = [
   'For each signed-in device: its name, its kind, when it was last in use, and its push token if it has one.',
   'Your role and departments in each production, and what you add to it: cues, marks in the Book, call times, reports, notes, messages, files, photos and videos. Earlier and deleted versions of production work are kept, so that they can be restored.',
   'What you have read, confirmed or acknowledged, what you do in a running show, the tracks that you keep offline, the people whom you block and the messages that you report.',
+  'The address of anyone whom a production invites by email.',
   'When a new device asks for approval: its name, its network address and the place that its time zone names, for less than two hours.',
   'Hashes of email and network addresses, which limit guessing, for about a day. Sign-in codes and session tokens are stored only as hashes.',
 ];
@@ -16,6 +17,7 @@ const SEEN_BY = [
   'Members of a production see your name, role and departments. Its admins and stage managers also see your email address.',
   'What you share is seen by those whom you share it with. No other member, not even an admin, sees your private marks in the Book.',
   'A direct message is seen by the two people in it. If one of them reports it, the production’s admins see that message too. Of a message reported in a room, they also see those around it.',
+  'If you make a calendar link, anyone who has it can read your calls, until you switch it off.',
   'The operator can read the database and the stored files. Wingcall encrypts data on its way to and from the server, but not end to end.',
   'Email passes through the operator’s mail server. If the operator has set up a push service, the title and text of notifications pass through that.',
 ];
