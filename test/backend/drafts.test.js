@@ -83,6 +83,10 @@ describe('drafts of the Book', () => {
     for (const { status, body } of answers)
       assert.deepEqual([status, body.code], [409, 'book_changed']);
     assert.equal((await pages()).length, 2);
+
+    const preview = await admin.post(`${at}/book/undo`, { dryRun: true });
+    await admin.post(`${at}/book/undo`, { baseVersion: preview.version });
+    assert.deepEqual(await pages(), []);
   });
 
   it('undoes a draft exactly, and brings back marks made since', async () => {

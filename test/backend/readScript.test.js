@@ -92,6 +92,7 @@ describe('reading each kind of script', () => {
       ['old.doc', 'x', /Save it as \.docx/],
       ['broken.pdf', '%PDF-1.4 and no more', /damaged/],
       ['broken.docx', 'PK and no more', /damaged/],
+      ['tall.txt', 'x\n'.repeat(300_001), /300,000 lines/],
       ['long.txt', 'x'.repeat(5 * 2 ** 20 + 1), /5 MB/],
     ];
     for (const [name, content, message] of refusals)

@@ -73,6 +73,27 @@ describe('carrying a range to a new text', () => {
     });
   });
 
+  it('follows one short line to the far end of the play', () => {
+    const line = 'WREN. For double the fare?';
+    const moved = `${ISLAND.text}\n\n${line}\n\nCurtain.`;
+    const carry = createCarrier([HARBOUR, ISLAND], book(HARBOUR.text.replace(line, ''), moved));
+    assert.deepEqual(carry({ page: 0, ...rangeOf(HARBOUR.text, 'fare') }), {
+      page: 1,
+      ...rangeOf(moved, 'fare'),
+    });
+  });
+
+  it('stays on a reworded speech when its old wording is reprised later', () => {
+    const reworded = HARBOUR.text.replace('explain it', 'account for that');
+    const reprise = `${ISLAND.text}\n\n${/WREN\. Then.*/.exec(HARBOUR.text)}`;
+    const carry = createCarrier([HARBOUR, ISLAND], book(reworded, reprise));
+    for (const words of ['swim', 'coroner'])
+      assert.deepEqual(carry({ page: 0, ...rangeOf(HARBOUR.text, words) }), {
+        page: 0,
+        ...rangeOf(reworded, words),
+      });
+  });
+
   it('keeps marks in their own act when two long acts have the same dialogue', () => {
     const [{ text }] = typeset(createPlaywright(1).write(1, 80)).scenes;
     const edited = text.replaceAll('No.', 'No, never.');

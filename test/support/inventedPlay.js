@@ -3,7 +3,7 @@ const SPEAKERS = ['WREN', 'OSKAR', 'ILSE', 'THE PILOT'];
 const VOCABULARY = 4_000;
 
 /** Returns `below(n)`: a repeatable random whole number from 0 up to n. */
-export function seededRandom(seed) {
+function seededRandom(seed) {
   let state = seed;
   return (limit) => {
     state = (Math.imul(state, 1_664_525) + 1_013_904_223) >>> 0;

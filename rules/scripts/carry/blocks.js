@@ -1,3 +1,5 @@
+import { BREAKS } from './words.js';
+
 // A block is a run of identical words: `from` to `to` in the old text, and `shift` on in the new.
 
 const RUN = 4;
@@ -30,6 +32,52 @@ export function widen(before, after, { from, to, shift }) {
 
 export const isConvincing = ({ from, to }) => to - from >= CONVINCING_WORDS;
 
+/** The strength of the break before a block's word, where both texts have one. */
+const breakAt = (before, after, block, index) =>
+  Math.min(before.breaks[index], after.breaks[index + block.shift]);
+
+/**
+ * Any two plays share a few phrases. So a short block counts only in company, or if it holds a whole
+ * scene, or a whole line of texts that are mostly the same.
+ */
+function withoutCoincidences(before, after, blocks) {
+  const shared = blocks.reduce((sum, { from, to }) => sum + to - from, 0);
+  const unit = shared * 2 >= before.numbers.length ? BREAKS.line : BREAKS.page;
+
+  function holdsWholeUnit(block) {
+    const edges = [];
+    for (let index = block.from; index <= block.to; index += 1)
+      if (breakAt(before, after, block, index) >= unit) edges.push(index);
+    return edges.at(-1) - edges[0] >= RUN;
+  }
+
+  const areNear = (a, b) =>
+    Math.max(b.from - a.to, a.from - b.to) < NEARBY_WORDS &&
+    Math.abs(b.shift - a.shift) < NEARBY_WORDS / 3;
+  const hasCompany = (block, index) =>
+    blocks
+      .slice(Math.max(0, index - 2), index + 3)
+      .some((other) => other !== block && areNear(block, other));
+  return blocks.filter(
+    (block, index) => isConvincing(block) || hasCompany(block, index) || holdsWholeUnit(block)
+  );
+}
+
+/**
+ * When a passage is reworded and also reprised as it was, it seems to have moved to the reprise. The
+ * blocks on either side tell otherwise: they still cover most of it where it stood.
+ */
+function withoutReprises(blocks) {
+  return blocks.filter((block, index) => {
+    const [left, right] = [blocks[index - 1], blocks[index + 1]];
+    if (!left || !right) return true;
+    const jump = Math.min(Math.abs(block.shift - left.shift), Math.abs(block.shift - right.shift));
+    const uncovered = Math.min(block.to, right.from) - Math.max(block.from, left.to);
+    const isAstray = jump > Math.max(CONVINCING_WORDS, Math.abs(right.shift - left.shift));
+    return !isAstray || uncovered * 2 > block.to - block.from;
+  });
+}
+
 /** Blocks around the four-word runs that occur once in each text. They may come in any order. */
 export function findUniqueBlocks(before, after) {
   const inAfter = positionsOfRuns(after);
@@ -42,18 +90,7 @@ export function findUniqueBlocks(before, after) {
     const block = widen(before, after, { from, to: from, shift: target - from });
     if (block.to >= from + RUN) blocks.push(block);
   }
-
-  // Any two plays share a few phrases, so a short block counts only in company.
-  const hasCompany = (block, index) =>
-    blocks
-      .slice(Math.max(0, index - 2), index + 3)
-      .some(
-        (other) =>
-          other !== block &&
-          Math.max(other.from - block.to, block.from - other.to) < NEARBY_WORDS &&
-          Math.abs(other.shift - block.shift) < NEARBY_WORDS / 3
-      );
-  return blocks.filter((block, index) => isConvincing(block) || hasCompany(block, index));
+  return withoutReprises(withoutCoincidences(before, after, blocks));
 }
 
 /** The earliest and latest of the likeliest places for a cut: edits tend to take whole lines. */
@@ -73,8 +110,7 @@ function likeliestCuts(from, to, strengthAt) {
  */
 export function settleOverlaps(before, after, blocks) {
   const settled = blocks.map((block) => ({ ...block, sureFrom: block.from, sureTo: block.to }));
-  const strengthIn = (block, index) =>
-    Math.min(before.breaks[index], after.breaks[index + block.shift]);
+  const strengthIn = (block, index) => breakAt(before, after, block, index);
 
   for (const offsetOf of [() => 0, (block) => block.shift]) {
     const startOf = (block) => block.from + offsetOf(block);

@@ -5,6 +5,7 @@ export const NO_MATCH = -1;
 
 const NEIGHBOURS_EACH_SIDE = 6;
 const NEIGHBOUR_DRIFT = 8;
+const SELF_EVIDENT_WORDS = 5;
 
 function findBlocks(before, after) {
   const distinct = (blocks) => [
@@ -32,6 +33,16 @@ function hasCompany(targets, index) {
       together += 1;
   }
   return together * 2 >= last - first;
+}
+
+/** Drops the pairs that stand alone, as a "the" does in a line that was otherwise rewritten. */
+function withoutStrays(pairs, { from, to, newFrom, newTo }) {
+  const chain = [{ index: from - 1, target: newFrom - 1 }, ...pairs, { index: to, target: newTo }];
+  const areClose = (a, b) => Math.abs(b.index - a.index) + Math.abs(b.target - a.target) <= 3;
+  const isAllOfGap = pairs.length === Math.min(to - from, newTo - newFrom);
+  return pairs.filter(
+    (pair, at) => isAllOfGap || areClose(chain[at], pair) || areClose(pair, chain[at + 2])
+  );
 }
 
 /** For each old word, the index of the new word that it surely became, or `NO_MATCH`. */
@@ -63,19 +74,10 @@ export function matchWords(before, after, areAlike) {
   }
 
   const needsCompany = new Uint8Array(targets.length).fill(1);
-  for (const { from, to } of blocks) if (to - from > 4) needsCompany.fill(0, from, to);
+  for (const { from, to } of blocks)
+    if (to - from >= SELF_EVIDENT_WORDS) needsCompany.fill(0, from, to);
   const stands = (target, index) =>
     sure[index] &&
     (!needsCompany[index] || hasCompany(targets, index) || hasCompany(sources, target));
   return targets.map((target, index) => (stands(target, index) ? target : NO_MATCH));
-}
-
-/** Drops the pairs that stand alone, as a "the" does in a line that was otherwise rewritten. */
-function withoutStrays(pairs, { from, to, newFrom, newTo }) {
-  const chain = [{ index: from - 1, target: newFrom - 1 }, ...pairs, { index: to, target: newTo }];
-  const areClose = (a, b) => Math.abs(b.index - a.index) + Math.abs(b.target - a.target) <= 3;
-  const isAllOfGap = pairs.length === Math.min(to - from, newTo - newFrom);
-  return pairs.filter(
-    (pair, at) => isAllOfGap || areClose(chain[at], pair) || areClose(pair, chain[at + 2])
-  );
 }

@@ -3,7 +3,7 @@ const IDEOGRAPH = '[\\u3040-\\u30ff\\u3400-\\u9fff]';
 const LETTERS = `(?:(?!${IDEOGRAPH})[\\p{L}\\p{N}\\p{M}]){1,60}`;
 const WORD = new RegExp(`${IDEOGRAPH}|\\p{So}|${LETTERS}(?:['’]${LETTERS})?`, 'gu');
 
-const BREAKS = { none: 0, sentence: 1, line: 2, paragraph: 3, page: 4 };
+export const BREAKS = { none: 0, sentence: 1, line: 2, paragraph: 3, page: 4 };
 
 /** Lower case, without accents, ligatures or the long s. */
 export const plainLetters = (text) =>

@@ -44,12 +44,13 @@ const findSetting = (lines, from, to) =>
 /** In a collection, a further play begins where a cast list follows a curtain. */
 function findFurtherPlays(lines, from) {
   const plays = [];
+  let curtainAt = -Infinity;
   for (let at = from; at < lines.length; at += 1) {
-    if (!isCastList(lines[at])) continue;
-    const first = Math.max(plays.at(-1)?.from ?? from, at - TITLE_PAGE_LINES);
-    const curtain = lines.slice(first, at).findLastIndex(isCurtain);
-    const titleAt = findLine(lines, first + curtain + 1, at, (line) => !isBlank(line));
-    if (curtain < 0 || titleAt === null) continue;
+    if (isCurtain(lines[at])) curtainAt = at;
+    if (at - curtainAt > TITLE_PAGE_LINES || !isCastList(lines[at])) continue;
+    const titleAt = findLine(lines, curtainAt + 1, at, (line) => !isBlank(line));
+    curtainAt = -Infinity;
+    if (titleAt === null) continue;
     const title = fitTitle(undecorated(lines[titleAt]), LONGEST_PLAY_TITLE);
     plays.push({ from: titleAt, castAt: at, title });
   }

@@ -92,7 +92,9 @@ const entriesOf = (part) => Object.values(LANGUAGES).flatMap((language) => langu
 export const wordsFor = (...parts) => `(?:${parts.flatMap(entriesOf).join('|')})`;
 
 const NUMBER_WORDS = entriesOf('numbers').flatMap((list) =>
-  list.split(/\s+/).map((pattern, index) => ({ pattern, value: index + 1 }))
+  list
+    .split(/\s+/)
+    .map((pattern, index) => ({ pattern, whole: new RegExp(`^(?:${pattern})$`), value: index + 1 }))
 );
 const NUMBER_WORD = `(?:${NUMBER_WORDS.map(({ pattern }) => pattern).join('|')})`;
 const TENS = { twenty: 20, thirty: 30, forty: 40 };
@@ -119,8 +121,6 @@ export function valueOf(number) {
     return digits.reduce((sum, digit, at) => sum + (digit < digits[at + 1] ? -digit : digit), 0);
   }
   const wordValue = (word) =>
-    TENS[word] ??
-    NUMBER_WORDS.find(({ pattern }) => new RegExp(`^(?:${pattern})$`).test(word))?.value ??
-    LAST;
+    TENS[word] ?? NUMBER_WORDS.find(({ whole }) => whole.test(word))?.value ?? LAST;
   return number.split(/[- ]/).reduce((sum, word) => sum + wordValue(word), 0);
 }

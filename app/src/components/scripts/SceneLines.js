@@ -1,13 +1,29 @@
+import { setScene } from '@wingcall/rules/book/setScene.js';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '../../constants/tokens.js';
 import { Button, List, Text, Touch } from '../kit/index.js';
 
-const linesOf = (text) =>
-  [...text.matchAll(/[^\n]+/g)]
-    .map(({ 0: line, index }) => ({ id: String(index), offset: index, words: line.trim() }))
+/** The text's own lines, except that hard-wrapped prose is joined up as the Book joins it. */
+function linesOf(text) {
+  const firstRuns = setScene(text).flatMap(({ lines }) =>
+    lines.flatMap(({ runs }) => runs[0] ?? [])
+  );
+  const offsets = [
+    ...new Set([0, ...firstRuns.map(({ start }) => text.lastIndexOf('\n', start) + 1)]),
+  ];
+  return offsets
+    .map((offset, at) => ({
+      id: String(offset),
+      offset,
+      words: text
+        .slice(offset, offsets[at + 1])
+        .replace(/\s+/g, ' ')
+        .trim(),
+    }))
     .filter(({ words }) => words);
+}
 
 /** A scene's text as written, of any length. With `onSplit(offset)`, pressing a line offers a split. */
 export default function SceneLines({ text, onSplit }) {

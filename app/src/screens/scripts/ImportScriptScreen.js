@@ -79,6 +79,15 @@ export default function ImportScriptScreen() {
       {hasScenes && (
         <PreviewStep draft={draft}>
           <ApplyDraftButton scenes={scenes} hasBook={hasBook} onApplied={handleApplied} />
+          {pdf && (
+            <Button
+              compact
+              kind="quiet"
+              title="Only attach the PDF"
+              disabled={isOffline}
+              onPress={attach}
+            />
+          )}
         </PreviewStep>
       )}
       {pdf && !hasScenes && (

@@ -1,5 +1,6 @@
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import {
@@ -7,6 +8,7 @@ import {
   DragHandle,
   EmptyState,
   Header,
+  IconButton,
   Screen,
   SortableList,
   TwoPane,
@@ -16,6 +18,7 @@ import SceneRow from '../../components/scripts/SceneRow.js';
 import SceneActions from '../../components/scripts/scenes/SceneActions.js';
 import SceneEditor from '../../components/scripts/scenes/SceneEditor.js';
 import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
+import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useEditor, useRows } from '../../hooks/useProduction.js';
@@ -62,6 +65,11 @@ export default function ScenesScreen({ route, navigation }) {
         subtitle={`${countOf(pages.length, 'scene')} in the Book`}
         onBack={navigator.back}
       >
+        <IconButton
+          icon={RotateCcw}
+          label="Deleted scenes, in History"
+          onPress={() => navigator.open(SYNC_ROUTES.history, { rowId: route.params.productionId })}
+        />
         <Button compact icon={Plus} title="Scene" label="New scene" onPress={handleAdd} />
       </Header>
       {chosen ? (

@@ -74,12 +74,13 @@ export function createDraftService({ database, sync }, { versions, comparisons }
     return { targets, placeOf: await withSecondChances(scope, placeOf, targets), record };
   }
 
-  async function planUndo(scope, pages, baseVersion) {
+  async function planUndo(scope, pages, { dryRun, baseVersion }) {
     const where = { productionId: scope.productionId };
     const draft = await BookDraft.findOne({ where, raw: true });
     if (!draft) throw new Refusal('nothing_to_undo');
     // Edits since the draft are undone with it, but only for someone who has seen them.
-    if ((baseVersion ?? draft.version) !== bookVersionOf(pages)) throw new Refusal('book_changed');
+    if (!dryRun && (baseVersion ?? draft.version) !== bookVersionOf(pages))
+      throw new Refusal('book_changed');
 
     const targets = await versions.withTexts(scope, draft.pagesBefore);
     const carry = await withSecondChances(
@@ -186,6 +187,6 @@ export function createDraftService({ database, sync }, { versions, comparisons }
       }
     },
 
-    undo: (call) => attempt(call, (scope, pages) => planUndo(scope, pages, call.body.baseVersion)),
+    undo: (call) => attempt(call, (scope, pages) => planUndo(scope, pages, call.body)),
   };
 }

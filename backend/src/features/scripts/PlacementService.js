@@ -1,7 +1,7 @@
+import { anchors as resource } from '@wingcall/rules/book/resources.js';
 import { groupBy, omit, pick } from '@wingcall/rules/collections.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { LIMITS } from '@wingcall/rules/limits.js';
-import { anchors as resource } from '@wingcall/rules/book/resources.js';
 import { holdsQuote, PLACE_FIELDS, placeOn } from '@wingcall/rules/scripts/places.js';
 import { checkWholeRow } from '../../sync/edits.js';
 

@@ -11,7 +11,7 @@ import PreviewScene from './PreviewScene.js';
 
 /** The scenes that were found, to check and correct. `draft` is `usePreview`'s; children end the list. */
 export default function PreviewStep({ draft, children }) {
-  const { scenes, warnings } = draft.preview;
+  const { scenes, warnings, pdf } = draft.preview;
   const { isWide } = useLayout();
   const [openId, setOpenId] = useState(null);
 
@@ -46,6 +46,7 @@ export default function PreviewStep({ draft, children }) {
       {warnings.length > 0 && <Banner icon={Info} message={warnings.join(' ')} />}
       <Text variant="small" tone="muted">
         Open a scene to read, rename, split or merge it.
+        {pdf && ' The PDF itself is kept with the Book too.'}
       </Text>
     </Stack>
   );

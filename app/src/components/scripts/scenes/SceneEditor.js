@@ -32,7 +32,7 @@ export default function SceneEditor({ pageId, afterId, onSaved }) {
     else await editor.create('pages', values, { afterId });
     say('Scene saved.');
     onSaved?.();
-    startAfresh();
+    if (page) startAfresh();
   }
 
   async function handleDiscard() {

@@ -1,14 +1,17 @@
 import path from 'node:path';
 import { MOST_SCENES } from '@wingcall/rules/book/resources.js';
 import { Refusal } from '@wingcall/rules/errors.js';
+import { formatCount } from '@wingcall/rules/limits.js';
 import { cleanText } from '@wingcall/rules/schemas.js';
 import { TOO_MANY_SCENES } from '@wingcall/rules/scripts/draft.js';
 import { findScenes } from '@wingcall/rules/scripts/scenes/findScenes.js';
 import { checkTextSize } from '../checkTextSize.js';
 
+const MOST_LINES = 300_000;
 const OTHER_FORMATS = /^\.(doc|rtf|odt|pages|fdx|html?|epub|xlsx?|pptx?|zip|png|jpe?g|heic)$/;
 const SCAN = 'This PDF has no text: it looks like a scan. It can be read as a PDF, but not marked.';
 
+const overLimit = (message) => new Refusal('over_limit', { message });
 const unreadable = (message) => new Refusal('unreadable', { message });
 
 function decode(bytes) {
@@ -41,10 +44,11 @@ export default async function readScript(file) {
   const { lines, outline, warnings = [], isScan } = await readLines(file);
   if (isScan) return { scenes: [], warnings: [SCAN] };
   if (lines.every((line) => line.trim() === '')) throw unreadable('That script has no text in it.');
+  if (lines.length > MOST_LINES)
+    throw overLimit(`A script can have ${formatCount(MOST_LINES)} lines at most.`);
   checkTextSize(lines);
 
   const found = findScenes(lines, outline);
-  if (found.scenes.length > MOST_SCENES)
-    throw new Refusal('over_limit', { message: TOO_MANY_SCENES });
+  if (found.scenes.length > MOST_SCENES) throw overLimit(TOO_MANY_SCENES);
   return { scenes: found.scenes, warnings: [...warnings, ...found.warnings] };
 }
