@@ -19,13 +19,13 @@ export default function FolderField({ value, onChange, error }) {
     <>
       <Field
         label="Folder"
-        placeholder="Choose one, or name a new one"
+        placeholder="Name a new folder"
         value={value}
         onChange={onChange}
         error={error}
       />
       {nearby.length > 0 && (
-        <Picker asFilter label="Folders" options={options} value={path} onChange={onChange} />
+        <Picker label="Or choose one" options={options} value={path} onChange={onChange} />
       )}
     </>
   );

@@ -1,6 +1,7 @@
 import { formatBytes } from '@wingcall/rules/files/media.js';
 import { useDownload } from '../../hooks/music/useDownload.js';
-import { useAbilities } from '../../hooks/useProduction.js';
+import { useAction } from '../../hooks/useAction.js';
+import { useAbilities, useProductionApi } from '../../hooks/useProduction.js';
 import { useActions, useIsOffline, useStore } from '../../hooks/useStore.js';
 import { Button, Progress, Stack, Text, Toggle } from '../kit/index.js';
 
@@ -20,6 +21,8 @@ export default function DownloadSwitch({ numberId = null }) {
   const { canWrite } = useAbilities();
   const failure = useStore('copies', (state) => state.failure);
   const { retry } = useActions('copies');
+  const api = useProductionApi();
+  const [removeAll, isRemoving] = useAction(() => api.delete('/download-choices'));
 
   return (
     <Stack gap="xs">
@@ -30,6 +33,16 @@ export default function DownloadSwitch({ numberId = null }) {
         onChange={download.choose}
         disabled={!canWrite}
       />
+      {!canWrite && download.wantedBytes > 0 && (
+        <Button
+          compact
+          kind="secondary"
+          title={isOffline ? 'Removing downloads needs a connection' : 'Remove all downloads'}
+          disabled={isOffline}
+          isBusy={isRemoving}
+          onPress={removeAll}
+        />
+      )}
       {download.isUnderWay && (
         <Progress label="Downloaded so far" value={download.heldBytes / download.wantedBytes} />
       )}

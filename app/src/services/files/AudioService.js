@@ -25,8 +25,10 @@ export function createAudioService() {
 
   async function begin(durationSec) {
     const own = Object.assign(opening, { isSeeking: true });
-    await seekExactly(own.startSec);
+    const { startSec } = own;
+    await seekExactly(startSec);
     if (opening !== own) return;
+    if (own.startSec !== startSec) return begin(durationSec);
     opening = null;
     player.setPlaybackRate(rate, 'high');
     if (wantsToPlay) player.play();

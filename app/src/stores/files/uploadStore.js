@@ -30,7 +30,7 @@ export function createUploadStore({ services: { transfers, newId }, stores }) {
         drop(id);
       } catch (failure) {
         change(id, { failure, progress: 0 });
-        if (failure.isTemporary) stores.feedback.getState().fail(failure, retryAll);
+        stores.feedback.getState().fail(failure, retryAll);
       } finally {
         running.delete(id);
         sendWaiting();

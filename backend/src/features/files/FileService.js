@@ -56,6 +56,8 @@ export function createFileService({ database, sync, identity, fileStore }) {
       const facts = await inspectFile(fileStore.pathOf(key), declaredMime);
       if (fields.purpose === 'track' && mediaKindOf(facts) !== 'audio')
         throw new Refusal('unplayable');
+      // Whoever cancelled while the file was being read expects nothing to be kept.
+      if (call.response.destroyed) throw new Refusal('upload_broken');
       const described = { ...fields, ...facts, sizeBytes, uploadedBy: actor.userId };
       return await keep(fields.productionId, key, described, (values) =>
         sync.writeFor({ ...call, viewer }, { kind: 'files' }, (change) =>

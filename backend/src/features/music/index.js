@@ -1,4 +1,5 @@
 import { DAY_MS } from '@wingcall/rules/time.js';
+import { ACCESS } from '../../http/access.js';
 import {
   followFiles,
   followReplacedAudio,
@@ -12,6 +13,8 @@ import {
 const WAIT_FOR_TRACK_MS = 7 * DAY_MS;
 
 const idsOf = (rows) => rows.map(({ id }) => id);
+
+const forgetChoices = (change, userId) => removeForGood(change, 'download-choices', { userId });
 
 /** Numbers, tracks and download choices use the common routes. These are their consequences. */
 export default function createMusicFeature({ sync, jobs }) {
@@ -69,8 +72,17 @@ export default function createMusicFeature({ sync, jobs }) {
     },
   });
 
-  sync.hook('members', {
-    erasing: (change, userId) => removeForGood(change, 'download-choices', { userId }),
-  });
-  return {};
+  sync.hook('members', { erasing: forgetChoices });
+
+  // It works in an archived production too, since that is when people want their space back.
+  const removeDownloads = {
+    method: 'DELETE',
+    path: '/productions/:productionId/download-choices',
+    access: ACCESS.member,
+    handle: (call) =>
+      sync.writeFor(call, { evenIfArchived: true }, (change) =>
+        forgetChoices(change, call.viewer.userId)
+      ),
+  };
+  return { routes: [removeDownloads] };
 }
