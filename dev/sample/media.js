@@ -26,7 +26,12 @@ export async function seedMedia({ context, productionId, people }) {
 
   async function addPicture({ drawing, ...picture }) {
     const bytes = await sharp(Buffer.from(drawing)).jpeg({ quality: 88 }).toBuffer();
-    await store({ ...picture, ...(await readPicture(bytes)), bytes, mime: 'image/jpeg' });
+    await store({
+      ...picture,
+      ...(await readPicture({ source: bytes })),
+      bytes,
+      mime: 'image/jpeg',
+    });
   }
 
   async function addPaper({ title, points, ...paper }) {

@@ -156,6 +156,15 @@ test('a chat photo is in nobody else’s list, reaches those granted it, and is 
   assert.equal(await statusOf(admin, `/files/${plan.id}/content`), 200);
 });
 
+test('a chat photo loses the camera’s data, and one in Files is kept as it came', async () => {
+  const file = await upload(admin, company, { bytes: photo, purpose: 'chat' });
+  const served = await admin.get(`/files/${file.id}/content`);
+  const { exif, width, height } = await sharp(served).metadata();
+  assert.deepEqual([exif, width, height, served.length], [undefined, 900, 1600, file.sizeBytes]);
+  const { id } = await upload(admin, company, { bytes: photo });
+  assert.deepEqual(await admin.get(`/files/${id}/content`), photo);
+});
+
 test('an archived production takes no upload, and a removed one frees its folder', async () => {
   const own = await createCompany(server, []);
   await upload(own.admin, own);

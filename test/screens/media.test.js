@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { LIMITS, MB } from '@wingcall/rules/limits.js';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { getDocumentAsync } from 'expo-document-picker';
@@ -200,6 +200,24 @@ test('a download resumes after a failure, plays from the disk, and goes on signi
   await settle(() => services.socket.emit('signedOut'));
   await waitFor(() => expect(copies()).toEqual([]));
   expect(latest(createAudioPlayer).release).toHaveBeenCalled();
+});
+
+test('a stream that breaks carries on from the download that finished meanwhile', async () => {
+  serveDownloads();
+  await renderApp({ path: `numbers/${number.id}`, rows: music, api });
+  await press('Play');
+  await report({ isLoaded: true, duration: 60 });
+  await press('Download for offline', 'switch');
+  await screen.findByText(/^Downloaded/);
+  await report({ currentTime: 12 });
+
+  await report({ error: 'Source error' });
+  await report({ isLoaded: true });
+  expect(latest(createAudioPlayer)).toMatchObject({
+    source: { uri: expect.stringMatching(/^file:/) },
+    currentTime: 12,
+    playing: true,
+  });
 });
 
 test('performance mode stops the player, and takes it off the lock screen', async () => {

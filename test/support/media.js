@@ -33,7 +33,7 @@ export function m4aOf(seconds, brand = 'M4A ') {
     'mdia',
     box('mdhd', ...timing, 0),
     box('hdlr', 0, 0, 'soun', 0, 0, 0, 0),
-    box('minf', box('stbl', description))
+    box('minf', box('stbl', description, box('stsz', 0, 0, 0)))
   );
   const track = box('trak', box('tkhd', 0, 0, 0, 1, Buffer.alloc(68)), media);
   return Buffer.concat([

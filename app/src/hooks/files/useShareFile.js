@@ -12,10 +12,7 @@ import {
 
 /** Whether a file's content can be had now: from the server, or from a whole copy on this device. */
 export function useIsReachable(file) {
-  const isHeld = useStore(
-    'copies',
-    ({ held }) => Boolean(file) && held[file.id]?.bytes === file.sizeBytes
-  );
+  const isHeld = useStore('copies', ({ isWhole }) => isWhole(file));
   return !useIsOffline() || isHeld;
 }
 

@@ -152,10 +152,12 @@ export function createCopyStore({ services: { copies, transfers }, stores }) {
         reconcile();
       },
 
+      isWhole: (file) => Boolean(file) && get().held[file.id]?.bytes === file.sizeBytes,
+
       /** Null unless the whole file is here. */
       async addressOf(fileId) {
         const file = wanted.get(fileId);
-        return file && get().held[fileId]?.bytes === file.sizeBytes ? copies.addressOf(file) : null;
+        return get().isWhole(file) ? copies.addressOf(file) : null;
       },
     };
   });

@@ -23,13 +23,20 @@ export function createPlayerStore({ services: { audio }, stores }) {
   const tablesOf = (productionId) => stores.views.getState()[productionId]?.tables;
   let opening = 0;
   let isLoaded = false;
+  let isStreaming = false;
   let seeksUnderWay = 0;
   let turnTimer;
 
   return createStore((set, get) => {
     const position = () => (isLoaded && !seeksUnderWay ? audio.position() : get().positionSec);
 
+    const isHeld = () => stores.copies.getState().isWhole(get().recording.file);
+    // A stream gives way to a download that has finished since, at the first break in the sound.
+    const hasBetterSource = () => isStreaming && isHeld();
+
     function handleFailure() {
+      if (!get().id) return;
+      if (hasBetterSource()) return load();
       isLoaded = false;
       audio.unload();
       set({ isPlaying: false, isLoading: false });
@@ -43,6 +50,7 @@ export function createPlayerStore({ services: { audio }, stores }) {
       const attempt = ++opening;
       const { productionId, recording } = get();
       isLoaded = false;
+      isStreaming = !isHeld();
       audio.pause();
       set({ isLoading: true });
       const address = await stores.addresses
@@ -152,12 +160,12 @@ export function createPlayerStore({ services: { audio }, stores }) {
       play() {
         if (!get().id) return;
         set({ isPlaying: true });
-        if (isLoaded) audio.play();
-        else if (!get().isLoading) load();
+        if (hasBetterSource() || !(isLoaded || get().isLoading)) load();
+        else if (isLoaded) audio.play();
       },
 
       pause() {
-        set({ isPlaying: false });
+        set({ isPlaying: false, positionSec: position() });
         audio.pause();
       },
 

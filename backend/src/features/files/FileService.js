@@ -11,6 +11,7 @@ export const thumbnailKey = (storageKey) => `${storageKey}.thumbnail`;
 const isDiskFull = (error) => ['ENOSPC', 'EDQUOT'].includes(error.code);
 
 export function createFileService({ database, sync, identity, fileStore }) {
+  const write = async (key, bytes) => fileStore.move((await fileStore.receive(bytes)).key, key);
   const free = (storageKey) =>
     Promise.all([storageKey, thumbnailKey(storageKey)].map(fileStore.remove));
 
@@ -31,8 +32,7 @@ export function createFileService({ database, sync, identity, fileStore }) {
     let row;
     try {
       await fileStore.move(key, storageKey);
-      if (thumbnail)
-        await fileStore.move((await fileStore.receive(thumbnail)).key, thumbnailKey(storageKey));
+      if (thumbnail) await write(thumbnailKey(storageKey), thumbnail);
       row = await record(files.build({ ...values, storageKey, hasThumbnail: Boolean(thumbnail) }));
       return row;
     } finally {
@@ -53,12 +53,21 @@ export function createFileService({ database, sync, identity, fileStore }) {
     );
     try {
       const viewer = await admit(actor, fields);
-      const facts = await inspectFile(fileStore.pathOf(key), declaredMime);
+      const { cleaned, ...facts } = await inspectFile(fileStore.pathOf(key), {
+        declaredMime,
+        isPersonal: fields.purpose === 'chat',
+      });
+      if (cleaned) await write(key, cleaned);
       if (fields.purpose === 'track' && mediaKindOf(facts) !== 'audio')
         throw new Refusal('unplayable');
       // Whoever cancelled while the file was being read expects nothing to be kept.
       if (call.response.destroyed) throw new Refusal('upload_broken');
-      const described = { ...fields, ...facts, sizeBytes, uploadedBy: actor.userId };
+      const described = {
+        ...fields,
+        ...facts,
+        sizeBytes: cleaned?.length ?? sizeBytes,
+        uploadedBy: actor.userId,
+      };
       return await keep(fields.productionId, key, described, (values) =>
         sync.writeFor({ ...call, viewer }, { kind: 'files' }, (change) =>
           insertOnce(change, values)

@@ -21,14 +21,14 @@ function readerFor(mime, signature) {
  * What a file is, judged by its content: `mime`, with `durationSec` for playable audio, or `width`,
  * `height` and the `thumbnail` bytes for a picture. A damaged one is still a file, without those.
  */
-export async function inspectFile(path, declaredMime) {
+export async function inspectFile(path, { declaredMime, isPersonal }) {
   const start = await buffer(createReadStream(path, { end: SIGNATURE_BYTES }));
   const signature = await fileTypeFromBuffer(start).catch(() => null);
   const mime = signature?.mime ?? (MIME.test(declaredMime) ? declaredMime : PLAIN_BYTES);
   const reader = readerFor(mime, signature);
   if (!reader) return { mime };
   try {
-    return { mime, ...(await runIsolated(reader, path)) };
+    return { mime, ...(await runIsolated(reader, { source: path, isPersonal })) };
   } catch (error) {
     if (error.code === 'too_fast') throw error;
     return { mime };

@@ -2,6 +2,8 @@ import { Refusal } from '@wingcall/rules/errors.js';
 import { safeMime } from '@wingcall/rules/files/media.js';
 import { thumbnailKey } from './FileService.js';
 
+const READ_BYTES = 256 * 1024;
+
 function send(response, { root }, key, { name, mime }) {
   const headers = {
     'Content-Type': mime,
@@ -11,11 +13,16 @@ function send(response, { root }, key, { name, mime }) {
     'Cache-Control': 'no-store, no-transform',
   };
   return new Promise((resolve, reject) => {
-    response.download(key, name.replaceAll('/', '-'), { root, headers }, (error) => {
-      if (!error || error.code === 'ECONNABORTED' || error.syscall === 'write') return resolve();
-      if (!response.headersSent) response.removeHeader('Content-Disposition');
-      reject(error.status === 404 ? new Refusal('not_found') : error);
-    });
+    response.download(
+      key,
+      name.replaceAll('/', '-'),
+      { root, headers, highWaterMark: READ_BYTES },
+      (error) => {
+        if (!error || error.code === 'ECONNABORTED' || error.syscall === 'write') return resolve();
+        if (!response.headersSent) response.removeHeader('Content-Disposition');
+        reject(error.status === 404 ? new Refusal('not_found') : error);
+      }
+    );
   });
 }
 

@@ -7,8 +7,8 @@ function playableMime({ container, codec = '', hasVideo }) {
 }
 
 /** Stored files have no extension, so the parser goes by content alone. */
-export default async function readAudio(path) {
-  const { format } = await parseFile(path, { duration: true, skipCovers: true });
+export default async function readAudio({ source }) {
+  const { format } = await parseFile(source, { duration: true, skipCovers: true });
   const mime = playableMime(format);
   const isPlausible = format.duration > 0 && format.duration < 1_000_000;
   return mime && isPlausible ? { mime, durationSec: Math.max(1, Math.round(format.duration)) } : {};
