@@ -16,7 +16,7 @@ import {
   test,
   words,
 } from './fixtures.js';
-import { chooseFiles, copiesOn } from './mediaFixtures.js';
+import { chooseFiles } from './mediaFixtures.js';
 
 const options = (page, name) => button(page, `Options for ${name}`);
 const drawnWidth = (picture) => picture.evaluate((element) => element.naturalWidth);
@@ -189,7 +189,8 @@ test('the Book’s PDF is kept without being asked for, and opens with no networ
     purpose: 'script',
   });
   const page = await openApp(company.cast, `${company.link}/files`, { faulty: true });
-  await expect.poll(() => copiesOn(page)).toEqual([script.id]);
+  const isWhole = async (size) => Boolean(await caches.match(`/offline/${size}`));
+  await expect.poll(() => page.evaluate(isWhole, bytes.length)).toBe(true);
   await installedOffline(page);
 
   page.link.cut();

@@ -1,5 +1,5 @@
 import { TABLET } from '../support/chromium.js';
-import { createCompany, signIn } from '../support/company.js';
+import { createCompany, createRunsheet, signIn } from '../support/company.js';
 import { addNumber, addTrack, wavOf } from '../support/media.js';
 import { upload } from '../support/uploads.js';
 import {
@@ -91,7 +91,7 @@ test('a choice reaches a second device, whose copies follow replacement, roles a
   await admin.patch(`${at}/files/${better.id}`, { allowedRoles: [] });
   for (const page of [phone, tablet]) await expect.poll(() => copiesOn(page)).toEqual([better.id]);
 
-  await spare.post('/auth/sign-out');
+  await cast.delete(`/devices/${spare.deviceId}`);
   await expect.poll(() => copiesOn(tablet)).toEqual([]);
   await admin.delete(`${at}/members/${cast.userId}`);
   await expect.poll(() => copiesOn(phone)).toEqual([]);
@@ -162,6 +162,24 @@ test('the player keeps its place across tracks, turns at B, remembers it, and pl
   await drag(page, 'Position', 0.995);
   await expect(heading(page, 'Finale')).toBeVisible();
   await expect.poll(() => secondsOn(page)).toBeGreaterThan(0);
+});
+
+test('the mini player stays above every tab, until its owner enters performance mode', async ({
+  server,
+  openApp,
+}) => {
+  const show = await createShow(server, { seconds: 100 });
+  await createRunsheet(show, ['Preset']);
+  const page = await openApp(show.admin, `${show.link}/music`);
+  const onLockScreen = () => page.evaluate(() => navigator.mediaSession.metadata?.title);
+  await button(page, 'Play the whole show').click();
+  await page.getByRole('tab', { name: 'Show' }).click();
+  await button(page, /^Full show/).click();
+  await expect(button(page, 'Pause')).toBeVisible();
+  await expect.poll(onLockScreen).toBe('Opening');
+
+  await button(page, /^Start performance/).click();
+  await expect.poll(onLockScreen).toBeUndefined();
 });
 
 test('an editor adds and orders numbers, and adds, replaces and deletes a track', async ({
