@@ -13,7 +13,7 @@ const KEEPS_PAST_MS = 90 * DAY_MS;
 
 /** A person's calls at a private address: a row's id and its signature, so no table holds it. */
 export function createCalendarFeedService({ database, sync, identity, limits, clock, settings }) {
-  const { CalendarFeed } = database.models;
+  const { CalendarFeed, CallTime } = database.models;
   const spendRead = limits.define('calendar-feed', {
     points: 60,
     seconds: 3600,
@@ -58,10 +58,16 @@ export function createCalendarFeedService({ database, sync, identity, limits, cl
 
       const viewer = await identity.viewerOf(feed, feed.productionId);
       const { name } = await sync.get(viewer, 'productions', feed.productionId);
-      const recent = { at: { [Op.gte]: new Date(clock.now() - KEEPS_PAST_MS) } };
-      const calls = (await sync.list(viewer, 'call-times', recent)).filter((call) =>
-        isCalled(call, viewer)
-      );
+      const recent = await CallTime.findAll({
+        where: {
+          productionId: feed.productionId,
+          at: { [Op.gte]: new Date(clock.now() - KEEPS_PAST_MS) },
+        },
+        attributes: { exclude: ['confirmedIds', 'previous', 'stamps'] },
+        order: ['at', 'id'],
+        raw: true,
+      });
+      const calls = recent.filter((call) => isCalled(call, viewer));
       const callsUrl = `${settings.appUrl}/p/${feed.productionId}/calls`;
       return runIsolated(WRITER, { name, calls, callsUrl });
     },
