@@ -9,7 +9,7 @@ import { date, departmentKey, id, line, setOf, text } from '../schemas.js';
 import { defineResource } from '../sync/defineResource.js';
 import { INCIDENT_TYPE_NAMES, TEMPLATES, TIMING_KIND_NAMES } from './templates.js';
 
-export const BODY_CHARS = 50_000;
+const BODY_CHARS = 50_000;
 export const MOST_ENTRIES = 500;
 
 const clockTime = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d)?$/, 'Use a time like 19:30.');
@@ -66,7 +66,9 @@ const partOfReport = {
   parent: { kind: 'reports', field: 'reportId' },
   maxPerParent: MOST_ENTRIES,
   describe: (part) => excerpt(part.text ?? '', 60),
-  redact: (viewer, { readerIds, ...part }) => part,
+  // `sentPoints` may hold words that were taken out before publishing.
+  redact: (viewer, { readerIds, ...part }) =>
+    isEditor(viewer) ? part : omit(part, ['sentPoints']),
   ...editorsOnly,
 };
 

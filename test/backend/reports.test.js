@@ -89,6 +89,7 @@ test('editors alone see a draft, and publishing adds only its recipients', async
   const { rows } = await sound.get(`${at}/changes?since=${cursor}`);
   assert.deepEqual(Object.keys(rows).sort(), ['incidents', 'report-sections', 'reports']);
   assert.equal(rows.reports[0].delivery, undefined);
+  assert.equal(rows['report-sections'][0].sentPoints, undefined);
   assert.deepEqual(await statuses(lighting, pdf), [404, 404, 404, 404]);
   assert.ok(!JSON.stringify(await lighting.get(`${at}/changes`)).includes(report.id));
 });

@@ -1,17 +1,19 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { Card, Text, Touch } from '../kit/index.js';
 import AnswerButtons from './AnswerButtons.js';
 import NoteHeading from './NoteHeading.js';
 import NoteProgress from './NoteProgress.js';
+import NoteStatusChip from './NoteStatusChip.js';
 import NoteTie from './NoteTie.js';
 
 /** A note in a list, which its recipient can answer without opening it. */
-export default function NoteCard({ note, canAnswer, isSelected, onOpen }) {
+function NoteCard({ note, canAnswer, isSelected, onOpen }) {
   return (
     <Card tint={isSelected && 'accent'} style={styles.card}>
       <Touch onPress={() => onOpen(note)} style={styles.main}>
-        <NoteHeading note={note} lines={1} />
+        <NoteHeading note={note} lines={1} trailing={<NoteStatusChip status={note.status} />} />
         <NoteTie note={note} />
         <Text numberOfLines={5}>{note.text}</Text>
         <NoteProgress note={note} />
@@ -22,6 +24,8 @@ export default function NoteCard({ note, canAnswer, isSelected, onOpen }) {
     </Card>
   );
 }
+
+export default memo(NoteCard);
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0, gap: 0 },

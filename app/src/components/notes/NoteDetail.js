@@ -11,6 +11,7 @@ import NoteHeading from './NoteHeading.js';
 import NoteLinks from './NoteLinks.js';
 import NoteProgress from './NoteProgress.js';
 import NoteResponses from './NoteResponses.js';
+import NoteStatusChip from './NoteStatusChip.js';
 import NoteTie from './NoteTie.js';
 
 const WHOLE_QUOTE = 20;
@@ -49,7 +50,10 @@ export default function NoteDetail({ note, onDeleted }) {
           <NoteHeading note={note} />
           <NoteTie note={note} quoteLines={WHOLE_QUOTE} />
           <Text selectable>{note.text}</Text>
-          <NoteProgress note={note} />
+          <Stack row wrap>
+            <NoteStatusChip status={note.status} />
+            <NoteProgress note={note} />
+          </Stack>
         </Stack>
       </Card>
       <NoteLinks note={note} />

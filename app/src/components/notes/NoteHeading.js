@@ -4,12 +4,11 @@ import { useWording } from '../../hooks/notes/useWording.js';
 import { useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
 import { Avatar, IconDisc, Stack, Text } from '../kit/index.js';
-import NoteStatusChip from './NoteStatusChip.js';
 
 const DISC = 36;
 
-/** Who a note is from and to, when it was written, and where it stands. */
-export default function NoteHeading({ note, lines }) {
+/** Who a note is from and to, and when it was written. */
+export default function NoteHeading({ note, lines, trailing }) {
   const { nameOf, namesOf, timeOf } = useWording();
   const isOwn = isAuthor(useViewer(), note);
   const author = nameOf(note.authorId);
@@ -30,9 +29,7 @@ export default function NoteHeading({ note, lines }) {
           {dotted(timeOf(note.createdAt), !isOwn && to)}
         </Text>
       </Stack>
-      <Stack>
-        <NoteStatusChip status={note.status} />
-      </Stack>
+      {trailing && <Stack>{trailing}</Stack>}
     </Stack>
   );
 }

@@ -5,8 +5,9 @@ import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { z } from 'zod';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
+import { useDraftKey } from '../../hooks/useKept.js';
 import { useEditor, useTable } from '../../hooks/useProduction.js';
-import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
+import { useActions, useFeedback, useIsOffline } from '../../hooks/useStore.js';
 import { Button, FormField, Labelled, Sheet } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
 import NoteTieField, { NO_TIE } from './NoteTieField.js';
@@ -29,6 +30,9 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
   const [subject] = useState(
     note?.id ?? cardId ?? (pageId && pageId + line) ?? (beatId ? 'beat' : 'new')
   );
+  const name = `note:${subject}`;
+  const draftKey = useDraftKey(name);
+  const drafts = useActions('drafts');
 
   const start = note ?? {
     text: '',
@@ -40,7 +44,7 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
     quote: line,
   };
   const form = useDraftForm({
-    name: `note:${subject}`,
+    name,
     schema,
     row: note,
     defaultValues: {
@@ -58,6 +62,12 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
     },
   });
 
+  /** A draft with no words would only tie the next note to this one's beat. */
+  function handleClose() {
+    if (!form.getValues('text').trim()) drafts.forget(draftKey);
+    onClose();
+  }
+
   /** A cue's note goes to its department, unless the writer has chosen otherwise. */
   function handleTie(tie) {
     const { to, tie: former } = form.getValues();
@@ -73,7 +83,7 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
   return (
     <Sheet
       title={note ? 'Edit note' : 'New note'}
-      onClose={onClose}
+      onClose={handleClose}
       footer={
         <Labelled error={form.formState.errors.to?.message}>
           <Button

@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
   Button,
@@ -52,10 +52,13 @@ export default function NotesScreen({ route, navigation }) {
   const handleWrite = () => setIsWriting(true);
   const handleBox = (next) => navigation.setParams({ box: next, noteId: undefined });
 
-  function handleOpen({ id }) {
-    if (isWide) navigation.setParams({ noteId: id });
-    else navigator.open(NOTE_ROUTES.note, { noteId: id });
-  }
+  const handleOpen = useCallback(
+    ({ id }) => {
+      if (isWide) navigation.setParams({ noteId: id });
+      else navigator.open(NOTE_ROUTES.note, { noteId: id });
+    },
+    [isWide, navigation, navigator]
+  );
 
   const detail = chosen ? (
     <NoteDetail key={chosen.id} note={chosen} />
