@@ -58,3 +58,24 @@ test('opening a note counts as reading it', async ({ server, openApp }) => {
     .poll(async () => (await admin.get(`${at}/notes/${note.id}`)).responses)
     .toEqual({ [cast.userId]: { status: 'open', at: null } });
 });
+
+test('a note typed during a run is tied to its beat, and its spaces call no cue', async ({
+  server,
+  openApp,
+}) => {
+  const company = await createCompany(server, []);
+  const { at, link, admin } = company;
+  const { runsheetId, beats } = await createRunsheet(company, ['House to half', 'Overture']);
+  const page = await openApp(admin, `${link}/show/${runsheetId}`);
+  for (const label of [/^Start performance/, /^Next/, 'Show options', 'Write a note'])
+    await button(page, label).click();
+  await expect(field(page, 'Note')).toBeFocused();
+  await page.keyboard.type('Too slow by far');
+  await page.getByRole('checkbox', { name: 'Lighting' }).click();
+  await button(page, 'Send note').click();
+
+  await expect
+    .poll(() => admin.get(`${at}/notes`))
+    .toMatchObject([{ text: 'Too slow by far', beatId: beats[0].id }]);
+  await expect(button(page, /^Next/)).toContainText('Overture');
+});
