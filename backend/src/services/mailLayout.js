@@ -20,9 +20,6 @@ function render(value) {
 export const html = (strings, ...values) =>
   new Markup(String.raw({ raw: strings }, ...values.map(render)));
 
-/** For HTML that a renderer has already escaped. */
-export const trustedHtml = (source) => new Markup(source);
-
 /** The frame around every HTML mail. */
 export const mailPage = ({ heading, body }) =>
   html`<!doctype html>

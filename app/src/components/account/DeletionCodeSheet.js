@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useCodeEntry } from '../../hooks/account/useCodeEntry.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useActions, useServices, useUser } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { Banner, Sheet } from '../kit/index.js';
 import CodeField from '../signIn/CodeField.js';
 import ResendButton from '../signIn/ResendButton.js';

@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { useActions, useFeedback, useServices, useUser } from '../../hooks/useStore.js';
 import { deletionDay } from '../../utils/accountWording.js';
 import { countOf } from '../../utils/wording.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { HeroCard, Scroll, Text } from '../kit/index.js';
 import DeletionTerms from './DeletionTerms.js';
 

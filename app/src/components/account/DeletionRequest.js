@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useDraft } from '../../hooks/useKept.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useServices } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { Loaded, Scroll, SectionLabel, Text } from '../kit/index.js';
 import DeletionCodeSheet from './DeletionCodeSheet.js';
 import DeletionTerms from './DeletionTerms.js';

@@ -1,10 +1,10 @@
 import { devicePatch } from '@wingcall/rules/account/profile.js';
 import dayjs from 'dayjs';
 import LogOut from 'lucide-react-native/icons/log-out';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useFeedback, useServices } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { FormField, Sheet, Toggle } from '../kit/index.js';
 
 /** Renames a device, sets whether it may approve sign-ins, or revokes it. */

@@ -2,7 +2,7 @@ import { isAdmin } from '@wingcall/rules/roles.js';
 import Drama from 'lucide-react-native/icons/drama';
 import { useState } from 'react';
 import { COMPANY_ROUTES } from '../../constants/routes/company.js';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useServices } from '../../hooks/useStore.js';
 import { Row } from '../kit/index.js';

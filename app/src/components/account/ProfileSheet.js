@@ -1,7 +1,7 @@
 import { profilePatch } from '@wingcall/rules/account/profile.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useActions, useServices, useUser } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { FormField, Sheet } from '../kit/index.js';
 
 /** Changes the person's name in every production. */

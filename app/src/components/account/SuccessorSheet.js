@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useAction } from '../../hooks/useAction.js';
 import { useServices } from '../../hooks/useStore.js';
 import { memberName } from '../../utils/wording.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { Picker, Sheet } from '../kit/index.js';
 
 /** Hands a production to another admin or, if there is none, to a member who becomes one. */

@@ -1,12 +1,12 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
-import { useCopy } from '../../hooks/company/useCopy.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
+import { useCopy } from '../../hooks/useCopy.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useFeedback, useServices } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { Button, Card, Loaded, Sheet, Text } from '../kit/index.js';
 
 const PATH = '/calendar-feed';

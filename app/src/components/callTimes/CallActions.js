@@ -8,7 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { useLaterWeeks } from '../../hooks/callTimes/useCalls.js';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useEditor } from '../../hooks/useProduction.js';

@@ -2,11 +2,11 @@ import { newDepartmentKey } from '@wingcall/rules/departments.js';
 import { refuseField } from '@wingcall/rules/errors.js';
 import { department as schema, productions } from '@wingcall/rules/productions/resources.js';
 import Trash from 'lucide-react-native/icons/trash';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useDepartments, useProductionApi } from '../../hooks/useProduction.js';
 import { useIsOffline } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { Button, FormField, Sheet } from '../kit/index.js';
 
 const typedFields = schema.omit({ key: true });

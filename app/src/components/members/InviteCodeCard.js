@@ -4,12 +4,12 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Share2 from 'lucide-react-native/icons/share-2';
 import { Platform, Share, StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
-import { useCopy } from '../../hooks/company/useCopy.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
+import { useCopy } from '../../hooks/useCopy.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAbilities, useProduction, useProductionApi } from '../../hooks/useProduction.js';
 import { useServices } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { Button, HeroCard, Stack, Text } from '../kit/index.js';
 
 const RENEW = {

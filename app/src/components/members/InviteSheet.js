@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { FormField, Sheet } from '../kit/index.js';
 import MemberFields from './MemberFields.js';
 

@@ -4,12 +4,12 @@ import { members } from '@wingcall/rules/productions/resources.js';
 import { changedFields } from '@wingcall/rules/sync/merge.js';
 import Send from 'lucide-react-native/icons/send';
 import UserMinus from 'lucide-react-native/icons/user-minus';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useProduction, useProductionApi, useViewer } from '../../hooks/useProduction.js';
 import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
 import { memberName } from '../../utils/wording.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { Button, Sheet } from '../kit/index.js';
 import MemberFields from './MemberFields.js';
 

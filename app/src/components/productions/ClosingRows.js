@@ -5,7 +5,7 @@ import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useExit } from '../../hooks/company/useExit.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProduction, useProductionApi, useViewer } from '../../hooks/useProduction.js';

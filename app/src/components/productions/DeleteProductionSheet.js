@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { useExit } from '../../hooks/company/useExit.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useProduction } from '../../hooks/useProduction.js';
-import OnlineButton from '../company/OnlineButton.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import { FormField, Sheet, Text } from '../kit/index.js';
 
 const schema = z.object({

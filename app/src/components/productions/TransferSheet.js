@@ -1,6 +1,6 @@
 import { isAdmin } from '@wingcall/rules/roles.js';
 import { MEMBER_ROUTES } from '../../constants/routes/members.js';
-import { useConfirmedAction } from '../../hooks/company/useConfirmedAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useMembers } from '../../hooks/members/useMembers.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useProduction, useProductionApi } from '../../hooks/useProduction.js';

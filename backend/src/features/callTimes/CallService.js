@@ -1,7 +1,7 @@
 import { omit, pick, sameValue } from '@wingcall/rules/collections.js';
 import { changedDetails, isCalled } from '@wingcall/rules/company/calls.js';
 import { Refusal } from '@wingcall/rules/errors.js';
-import { checkDepartments, checkPeople } from '../notes/checkRecipients.js';
+import { checkDepartments, checkPeople } from '../members/checkRecipients.js';
 
 const KIND = 'call-times';
 

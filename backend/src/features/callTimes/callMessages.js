@@ -1,7 +1,7 @@
 import { callLines } from '@wingcall/rules/company/callWording.js';
 import { zoneName } from '@wingcall/rules/zones.js';
 import { html, mailPage } from '../../services/mailLayout.js';
-import { linkButton, withBreaks } from '../reports/mailParts.js';
+import { linkButton, withBreaks } from '../../services/mailParts.js';
 
 const KINDS = {
   new: { name: 'New call', several: 'new calls', colour: '#6200ee' },

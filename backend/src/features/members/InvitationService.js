@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isActive, isInvited, MOST_INVITATIONS } from '@wingcall/rules/company/members.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { members as resource } from '@wingcall/rules/productions/resources.js';
-import { checkDepartments } from '../notes/checkRecipients.js';
+import { checkDepartments } from './checkRecipients.js';
 import { invitationMail } from './invitationMail.js';
 import { createMemberService } from './MemberService.js';
 

@@ -4,7 +4,7 @@ import { findDepartment } from '@wingcall/rules/departments.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { members } from '@wingcall/rules/productions/resources.js';
 import { isAdmin } from '@wingcall/rules/roles.js';
-import { checkDepartments } from '../notes/checkRecipients.js';
+import { checkDepartments } from './checkRecipients.js';
 import { renewInviteCode } from '../productions/inviteCodes.js';
 
 const accessOf = (member) => member && pick(member, ['role', 'departments', 'status']);

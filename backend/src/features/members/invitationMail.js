@@ -1,7 +1,7 @@
 import { departmentNames } from '@wingcall/rules/departments.js';
 import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import { html, mailPage } from '../../services/mailLayout.js';
-import { linkButton } from '../reports/mailParts.js';
+import { linkButton } from '../../services/mailParts.js';
 
 /** The same words go to every address, whether or not it has an account. */
 export function invitationMail({ production, invited, inviterName, link }) {

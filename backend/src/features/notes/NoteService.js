@@ -8,7 +8,7 @@ import {
   UNANSWERED,
   withResponse,
 } from '@wingcall/rules/notes/responses.js';
-import { checkDepartments, checkPeople } from './checkRecipients.js';
+import { checkDepartments, checkPeople } from '../members/checkRecipients.js';
 import { createReminderService } from './ReminderService.js';
 
 const PUSH_CHARS = 180;

@@ -1,5 +1,5 @@
 import { html, mailPage } from '../../services/mailLayout.js';
-import { linkButton, withBreaks } from '../reports/mailParts.js';
+import { linkButton, withBreaks } from '../../services/mailParts.js';
 
 const MOST_SHOWN = 50;
 

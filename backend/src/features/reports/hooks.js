@@ -3,7 +3,7 @@ import { Refusal } from '@wingcall/rules/errors.js';
 import { PART_KINDS } from '@wingcall/rules/reports/resources.js';
 import { nextTitle } from '@wingcall/rules/reports/templates.js';
 import { dateInZone } from '@wingcall/rules/zones.js';
-import { checkDepartments, checkPeople } from '../notes/checkRecipients.js';
+import { checkDepartments, checkPeople } from '../members/checkRecipients.js';
 
 const ADDRESSING = ['recipientIds', 'toDepartments'];
 const REPORT_CONTENT = ['template', 'title', 'date', 'body', 'timings'];

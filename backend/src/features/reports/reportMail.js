@@ -1,7 +1,7 @@
 import { incidentCaption } from '@wingcall/rules/reports/layout.js';
 import { parseRichText, plainText } from '@wingcall/rules/reports/richText.js';
 import { html, mailPage } from '../../services/mailLayout.js';
-import { linkButton, withBreaks } from './mailParts.js';
+import { linkButton, withBreaks } from '../../services/mailParts.js';
 
 const MUTED = 'color:#526078';
 const CELL = 'padding:6px 0;border-top:1px solid #e2e6ef;vertical-align:top';

@@ -1,4 +1,4 @@
-import { html } from '../../services/mailLayout.js';
+import { html } from './mailLayout.js';
 
 /** Typed line breaks, which mail programs would otherwise run together. */
 export const withBreaks = (text) =>

@@ -1,5 +1,5 @@
-import { useAction } from '../useAction.js';
-import { useFeedback, useServices } from '../useStore.js';
+import { useAction } from './useAction.js';
+import { useFeedback, useServices } from './useStore.js';
 
 /** `copy(text, noun)` puts text on the clipboard and says so. */
 export function useCopy() {

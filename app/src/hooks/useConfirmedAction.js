@@ -1,5 +1,5 @@
-import { useAction } from '../useAction.js';
-import { useFeedback } from '../useStore.js';
+import { useAction } from './useAction.js';
+import { useFeedback } from './useStore.js';
 
 /** `ask(question, action)` runs the action, like `useAction`, once the person has agreed. */
 export function useConfirmedAction() {
