@@ -1,12 +1,7 @@
 import { isVisible, previewOf } from '@wingcall/rules/chat/messages.js';
 import { partnerIdIn } from '@wingcall/rules/chat/rooms.js';
-import {
-  addDays,
-  dateInZone,
-  formatInZone,
-  timeInZone,
-  zoneNameIfForeign,
-} from '@wingcall/rules/zones.js';
+import { formatDay, nearDayName } from '@wingcall/rules/company/callWording.js';
+import { dateInZone, formatInZone, timeInZone, zoneNameIfForeign } from '@wingcall/rules/zones.js';
 import { memberName } from '../wording.js';
 
 export const STATE_WORDS = {
@@ -28,10 +23,7 @@ export function chatTimes(zone, today) {
 
   function day(instant) {
     const date = dateInZone(instant, zone);
-    if (date === today) return 'Today';
-    if (date === addDays(today, -1)) return 'Yesterday';
-    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
-    return formatInZone(instant, zone, isThisYear ? 'ddd D MMM' : 'D MMM YYYY');
+    return nearDayName(date, today) ?? formatDay(date, today);
   }
 
   return {
