@@ -197,6 +197,10 @@ test('a long room opens at the first unread, pages in without jumping, and is se
 }) => {
   const company = await meet(server, 'cast');
   await fillRoom(server.context, company, 400);
+  await server.context.database.sql(
+    `UPDATE messages SET text = repeat('A tall speech. ', 40) WHERE "roomId" = $1 AND position % 11 = 0`,
+    [company.roomIds.company]
+  );
   await company.ask(company.cast, {
     type: 'read',
     roomId: company.roomIds.company,

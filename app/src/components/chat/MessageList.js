@@ -1,24 +1,29 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { SIZE, SPACE } from '../../constants/tokens.js';
+import { View } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { createStyles } from '../../contexts/PaletteContext.js';
 import { useChatTimes } from '../../hooks/chat/useChat.js';
 import { Button, List, Text } from '../kit/index.js';
 import MessageRow from './MessageRow.js';
 
 /** Within this share of a screen from the end, the list follows new messages. */
 const NEAR_END = 0.3;
-const STAYING = { startRenderingFromBottom: true };
-const FOLLOWING = {
-  ...STAYING,
-  autoscrollToBottomThreshold: NEAR_END,
-  animateAutoScrollToBottom: false,
-};
+const FEW_UNREAD = 3;
 
-/** Where more of the history is on its way. It keeps one height, so that the list does not move. */
-function PageEdge({ failure, onRetry }) {
+/** The row to open at, or null for the end, where a few unread messages are in sight anyway. */
+function startIndexOf(rows, target) {
+  const index = rows.findIndex((row) =>
+    target ? row.message.position >= target : row.isFirstUnread
+  );
+  return index < 0 || (!target && rows.length - index <= FEW_UNREAD) ? null : index;
+}
+
+/** Says that more of the history is on its way. */
+function PageEdge({ failure, onRetry, style }) {
+  const styles = useStyles();
   return (
-    <View style={styles.edge}>
+    <View style={[styles.edge, style]}>
       {failure ? (
         <Button compact kind="quiet" title="Could not load more. Retry" onPress={onRetry} />
       ) : (
@@ -33,13 +38,17 @@ function PageEdge({ failure, onRetry }) {
 /** The scrolling messages. It opens at the target, the first unread one, or the end. */
 export default function MessageList({ ref, conversation, ...rowProps }) {
   const { rows, target, hasOlder, hasNewer, failure, loadOlder, loadNewer } = conversation;
+  const styles = useStyles();
   const times = useChatTimes();
   const list = useRef(null);
   /** While scrolled back, the id of what was then the last message. */
   const [leftAtId, setLeftAtId] = useState(null);
-  const [startIndex] = useState(() =>
-    rows.findIndex((row) => (target ? row.message.position >= target : row.isFirstUnread))
-  );
+  const [isAtTop, setIsAtTop] = useState(false);
+  const [startIndex] = useState(() => startIndexOf(rows, target));
+  // Scrolling to an index misses among rows of unequal height. So the list starts with that row on
+  // top, and then gains the earlier ones above it, as it would a page of history. A list
+  // header would upset this, which is why the notice of older messages floats.
+  const [isOpening, setIsOpening] = useState(startIndex !== null);
 
   function showLatest() {
     if (hasNewer || leftAtId) conversation.showLatest();
@@ -49,6 +58,7 @@ export default function MessageList({ ref, conversation, ...rowProps }) {
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const isAway = contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + NEAR_END);
+    setIsAtTop(contentOffset.y < SIZE.target);
     setLeftAtId((id) => (isAway ? (id ?? rows.at(-1).id) : null));
   }
 
@@ -58,7 +68,7 @@ export default function MessageList({ ref, conversation, ...rowProps }) {
     <View style={styles.frame}>
       <List
         ref={list}
-        data={rows}
+        data={isOpening ? rows.slice(startIndex) : rows}
         renderItem={({ item: { id, ...row } }) => (
           <MessageRow
             {...row}
@@ -67,40 +77,49 @@ export default function MessageList({ ref, conversation, ...rowProps }) {
             isTarget={row.message.position === target}
           />
         )}
-        initialScrollIndex={startIndex < 0 ? undefined : Math.max(0, startIndex - 1)}
-        maintainVisibleContentPosition={hasNewer ? STAYING : FOLLOWING}
+        onLoad={() => setIsOpening(false)}
+        maintainVisibleContentPosition={{
+          startRenderingFromBottom: startIndex === null,
+          autoscrollToBottomThreshold: hasNewer ? undefined : NEAR_END,
+          animateAutoScrollToBottom: false,
+        }}
         ItemSeparatorComponent={null}
-        ListHeaderComponent={
-          hasOlder ? (
-            <PageEdge failure={failure} onRetry={loadOlder} />
-          ) : (
-            <View style={styles.edge} />
-          )
-        }
         ListFooterComponent={hasNewer ? <PageEdge failure={failure} onRetry={loadNewer} /> : null}
-        onStartReached={loadOlder}
+        onStartReached={isOpening ? undefined : loadOlder}
         onStartReachedThreshold={1}
         onEndReached={loadNewer}
         onScroll={handleScroll}
         keyboardDismissMode="interactive"
         contentContainerStyle={styles.content}
       />
+      {hasOlder && isAtTop && (
+        <PageEdge failure={failure} onRetry={loadOlder} style={[styles.floating, styles.older]} />
+      )}
       {(hasNewer || leftAtId !== null) && (
         <Button
           compact
+          kind="secondary"
           icon={ArrowDown}
           title={hasArrivals ? 'New below' : 'Latest'}
           onPress={showLatest}
-          style={styles.latest}
+          style={[styles.floating, styles.latest]}
         />
       )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((palette) => ({
   frame: { flex: 1 },
   content: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
   edge: { minHeight: SIZE.target, alignItems: 'center', justifyContent: 'center' },
-  latest: { position: 'absolute', right: SPACE.md, bottom: SPACE.sm },
-});
+  floating: {
+    position: 'absolute',
+    borderRadius: RADIUS.round,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.sheet,
+  },
+  older: { top: SPACE.sm, alignSelf: 'center', paddingHorizontal: SPACE.md },
+  latest: { right: SPACE.md, bottom: SPACE.sm },
+}));

@@ -59,6 +59,7 @@ export default function SearchSheet({ room, onChoose, onClose }) {
       )}
       {results ? (
         <List
+          key={query}
           data={results}
           renderItem={renderResult}
           onEndReached={loadMore}

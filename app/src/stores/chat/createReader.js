@@ -73,7 +73,8 @@ export function createReader({ chat, productionId, roomId }) {
       async jumpTo(position) {
         const { stretch } = get();
         const index = stretch.messages.findIndex((message) => message.position === position);
-        if (index >= (stretch.hasOlder ? 1 : 0)) return moveTo(stretch, position);
+        const isAtHand = !stretch.hasNewer && index >= (stretch.hasOlder ? 1 : 0);
+        if (isAtHand) return moveTo(stretch, position);
         const { answers, meanwhile } = await fetchPages(
           `before=${position + 1}`,
           `after=${position}`
