@@ -3,7 +3,7 @@ import { isAdmin } from '../roles.js';
 import { defineResource } from '../sync/defineResource.js';
 import { isInRoom } from './rooms.js';
 
-export const rooms = defineResource({
+const rooms = defineResource({
   kind: 'rooms',
   noun: 'room',
   audience: ['kind', 'department', 'memberIds'],
@@ -11,7 +11,7 @@ export const rooms = defineResource({
 });
 
 /** The reporter follows the outcome. Admins get the evidence, but never learn who reported them. */
-export const contentReports = defineResource({
+const contentReports = defineResource({
   kind: 'content-reports',
   noun: 'report',
   audience: ['reporterId'],
