@@ -89,9 +89,9 @@ const isHeading = ({ speaker, lines }) =>
 function attribute(passages) {
   const hasSpeakers = passages.some(({ speaker }) => speaker);
   // Where directions are bracketed, a plain paragraph goes on with the speech. Elsewhere it is action.
-  const unnamed = passages.filter((passage) => !passage.speaker && !isHeading(passage));
-  const countOf = (kind) => unnamed.filter(({ lines }) => lines[0].kind === kind).length;
-  const marksDirections = countOf('direction') > countOf('speech') / 4;
+  const marksDirections = passages.some(
+    (passage) => !passage.speaker && passage.lines[0].kind === 'direction'
+  );
   let speaker = null;
   let hasSpoken = true;
   let isInSong = false;
@@ -113,7 +113,10 @@ function attribute(passages) {
       isInSong ||= SONG_WORD.test(title) || NUMBER_HEADING.test(title);
       kindOf = () => 'heading';
     } else if (hasSpoken && hasSpeakers && !singsInCapitals && !isInSong) {
-      if (!speaker || !marksDirections) kindOf = () => 'direction';
+      const isAction = speaker
+        ? !marksDirections && lines.length === 1
+        : lines.length <= LINES_PER_BLOCK;
+      if (isAction) kindOf = () => 'direction';
     }
     if (lines.some(({ kind }) => kind !== 'direction')) hasSpoken = true;
 

@@ -43,7 +43,11 @@ export function findWraps(lines, { width, isProse }) {
   const fullness = lines.map((line, index) =>
     index === 0 ? 0 : (lines[index - 1].width + 1 + line.words.search(/\s|$/)) / width
   );
-  const runsOn = lines.map((line, index) => startsSmall(line) && fullness[index] > 0.75);
+  const overflows = lines.map((line, index) => startsSmall(line) && fullness[index] > 0.75);
+  // Prose that was wrapped twice leaves a stub of a line in mid-sentence.
+  const runsOn = lines.map(
+    (line, index) => overflows[index] || (startsSmall(line) && index > 0 && overflows[index - 1])
+  );
   const looksWrapped = runsOn.map((isRunOn, index) => isRunOn || fullness[index] > 0.95);
   const isMostlyFull = looksWrapped.filter(Boolean).length > (lines.length - 1) / 2;
   return isMostlyFull && (isProse || runsOn.includes(true)) ? looksWrapped : runsOn;

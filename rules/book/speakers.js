@@ -16,7 +16,7 @@ const FORMS = Object.entries({
 
 const NOT_A_NAME =
   /^(INT|EXT|ENTER|EXIT|EXEUNT|ACT|SCENE|NO\. \d|END OF|THE END|CURTAIN|BLACKOUT|FADE)\b| TO$/i;
-const ENDS_A_THOUGHT = /[.!?…)\]_"”»—–-]$/;
+const ENDS_A_THOUGHT = /[\d.!?…)\]_"”»—–-]$/;
 const LONGEST_NAME = 60;
 
 export const isInCapitals = (words) => /\p{Lu}/u.test(words) && !/\p{Ll}/u.test(words);

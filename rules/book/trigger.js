@@ -27,9 +27,9 @@ export function markedLine(text, { startOffset, endOffset, quote }) {
     return { lead: '', words, stop: '' };
   const sentence = text
     .slice(Math.max(0, startOffset - 120), startOffset)
-    .split(/[.!?:)\]]_?\s+|\n\s*(?=[^\p{Ll}\s]|$)/u)
+    .split(/[[(]|[.!?:)\]]_?\s+|\n\s*(?=[^\p{Ll}\s]|$)/u)
     .at(-1);
-  const [stop] = /^[\p{L}'’]*[.!?…)\]]*/u.exec(text.slice(endOffset, endOffset + 40));
+  const [stop] = /^[\p{L}'’]*[.!?…]*/u.exec(text.slice(endOffset, endOffset + 40));
   return { lead: lastWords(sentence, LEAD_WORDS + 1), words, stop };
 }
 

@@ -139,7 +139,9 @@ test('an editor drags over words to make a cue in script order, and links anothe
   await expectAccessible(page);
   await button(page, 'Open beat').first().click();
   await button(page, 'Show in the Book: “shall climb”').click();
-  await expect(heading(page, 'The yard')).toBeVisible();
+  await button(page, /^LX 41 on/).click();
+  await button(sheet(page), /^SQ 3.*Cue sheet/).click();
+  await expect(page.getByRole('tab', { name: /^Cue sheet/, selected: true })).toBeVisible();
 });
 
 test('marks show their author, and are filtered, edited, moved and deleted', async ({

@@ -73,3 +73,12 @@ test('an empty Book offers an editor the way in', async () => {
   await renderApp({ path: 'book' });
   expect(await screen.findByRole('button', { name: 'Write a scene' })).toBeOnTheScreen();
 });
+
+test('a stage manager calls a beat from the Book with no network', async () => {
+  await renderApp({ path: `show/${runsheet.id}`, rows });
+  await press(/^Start performance/);
+  await press('Show the Book');
+  await press('Call SQ 12');
+  expect(screen.queryByRole('button', { name: 'Call SQ 12' })).toBeNull();
+  expect(screen.getByText('Now')).toBeOnTheScreen();
+});

@@ -1,15 +1,9 @@
 import { overlaps } from '@wingcall/rules/book/runs.js';
-import { charactersIn } from '@wingcall/rules/book/setScene.js';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
-import {
-  useMarginRunsheet,
-  useMarkFilter,
-  useMyCharacters,
-  useTextSize,
-} from '../../hooks/book/useBookSettings.js';
+import { useMarginRunsheet, useMarkFilter, useTextSize } from '../../hooks/book/useBookSettings.js';
 import { useSceneRows } from '../../hooks/book/useSceneRows.js';
 import { useWordPointer } from '../../hooks/book/useWordPointer';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -39,7 +33,6 @@ export default function SceneText({
   const marginWidth = MARGIN_WIDTHS[isWide ? 'wide' : 'phone'] * useWindowDimensions().fontScale;
   const [runsheetId] = useMarginRunsheet();
   const [filter] = useMarkFilter();
-  const [characters] = useMyCharacters();
   const [textSize] = useTextSize();
   const pages = useMemo(() => [page], [page]);
   const rows = useSceneRows(pages, runsheetId, filter);
@@ -82,7 +75,7 @@ export default function SceneText({
           <ScriptBlock
             row={item}
             highlight={highlight && overlaps(highlight, item.block) ? highlight : null}
-            isMine={charactersIn(item.block.speaker).some((name) => characters.includes(name))}
+
             textSize={textSize}
             marginWidth={marginWidth}
             presses={presses}

@@ -7,10 +7,10 @@ import { useMarkLevels } from '../../hooks/book/useMarkLevels';
 import Margin from './Margin.js';
 import ScriptLine from './ScriptLine.js';
 
-/** A speech or direction with its stretch of the margin. `isMine` lights it as the reader's own. */
-export default memo(function ScriptBlock({ row, isMine, marginWidth, renderMarks, ...lineProps }) {
+/** A speech or direction with its stretch of the margin, lit if it is the reader's own line. */
+export default memo(function ScriptBlock({ row, marginWidth, renderMarks, ...lineProps }) {
   const styles = useStyles();
-  const { block, covering, starting } = row;
+  const { block, isMine, covering, starting } = row;
   const { lines } = block;
   const measuring = useMarkLevels(block, starting);
 

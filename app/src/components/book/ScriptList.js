@@ -1,7 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
-import { jumpTo } from '../../utils/book/jumpTo.js';
 import { List } from '../kit/index.js';
 
 const KEEP_PLACE = { disabled: false };
@@ -12,7 +11,8 @@ const ANY_PART = { itemVisiblePercentThreshold: 1, minimumViewTime: 150 };
  * depth }`, where depth runs from 0 at the top of the screen to 1 at its foot.
  */
 export default function ScriptList({ rows, target, ...props }) {
-  const list = useRef(null);
+  const [list, setList] = useState(null);
+  const reached = useRef(null);
   const [isLoaded, setIsLoaded] = useState(false);
 
   const jump = useEffectEvent(({ pageId, offset, depth }) => {
@@ -20,18 +20,23 @@ export default function ScriptList({ rows, target, ...props }) {
       ({ page, block, opensScene }) =>
         page.id === pageId && (opensScene || block.startOffset <= offset)
     );
-    if (index < 0) return undefined;
+    if (index < 0) return;
     const { startOffset, endOffset } = rows[index].block;
-    if (index === 0 && offset <= startOffset) return list.current.scrollToTop({ animated: false });
+    if (index === 0 && offset <= startOffset) return list.scrollToTop({ animated: false });
     const share = Math.min(1, Math.max(0, offset - startOffset) / (endOffset - startOffset));
-    return jumpTo(list.current, { index, share, depth });
+    const viewOffset = (share - depth) * list.getWindowSize().height;
+    list.scrollToIndex({ index, viewPosition: share, viewOffset, animated: false });
   });
 
-  useEffect(() => (isLoaded ? jump(target) : undefined), [isLoaded, target]);
+  useEffect(() => {
+    if (!list || !isLoaded || reached.current === target) return;
+    reached.current = target;
+    jump(target);
+  }, [list, isLoaded, target]);
 
   return (
     <List
-      ref={list}
+      ref={setList}
       data={rows}
       tabIndex={0}
       ItemSeparatorComponent={null}

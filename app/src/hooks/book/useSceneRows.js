@@ -1,14 +1,17 @@
 import { filterMarks, marksByBlock, NO_FILTER } from '@wingcall/rules/book/marks.js';
+import { charactersIn } from '@wingcall/rules/book/setScene.js';
 import { useMemo } from 'react';
 import { blocksOf } from '../../utils/book/sceneBlocks.js';
 import { NO_ROWS, rowsBy } from '../../utils/tableViews.js';
 import { useAnchors } from '../scripts/useAnchors.js';
 import { useTable } from '../useProduction.js';
+import { useMyCharacters } from './useBookSettings.js';
 import { useMarksFrom } from './useMarks.js';
 
-/** A row for each block of these pages: `{ id, page, block, opensScene, covering, starting }`. */
+/** A row for each block: `{ id, page, block, opensScene, isMine, covering, starting }`. */
 export function useSceneRows(pages, runsheetId, filter = NO_FILTER) {
   const anchorsByPage = rowsBy(useAnchors(), 'pageId');
+  const [characters] = useMyCharacters();
   const members = useTable('members');
   const marksFrom = useMarksFrom(runsheetId);
 
@@ -23,9 +26,10 @@ export function useSceneRows(pages, runsheetId, filter = NO_FILTER) {
           page,
           block,
           opensScene: index === 0,
+          isMine: charactersIn(block.speaker).some((name) => characters.includes(name)),
           ...spread[index],
         }));
       }),
-    [pages, anchorsByPage, marksFrom, filter, members]
+    [pages, anchorsByPage, marksFrom, filter, members, characters]
   );
 }

@@ -1,4 +1,5 @@
 import { anchors } from '@wingcall/rules/book/resources.js';
+import { PAPERS } from '@wingcall/rules/cues/schemas.js';
 import { departmentKey, id } from '@wingcall/rules/schemas.js';
 import { z } from 'zod';
 import { ACCESS } from '../../http/access.js';
@@ -17,7 +18,7 @@ export default function createBookFeature(context) {
         streams: true,
         query: z.object({
           runsheetId: id.optional(),
-          paper: z.enum(['A4', 'Letter'], 'Choose A4 or Letter.').default('A4'),
+          paper: z.enum(PAPERS, 'Choose A4 or Letter.').optional(),
           kind: repeated(anchors.fields.kind),
           visibility: repeated(anchors.fields.visibility),
           department: repeated(departmentKey),

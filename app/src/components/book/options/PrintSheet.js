@@ -1,3 +1,4 @@
+import { PAPERS } from '@wingcall/rules/cues/schemas.js';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { useMarginRunsheet, useMarkFilter } from '../../../hooks/book/useBookSettings.js';
@@ -5,13 +6,12 @@ import { useAction } from '../../../hooks/useAction.js';
 import { usePreference } from '../../../hooks/useKept.js';
 import { useProduction } from '../../../hooks/useProduction.js';
 import { useIsOffline, useServices } from '../../../hooks/useStore.js';
-import { optionsFrom } from '../../../utils/options.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
 import { Button, Picker, Sheet } from '../../kit/index.js';
 import FilterFields from './FilterFields.js';
 import RunsheetChoice from './RunsheetChoice.js';
 
-const PAPERS = optionsFrom({ A4: 'A4', Letter: 'Letter' });
+const PAPER_OPTIONS = PAPERS.map((value) => ({ value, label: value }));
 
 /** Makes the prompt book as a PDF and shares it. Closing the sheet cancels the work. */
 export default function PrintSheet({ onClose }) {
@@ -20,7 +20,7 @@ export default function PrintSheet({ onClose }) {
   const isOffline = useIsOffline();
   const [runsheetId] = useMarginRunsheet();
   const [filter, setFilter] = useState(useMarkFilter()[0]);
-  const [paper, setPaper] = usePreference('paper', 'A4');
+  const [paper, setPaper] = usePreference('paper', PAPERS[0]);
   const [making] = useState(() => new AbortController());
 
   const [print, isBusy] = useAction(async () => {
@@ -61,7 +61,7 @@ export default function PrintSheet({ onClose }) {
     >
       <RunsheetChoice />
       <FilterFields filter={filter} onChange={setFilter} />
-      <Picker label="Paper" options={PAPERS} value={paper} onChange={setPaper} />
+      <Picker label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
     </Sheet>
   );
 }
