@@ -74,7 +74,7 @@ export function markTitle(mark, departments) {
 }
 
 /** The index of the block that holds an offset, or of the first one after it. */
-export function blockIndexAt(blocks, offset) {
+function blockIndexAt(blocks, offset) {
   let [low, high] = [0, blocks.length - 1];
   while (low < high) {
     const middle = (low + high) >> 1;
