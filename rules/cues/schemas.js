@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import { formatCount, LIMITS } from '../limits.js';
+import { parseOrRefuse, Refusal } from '../errors.js';
+import { formatCount } from '../limits.js';
 import { beats, cards } from '../runsheets/resources.js';
 import { departmentKey, id } from '../schemas.js';
 import { COLUMN_ROLES, departmentOfRole } from './columnRoles.js';
 
+const MOST_IMPORTED = 25_000;
 export const MOST_COLUMNS = 200;
 export const PAPERS = ['A4', 'Letter'];
 
@@ -28,27 +30,37 @@ export const mappingSchema = z
   })
   .partial();
 
-// The length is checked first, so that a list far over the limit is refused without being read.
-const rowsOf = (row) =>
-  z
-    .array(z.unknown())
-    .max(LIMITS.cueSheetRows, `An import has at most ${formatCount(LIMITS.cueSheetRows)} rows.`)
-    .pipe(z.array(row));
-
 const place = { afterId: id.nullable().optional() };
-const ownCards = rowsOf(cards.createSchema.omit({ beatId: true })).default([]);
+const ownCards = z.array(cards.createSchema.omit({ beatId: true })).default([]);
 
-export const importSchema = z.object({
-  beats: rowsOf(
+const importSchema = z.object({
+  beats: z.array(
     beats.createSchema.omit({ runsheetId: true }).extend({ ...place, cards: ownCards })
   ),
-  cards: rowsOf(cards.createSchema.extend(place)).default([]),
-  changedBeats: rowsOf(beats.patchSchema.extend({ id })).default([]),
-  changedCards: rowsOf(cards.patchSchema.omit({ beatId: true }).extend({ id })).default([]),
-  removedBeatIds: rowsOf(id).default([]),
-  removedCardIds: rowsOf(id).default([]),
+  cards: z.array(cards.createSchema.extend(place)).default([]),
+  changedBeats: z.array(beats.patchSchema.extend({ id })).default([]),
+  changedCards: z.array(cards.patchSchema.omit({ beatId: true }).extend({ id })).default([]),
+  removedBeatIds: z.array(id).default([]),
+  removedCardIds: z.array(id).default([]),
   baseVersion: z.string().optional(),
 });
+
+const lengthOf = (list) => (Array.isArray(list) ? list.length : 0);
+
+/** Counts first, so that an import far over the limit is refused without being read. */
+export function parseImport(body) {
+  const ownLists = Array.isArray(body.beats) ? body.beats.map((beat) => beat?.cards) : [];
+  const count = [...Object.values(body), ...ownLists].reduce(
+    (sum, list) => sum + lengthOf(list),
+    0
+  );
+  if (count > MOST_IMPORTED) {
+    throw new Refusal('over_limit', {
+      message: `One import can hold ${formatCount(MOST_IMPORTED)} beats and cues at most.`,
+    });
+  }
+  return parseOrRefuse(importSchema, body);
+}
 
 /** Differs once any of a runsheet's beats and cards is added, changed, moved or deleted. */
 export const versionOf = (rows) =>

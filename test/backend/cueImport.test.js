@@ -211,6 +211,7 @@ test('an import is all or nothing, applies once, and reaches other devices in or
     422
   );
   assert.equal(await send({ beats: Array(5000).fill({ title: 'Many' }) }), 422);
+  assert.equal(await send({ beats: [{ cards: Array(25_000).fill(null) }] }), 422);
   assert.equal(await send({ beats, removedCardIds: [other.cards[0].id] }), 404);
   assert.equal(await send({ beats: [{ title: 'Lost', afterId: other.beats[0].id }] }), 404);
   assert.deepEqual(await desk.plot(), ['Preset']);

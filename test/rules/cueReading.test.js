@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { compareCues } from '@wingcall/rules/cues/compare.js';
 import { planImport } from '@wingcall/rules/cues/planImport.js';
 import { readCueSheet } from '@wingcall/rules/cues/reading/readCueSheet.js';
-import { importSchema } from '@wingcall/rules/cues/schemas.js';
+import { parseImport } from '@wingcall/rules/cues/schemas.js';
 import { STARTING_DEPARTMENTS } from '@wingcall/rules/departments.js';
 import { cueLabel } from '@wingcall/rules/runsheets/cardTypes.js';
 import { outlineRunsheet } from '@wingcall/rules/runsheets/outline.js';
@@ -255,9 +255,7 @@ test('whatever a sheet holds, every row is accounted for and the import is valid
     assert.ok(rows.every((cells, at) => isSeen(at + 1) || !cells.join('').trim()));
     const outline = outlineRunsheet([], new Map());
     const comparison = compareCues(reading, outline, departments);
-    const plan = importSchema.parse(
-      planImport(comparison, comparison, { ...outline, departments })
-    );
+    const plan = parseImport(planImport(comparison, comparison, { ...outline, departments }));
     assert.equal(plan.beats.flatMap(({ cards }) => cards).length, cues.length);
   });
   fc.assert(property, { seed: 4, numRuns: 500 });

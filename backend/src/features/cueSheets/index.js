@@ -1,6 +1,7 @@
-import { exportSchema, importSchema, mappingSchema } from '@wingcall/rules/cues/schemas.js';
+import { exportSchema, mappingSchema, parseImport } from '@wingcall/rules/cues/schemas.js';
 import { parseOrRefuse, refuseField } from '@wingcall/rules/errors.js';
 import { LIMITS } from '@wingcall/rules/limits.js';
+import { z } from 'zod';
 import { ACCESS } from '../../http/access.js';
 import { readUpload } from '../../http/readUpload.js';
 import { applyImport } from './applyImport.js';
@@ -50,7 +51,7 @@ export default function createCueSheetsFeature(context) {
         method: 'POST',
         path: `${RUNSHEET}/import`,
         access: ACCESS.editor,
-        body: importSchema,
+        body: z.unknown().transform(parseImport),
         // As JSON, the largest file's rows also carry their field names and beat titles.
         maxBytes: 2 * LIMITS.cueSheetBytes,
         handle: (call) =>

@@ -14,16 +14,19 @@ function createWrapper(doc) {
     return widths.get(key);
   }
 
+  // Measuring a word with its space, as pdfkit will draw it, lays each word out only once.
+  const inkOf = (font, word) => widthOf(font, word) - (word.endsWith(' ') ? widthOf(font, ' ') : 0);
+
   return function wrap({ text, font = 'sans', isStruck }, room) {
     const lines = [];
     for (const paragraph of text ? text.trim().split('\n') : []) {
       const pieces = (paragraph.replaceAll('\t', ' ').match(/\S+\s?/g) ?? []).flatMap((word) =>
-        widthOf(font, word.trimEnd()) > room ? [...word] : word
+        inkOf(font, word) > room ? [...word] : word
       );
       const startLine = () => lines.push({ text: '', width: 0, font, isStruck });
       startLine();
       for (const piece of pieces) {
-        if (lines.at(-1).width + widthOf(font, piece.trimEnd()) > room) startLine();
+        if (lines.at(-1).width + inkOf(font, piece) > room) startLine();
         lines.at(-1).text += piece;
         lines.at(-1).width += widthOf(font, piece);
       }
