@@ -200,3 +200,17 @@ test('any member shares their sheet as CSV and the runsheet as PDF', async ({
     expect.stringMatching(/^%PDF/),
   ]);
 });
+
+test('a link opens a long sheet at its beat', async ({ server, openApp }) => {
+  const { page, admin, desk, link, runsheetId } = await openSheet({ server, openApp }, 'admin', {
+    plot: [],
+  });
+  const beats = Array.from({ length: 200 }, (_, at) => ({
+    title: 'Look',
+    cards: [cue('light', `${at}`)],
+  }));
+  await admin.post(`${desk.path}/import`, { beats });
+  const { beat } = (await desk.outline()).steps[120];
+  await page.goto(`${link}/show/${runsheetId}?view=cues&beatId=${beat.id}`);
+  await expect(button(page, 'Options for LX 120')).toBeInViewport();
+});

@@ -27,11 +27,15 @@ import ImportButton from './ImportButton.js';
 
 const cardIdOf = (line) => line.card.id;
 
-/** A runsheet's cues in show order: a list on a phone, a table where there is room. */
+/**
+ * A runsheet's cues in show order: a list on a phone, a table where there is room. It opens at
+ * `nearBeatId`, or else where a live show is.
+ */
 export default function CueSheet({
   runsheet,
   asked,
   onAsk,
+  nearBeatId,
   query,
   isAdding,
   onAddingEnd,
@@ -42,7 +46,7 @@ export default function CueSheet({
   const departments = useDepartments();
   const { canEdit } = useAbilities();
   const { isWide } = useLayout();
-  const { steps } = useOutline(runsheetId);
+  const { steps, stepByBeatId } = useOutline(runsheetId);
   const choices = useCueFilter(runsheetId, asked);
   const lines = useCueLines(runsheetId, choices.filter, query);
   const flags = useCueFlags(runsheetId);
@@ -56,6 +60,8 @@ export default function CueSheet({
   );
 
   const { filter } = choices;
+  const nearIndex = lines.findIndex(({ index }) => index >= stepByBeatId.get(nearBeatId)?.index);
+  const firstIndex = nearIndex < 0 ? liveIndex : nearIndex;
   const handleClose = () => setOpen({});
   const flagged = lines.filter(({ card }) => flags.has(card.id)).length;
   const cut = lines.filter(({ card }) => card.isCut).length;
@@ -125,11 +131,11 @@ export default function CueSheet({
       </CueSheetBar>
       {isWide && lines.length > 0 && <CueTableHead />}
       <List
-        key={`${cueSheetName(filter, departments)} ${query}`}
+        key={`${cueSheetName(filter, departments)} ${nearIndex >= 0 && nearBeatId} ${query}`}
         ref={listRef}
         data={lines}
         keyExtractor={cardIdOf}
-        initialScrollIndex={query ? undefined : liveIndex}
+        initialScrollIndex={query ? undefined : firstIndex}
         renderItem={renderItem}
         empty={whenEmpty}
         {...(isWide && { ItemSeparatorComponent: null })}

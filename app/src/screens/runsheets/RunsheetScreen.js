@@ -106,6 +106,7 @@ export default function RunsheetScreen({ route, navigation }) {
           runsheet={runsheet}
           asked={{ view, department, type }}
           onAsk={navigation.setParams}
+          nearBeatId={beatId}
           query={query ?? ''}
           isAdding={adding === 'cues'}
           onAddingEnd={() => setAdding(null)}
