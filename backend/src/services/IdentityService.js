@@ -47,10 +47,11 @@ export function createIdentityService({ database, clock, settings }) {
       return { userId: device.userId, deviceId: device.id };
     },
 
-    /** Resolves to the viewer: the actor with `productionId`, `role` and `departments`. */
+    /** Resolves to the viewer: the actor with `productionId`, `role`, `departments` and `archived`. */
     async viewerOf({ userId, deviceId }, productionId, transaction) {
       const [membership] = await database.sql(
-        `SELECT role, departments, "accessSeq" FROM memberships
+        `SELECT role, departments, "accessSeq", (SELECT archived FROM productions WHERE id = $1)
+         FROM memberships
          WHERE "productionId" = $1 AND id = $2 AND status = 'active'`,
         [productionId, userId],
         transaction

@@ -16,7 +16,6 @@ const editHeaders = z.object({
 
 /** The one way that production rows are written and read. */
 export function createSync({ database, identity, bus, clock }) {
-  const { Receipt } = database.models;
   const hooks = {};
   const hooksOf = (kind, moment) => (hooks[kind] ?? []).flatMap((hook) => hook[moment] ?? []);
   // Writers queue here first, so that a busy production cannot tie up every connection.
@@ -28,7 +27,7 @@ export function createSync({ database, identity, bus, clock }) {
     // This row's lock makes the order of `seq` the order of commits.
     const [turn] = await database.sql(
       `UPDATE production_counters SET seq = seq + 1 WHERE id = $1
-       RETURNING seq, ${EPOCH_SQL}, (SELECT archived FROM productions WHERE id = $1)`,
+       RETURNING seq, ${EPOCH_SQL}`,
       [productionId],
       transaction
     );
@@ -37,9 +36,9 @@ export function createSync({ database, identity, bus, clock }) {
   }
 
   async function writeIn(transaction, { productionId, actor, edit, evenIfArchived }, work) {
-    const { archived, ...position } = await takeTurn(productionId, transaction);
+    const position = await takeTurn(productionId, transaction);
     const viewer = actor ? await identity.viewerOf(actor, productionId, transaction) : null;
-    if (archived && viewer && !evenIfArchived) throw new Refusal('archived');
+    if (viewer?.archived && !evenIfArchived) throw new Refusal('archived');
 
     const now = clock.now();
     const { change, finish } = createChange(parts, {
@@ -66,13 +65,14 @@ export function createSync({ database, identity, bus, clock }) {
   async function once(change, key, kind, work) {
     if (!key) return work(change);
     const { transaction, viewer, now } = change;
-    const where = { userId: viewer.userId, key };
-    const receipt = await Receipt.findOne({ where, transaction, raw: true });
+    const sql = (statement, ...values) =>
+      database.sql(statement, [viewer.userId, key, ...values], transaction);
+    const [receipt] = await sql('SELECT "rowId" FROM receipts WHERE "userId" = $1 AND key = $2');
     if (receipt) return kind && receipt.rowId ? change.find(kind, receipt.rowId) : undefined;
     const result = await work(change);
     const rowId = (kind && result?.id) ?? null;
     if (!(result instanceof Refusal))
-      await Receipt.create({ ...where, rowId, createdAt: now }, { transaction });
+      await sql('INSERT INTO receipts VALUES ($1, $2, $3, $4)', rowId, now);
     return result;
   }
 

@@ -18,8 +18,7 @@ export function createFileService({ database, sync, identity, fileStore }) {
   async function admit(actor, fields) {
     const viewer = await identity.viewerOf(actor, fields.productionId);
     if (!canUpload(viewer, fields)) throw new Refusal('forbidden');
-    const { archived } = await sync.get(viewer, 'productions', fields.productionId);
-    if (archived) throw new Refusal('archived');
+    if (viewer.archived) throw new Refusal('archived');
     return viewer;
   }
 
