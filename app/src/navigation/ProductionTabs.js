@@ -1,11 +1,14 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { Platform } from 'react-native';
 import { InTabsContext } from '../contexts/NavigatorContext.js';
 import { useViewer } from '../hooks/useProduction.js';
 import { TAB_ROUTES } from './routeTable.js';
+import ScreenFrame from './ScreenFrame.js';
 import TabBar from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
+const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 const renderTabBar = (props) => <TabBar {...props} />;
 
 /** A production's home. */
@@ -15,7 +18,8 @@ export default function ProductionTabs() {
   return (
     <InTabsContext value>
       <Tabs.Navigator
-        detachInactiveScreens
+        detachInactiveScreens={Platform.OS !== 'web'}
+        screenLayout={framed}
         initialRouteName={landing.name}
         backBehavior="fullHistory"
         screenOptions={SCREEN_OPTIONS}

@@ -1,6 +1,7 @@
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import ProductionGate from '../components/shell/ProductionGate.js';
 import { PRODUCTION_ROUTES } from '../constants/routes/productions.js';
 import { PALETTES } from '../constants/tokens.js';
@@ -9,13 +10,18 @@ import { useServices } from '../hooks/useStore.js';
 import { createNavigator, LINKS } from './navigator.js';
 import ProductionTabs from './ProductionTabs.js';
 import { OVERLAYS, routeNamed, STACK_ROUTES } from './routeTable.js';
+import ScreenFrame from './ScreenFrame.js';
 
 const Stack = createStackNavigator();
 
 const { ground, bar } = PALETTES.house;
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: ground, card: bar } };
-// Without the card's flex, a browser gives lists no height and they mount every row.
-const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // In a browser, lists would mount every row in a card with no flex, or on a detached screen.
+  cardStyle: { flex: 1 },
+  ...Platform.select({ web: { detachPreviousScreen: false } }),
+};
 const HOME = { name: PRODUCTION_ROUTES.home, component: ProductionTabs, inProduction: true };
 
 const DOCUMENT_TITLE = {
@@ -25,8 +31,12 @@ const DOCUMENT_TITLE = {
   },
 };
 
+const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
+
 const withinProduction = ({ route, children }) => (
-  <ProductionGate productionId={route.params.productionId}>{children}</ProductionGate>
+  <ScreenFrame>
+    <ProductionGate productionId={route.params.productionId}>{children}</ProductionGate>
+  </ScreenFrame>
 );
 
 /** One stack over the five tabs. */
@@ -53,7 +63,7 @@ export default function SignedInStack() {
               name={name}
               component={component}
               options={options}
-              layout={inProduction ? withinProduction : undefined}
+              layout={inProduction ? withinProduction : framed}
             />
           ))}
         </Stack.Navigator>

@@ -28,7 +28,7 @@ export default function SceneList({ page, onGo }) {
   return (
     <List
       data={pages}
-      initialScrollIndex={index < ROWS_IN_SIGHT ? undefined : index - 2}
+      openAt={index < ROWS_IN_SIGHT ? undefined : index}
       renderItem={({ item }) => (
         <Row
           title={item.scene}

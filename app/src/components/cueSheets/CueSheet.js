@@ -135,7 +135,7 @@ export default function CueSheet({
         ref={listRef}
         data={lines}
         keyExtractor={cardIdOf}
-        initialScrollIndex={query ? undefined : firstIndex}
+        openAt={query ? undefined : firstIndex}
         renderItem={renderItem}
         empty={whenEmpty}
         {...(isWide && { ItemSeparatorComponent: null })}

@@ -29,7 +29,7 @@ export default function BeatPicker({ runsheetId, nearBeatId, onPick, children, .
         key={query}
         data={steps}
         keyExtractor={(step) => step.beat.id}
-        initialScrollIndex={query ? undefined : outline.stepByBeatId.get(nearBeatId)?.index}
+        openAt={query ? undefined : outline.stepByBeatId.get(nearBeatId)?.index}
         renderItem={({ item, index }) => (
           <>
             <StepHeading step={item} previous={steps[index - 1]} />
