@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import Labelled from './Labelled.js';
@@ -6,6 +6,7 @@ import { useInputStyles } from './useInputStyles.js';
 
 /** A labelled text input. `onChange` gets the text, and Enter calls `onSubmit`. */
 export default function Field({
+  ref,
   label,
   hideLabel,
   hint,
@@ -21,6 +22,15 @@ export default function Field({
   const styles = useInputStyles();
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
+  const input = useRef(null);
+  const { autoFocus } = props;
+
+  useImperativeHandle(ref, () => input.current);
+  // In a browser, a menu that closes as a sheet opens takes the focus back from `autoFocus`.
+  useEffect(() => {
+    if (autoFocus) input.current.focus();
+  }, [autoFocus]);
+
   // React Native for Web submits a multiline field only if it also blurs.
   const submitting = onSubmit && {
     onSubmitEditing: () => onSubmit(),
@@ -36,6 +46,7 @@ export default function Field({
   return (
     <Labelled label={!hideLabel && label} hint={hint} error={error} style={style}>
       <TextInput
+        ref={input}
         aria-label={label}
         aria-invalid={Boolean(error)}
         keyboardAppearance="dark"

@@ -2,7 +2,7 @@ import { pick } from '@wingcall/rules/collections.js';
 import { excerpt } from '@wingcall/rules/notes/excerpt.js';
 import { CHOOSE_SOMEONE, notes, QUOTE_CHARS } from '@wingcall/rules/notes/resources.js';
 import Send from 'lucide-react-native/icons/send';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { z } from 'zod';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useDraftKey } from '../../hooks/useKept.js';
@@ -61,10 +61,6 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
       onSent?.(sent);
     },
   });
-
-  // In a browser, a menu that closes as this opens takes the focus back from `autoFocus`.
-  const { setFocus } = form;
-  useEffect(() => setFocus('text'), [setFocus]);
 
   /** A draft with no words would only tie the next note to this one's beat. */
   function handleClose() {

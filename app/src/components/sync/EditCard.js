@@ -1,6 +1,8 @@
 import { RESOURCES } from '@wingcall/rules/resources.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useActions, useFeedback, useServices } from '../../hooks/useStore.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
+import { useCopy } from '../../hooks/useCopy.js';
+import { useActions } from '../../hooks/useStore.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted } from '../../utils/wording.js';
 import { Button, Card, Stack, Text } from '../kit/index.js';
@@ -11,23 +13,17 @@ const VERBS = { create: 'New', update: 'Changed', delete: 'Deleted' };
 /** An edit in the outbox. A refused one keeps its text, to try again, copy or discard. */
 export default function EditCard({ entry }) {
   const { verb, kind, label, body, editedAt, refusal } = entry;
-  const { copyText } = useServices();
-  const { say, confirm } = useFeedback();
   const outbox = useActions('outbox');
   const values = useReadableValues(body, verb === 'create');
   const isMove = verb === 'update' && values.length === 0;
 
   const [sendAgain] = useAction(() => outbox.sendAgain(entry));
-  const [copy] = useAction(async () => {
-    await copyText(values.map(([, words]) => words).join('\n'));
-    say('Copied');
-  });
-  const [discard] = useAction(async () => {
-    if (
-      await confirm({ title: 'Discard this edit?', confirmLabel: 'Discard', isDestructive: true })
-    )
-      outbox.discard(entry);
-  });
+  const copy = useCopy();
+  const ask = useConfirmedAction();
+
+  const handleCopy = () => copy(values.map(([, words]) => words).join('\n'), 'Text');
+  const handleDiscard = () =>
+    ask({ title: 'Discard this edit?', confirmLabel: 'Discard' }, () => outbox.discard(entry));
 
   return (
     <Card edge={refusal ? 'danger' : 'warning'}>
@@ -41,9 +37,9 @@ export default function EditCard({ entry }) {
         <Stack row wrap>
           <Button compact title="Try again" onPress={sendAgain} />
           {values.length > 0 && (
-            <Button compact kind="secondary" title="Copy text" onPress={copy} />
+            <Button compact kind="secondary" title="Copy text" onPress={handleCopy} />
           )}
-          <Button compact kind="quiet" title="Discard" onPress={discard} />
+          <Button compact kind="quiet" title="Discard" onPress={handleDiscard} />
         </Stack>
       )}
     </Card>

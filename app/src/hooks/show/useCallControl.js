@@ -1,19 +1,15 @@
 import { memberName } from '../../utils/wording.js';
-import { useAction } from '../useAction.js';
+import { useConfirmedAction } from '../useConfirmedAction.js';
 import { useProductionApi, useRow, useViewer } from '../useProduction.js';
-import { useFeedback } from '../useStore.js';
 
 /** Taking the call, handing it over and ending the show. Each asks first. */
 export function useCallControl({ session, show }) {
   const api = useProductionApi();
-  const { confirm } = useFeedback();
   const { userId } = useViewer();
   const caller = useRow('members', show.callerId);
   const patch = (values) => api.patch(`/sessions/${session.id}`, values);
 
-  const [ask] = useAction(async (question, act) => {
-    if (await confirm(question)) await act();
-  });
+  const ask = useConfirmedAction();
 
   const stopsCalling = `${show.callerId === userId ? 'Your other device' : memberName(caller)} will stop moving the show.`;
   return {
@@ -37,7 +33,6 @@ export function useCallControl({ session, show }) {
           title: `End the ${session.kind}?`,
           message: 'The clock stops for everyone, and the timings are kept.',
           confirmLabel: 'End',
-          isDestructive: true,
         },
         endHere ?? (() => patch({ state: 'ended' }))
       ),

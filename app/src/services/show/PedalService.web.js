@@ -7,7 +7,8 @@ export const pedal = {
     function handleKey(event) {
       const action = KEYS[event.key];
       if (!action || event.ctrlKey || event.metaKey || event.altKey) return;
-      if (event.key === ' ' && event.target.closest?.('input, textarea, [role=dialog]')) return;
+      // With a sheet open, a space is typing, wherever the focus has strayed.
+      if (event.key === ' ' && document.querySelector('[role=dialog]')) return;
       // Otherwise Space would also press whichever button has the focus.
       event.preventDefault();
       event.stopPropagation();
