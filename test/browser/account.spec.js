@@ -7,6 +7,7 @@ import {
   expectAccessible,
   field,
   heading,
+  restart,
   sheet,
   test,
   words,
@@ -144,7 +145,7 @@ test('an owner hands over, asks for deletion by code, and cancels', async ({ ser
   await expect(words(page, 'Your data goes in 14 days')).toBeVisible();
   await expectAccessible(page);
   expect(await admin.get('/productions')).toMatchObject([{ ownerId: stageManager.userId }]);
-  await page.reload();
+  await restart(page);
   await button(page, 'Cancel deletion').click();
   await expect(button(page, 'Email me a code to confirm')).toBeEnabled();
   expect((await admin.get('/me')).deletionRequestedAt).toBeNull();

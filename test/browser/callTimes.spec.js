@@ -7,6 +7,7 @@ import {
   field,
   heading,
   installedOffline,
+  restart,
   sheet,
   test,
   words,
@@ -46,7 +47,7 @@ test('a call is set, read in New York at London time, confirmed offline, and mov
   await expectAccessible(phone);
   await installedOffline(phone);
   phone.link.cut();
-  await phone.reload();
+  await restart(phone);
   await button(phone, /Your next call/i).click();
   await expect(heading(phone, 'Half-hour call')).toBeVisible();
   await expectAccessible(phone);

@@ -8,6 +8,7 @@ import {
   expectAccessible,
   field,
   installedOffline,
+  restart,
   sheet,
   test,
   words,
@@ -132,7 +133,7 @@ test('offline messages outlast a restart and go once, in order, as edits catch u
   await expect(said(page, 'Sends when you are back online')).toHaveCount(3);
   await ask(admin, { type: 'edit-message', messageId: call.id, text: 'Call is 7' });
   await ask(admin, { type: 'delete-message', messageId: slip.id });
-  await page.reload();
+  await restart(page);
   await expect(said(page, 'Call is 6')).toBeVisible();
   await expect(field(page, 'Message')).toHaveValue('Half a thou');
 

@@ -8,6 +8,7 @@ import {
   expectAccessible,
   field,
   heading,
+  restart,
   sheet,
   test,
   words,
@@ -159,7 +160,7 @@ test('a workbook is imported after a broken file, corrected, then revised by pas
   await button(page, 'Runsheet options').click();
   await button(page, 'Import a cue sheet').click();
   await field(page, /paste rows/).fill('SQ\tText\n1\tHeavy rain\n1.5\tGutter\n2\tGale');
-  await page.reload();
+  await restart(page);
   await button(page, 'Read the pasted rows').click();
   await button(page, 'Compare with the runsheet').click();
   await expect(heading(page, 'Changed · 2')).toBeVisible();

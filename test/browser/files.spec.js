@@ -12,6 +12,7 @@ import {
   field,
   heading,
   installedOffline,
+  restart,
   sheet,
   test,
   words,
@@ -70,7 +71,7 @@ test('Acceptance 12, file visibility: cast cannot see a file restricted to crew'
     'Bar 1',
   ]);
 
-  await cast.reload();
+  await restart(cast);
   await expect(words(cast, /^1 file$/)).toBeVisible();
   await expect(words(cast, 'Electrics')).toHaveCount(0);
   await field(cast, 'Search files').fill('rig');
@@ -138,7 +139,7 @@ test('files are renamed, moved and deleted, and so are folders', async ({ server
   await button(page, 'Save').click();
   await expect.poll(stored).toEqual(['Scenery & 100%/Plans/Deck.txt', '/b.txt']);
 
-  await page.reload();
+  await restart(page);
   await expect(heading(page, 'Scenery & 100%')).toBeVisible();
   await button(page, 'Folder options').click();
   await button(page, 'Delete folder').click();

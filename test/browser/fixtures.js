@@ -82,18 +82,26 @@ export async function signInOnScreen(page, server, email) {
   await field(page, '6-digit code').fill(code);
 }
 
-function hasStoredProduction() {
+/** Runs in the page. IndexedDB answers it only after every write that was begun earlier. */
+function storedKeys() {
   const answer = (request) =>
     new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-  return answer(indexedDB.open('keyval-store'))
-    .then((store) => answer(store.transaction('keyval').objectStore('keyval').getAllKeys()))
-    .then((keys) => keys.some((key) => /replicas.*head$/.test(key)));
+  return answer(indexedDB.open('keyval-store')).then((store) =>
+    answer(store.transaction('keyval').objectStore('keyval').getAllKeys())
+  );
 }
 
 /** Resolves once the app and a production are stored, to open with no network. */
 export async function installedOffline(page) {
   await eventually(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller)));
-  await eventually(() => page.evaluate(hasStoredProduction));
+  await eventually(async () => /replicas\S*head/.test(await page.evaluate(storedKeys)));
+}
+
+/** Reloads once the app has saved what it is saving: a person is never quicker than that. */
+export async function restart(page) {
+  await page.evaluate(storedKeys);
+  await page.evaluate(storedKeys);
+  await page.reload();
 }
 
 export async function expectAccessible(page) {

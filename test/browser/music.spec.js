@@ -9,6 +9,7 @@ import {
   field,
   heading,
   installedOffline,
+  restart,
   sheet,
   test,
   words,
@@ -55,7 +56,7 @@ test('Acceptance 9, offline track: a downloaded track plays after a restart with
 
   page.link.cut();
   await page.context().setOffline(true);
-  await page.reload();
+  await restart(page);
   await button(page, 'Play').click();
   await expect.poll(() => secondsOn(page)).toBeGreaterThan(0.4);
   await drag(page, 'Position', 0.8);
@@ -112,7 +113,7 @@ test('a download that fails part way is not counted, and goes on from there afte
   });
   await toggle(page, 'Download for offline').click();
   await expect(button(page, 'Retry')).toBeVisible();
-  await page.reload();
+  await restart(page);
   await expect(toggle(page, 'Download for offline')).toContainText('Downloading · 1 MB of 1.4 MB');
 
   isFailing = false;
@@ -148,7 +149,7 @@ test('the player keeps its place across tracks, turns at B, remembers it, and pl
   expect(await secondsOn(page)).toBeGreaterThan(8);
   await expectAccessible(page);
 
-  await page.reload();
+  await restart(page);
   await expect(toggle(page, 'A–B')).not.toBeChecked();
   await button(page, /^Vocal only · Alto 2/).click();
   expect(await secondsOn(page, 'Point B')).toBe(pointB);

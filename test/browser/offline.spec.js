@@ -6,6 +6,7 @@ import {
   field,
   heading,
   installedOffline,
+  restart,
   sheet,
   test,
   words,
@@ -36,7 +37,7 @@ test('offline edits wait across a restart; the loser is told, and nothing typed 
   await expect(button(page, 'Retry')).toBeVisible();
   await rename(page, 'Storm', 'Tempest');
   await expect(words(page, '2 edits waiting')).toBeVisible();
-  await page.reload();
+  await restart(page);
   await button(page, 'Offline · 2 edits waiting').click();
   await expect(words(page, 'Title: First light')).toBeVisible();
 

@@ -9,6 +9,7 @@ import {
   field,
   heading,
   installedOffline,
+  restart,
   sheet,
   test,
   words,
@@ -125,7 +126,7 @@ test('a caller with no network calls five beats, restarts, calls two more, and a
     if (title !== 'Wreck') continue;
     await expect(words(caller, '5 calls kept to send')).toBeVisible();
     await expect(words(follower, 'The caller is offline')).toBeVisible();
-    await caller.reload();
+    await restart(caller);
     await expect(heading(caller, 'Wreck')).toBeVisible();
   }
   server.clock.advance(5_000);
@@ -273,7 +274,7 @@ test('the screen stays lit after switching away, and Wi-Fi with no internet is e
     window.wakeLocks = 0;
     navigator.wakeLock.request = async () => ({ count: (window.wakeLocks += 1) });
   });
-  await caller.reload();
+  await restart(caller);
   await start();
   await callOn(caller, 'Preset');
   await expect

@@ -7,6 +7,7 @@ import {
   expectAccessible,
   field,
   heading,
+  restart,
   sheet,
   test,
   words,
@@ -135,7 +136,7 @@ test('a draft saves itself through a reload, beside a colleague’s section', as
   await expect(words(page, 'Glow tape')).not.toHaveCount(0);
   await page.keyboard.type(' flickers');
   await expect(words(page, 'Draft · Saved')).toBeVisible();
-  await page.reload();
+  await restart(page);
 
   await expect(button(page, /Lighting.*Porthole flickers/)).toBeVisible();
   await expect

@@ -6,6 +6,7 @@ import {
   expectAccessible,
   field,
   heading,
+  restart,
   sheet,
   test,
   words,
@@ -49,7 +50,7 @@ test('Acceptance 5, beat reordering: beat 3 dragged to the top is there after a 
   await page.mouse.up();
 
   await expect.poll(() => titlesOnScreen(page)).toEqual(['Three', 'One', 'Two']);
-  await page.reload();
+  await restart(page);
   await expect.poll(() => titlesOnScreen(page)).toEqual(['Three', 'One', 'Two']);
   await expect.poll(stored).toEqual(['Three', 'One', 'Two']);
 });

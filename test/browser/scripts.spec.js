@@ -8,6 +8,7 @@ import {
   expectAccessible,
   field,
   heading,
+  restart,
   sheet,
   test,
   words,
@@ -57,7 +58,7 @@ test('a pasted script is split, merged, renamed and dropped before it is importe
   await expect(button(page, 'Drop The quay')).toBeVisible();
   expect(await titles()).toEqual([]);
 
-  await page.reload();
+  await restart(page);
   await button(page, 'Import 3 scenes').click();
   await expect(words(page, 'Will you row me over?')).toBeVisible();
   await expect.poll(titles).toEqual(['Scene 1', 'The quay', 'Scene 2']);

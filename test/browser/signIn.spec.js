@@ -6,6 +6,7 @@ import {
   field,
   heading,
   requestCode,
+  restart,
   sheet,
   signInOnScreen,
   test,
@@ -43,7 +44,7 @@ test('Acceptance 2, code lockout: five wrong codes show a lockout for 15 minutes
 
   await expect(heading(page, 'Too many wrong codes')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText(/^(15:00|14:\d\d)$/);
-  await page.reload();
+  await restart(page);
   await expect(heading(page, 'Too many wrong codes')).toBeVisible();
 });
 
@@ -61,7 +62,7 @@ test('a newcomer gives their name, creates a production, and signs out', async (
   await page.getByRole('radio', { name: 'Musical' }).click();
   await expectAccessible(page);
 
-  await page.reload();
+  await restart(page);
   await expect(field(page, 'Production name')).toHaveValue('Night Ferry');
   await field(page, 'Production name').press('Enter');
   await expect(heading(page, 'No runsheet yet')).toBeVisible();
@@ -70,7 +71,7 @@ test('a newcomer gives their name, creates a production, and signs out', async (
   await button(page, 'Sign out').click();
   await button(sheet(page), 'Sign out').click();
   await expect(field(page, 'Email address')).toBeVisible();
-  await page.reload();
+  await restart(page);
   await expect(field(page, 'Email address')).toBeVisible();
 });
 
