@@ -31,7 +31,7 @@ export function createPhotoService({ database, sync, clock }, { blocks }) {
 
     async grants(viewer, file) {
       const message = await Message.findOne({ where: { fileId: file.id }, raw: true });
-      if (!message) return false;
+      if (!message) return file.uploadedBy === viewer.userId;
       if (isAdmin(viewer) && (await ContentReport.count({ where: { messageId: message.id } })))
         return true;
       return (
