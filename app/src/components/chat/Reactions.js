@@ -6,9 +6,6 @@ import { createStyles } from '../../contexts/PaletteContext.js';
 import { useReactions } from '../../hooks/chat/useReactions.js';
 import { Icon, Text, Touch } from '../kit/index.js';
 
-const PILL = 28;
-const REACH = { top: (SIZE.target - PILL) / 2, bottom: (SIZE.target - PILL) / 2 };
-
 /** The reactions under a message. A tap adds or takes back one's own, and holding shows who gave them. */
 export default function Reactions({ message, canReact, onOpen, style }) {
   const styles = useStyles();
@@ -23,15 +20,16 @@ export default function Reactions({ message, canReact, onOpen, style }) {
           role="checkbox"
           label={`${REACTION_NAMES[reaction]}, ${given.length}`}
           aria-checked={isOwn(reaction)}
-          hitSlop={REACH}
           onPress={canReact ? () => toggle(reaction) : handleShowNames}
           onLongPress={handleShowNames}
-          style={[styles.pill, isOwn(reaction) && styles.own]}
+          style={styles.target}
         >
-          <Icon {...REACTION_LOOKS[reaction]} size={15} />
-          <Text variant="caption" bold tone="soft">
-            {given.length}
-          </Text>
+          <View style={[styles.pill, isOwn(reaction) && styles.own]}>
+            <Icon {...REACTION_LOOKS[reaction]} size={15} />
+            <Text variant="caption" bold tone="soft">
+              {given.length}
+            </Text>
+          </View>
         </Touch>
       ))}
     </View>
@@ -39,9 +37,10 @@ export default function Reactions({ message, canReact, onOpen, style }) {
 }
 
 const useStyles = createStyles((palette) => ({
-  pills: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.xs, paddingVertical: SPACE.xs },
+  pills: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACE.xs },
+  target: { minHeight: SIZE.target, paddingTop: SPACE.xs },
   pill: {
-    minHeight: PILL,
+    minHeight: 32,
     minWidth: SIZE.target,
     flexDirection: 'row',
     alignItems: 'center',
