@@ -88,6 +88,9 @@ export const reportSections = defineResource({
   canSee: isReader,
 });
 
+/** A caller's mark was written in haste for editors only, and may well name an injury. */
+export const startsConfidential = (type) => type === 'injury' || type === 'mark';
+
 export const incidents = defineResource({
   ...partOfReport,
   kind: 'incidents',
@@ -102,7 +105,7 @@ export const incidents = defineResource({
   },
   // Words written in confidence must never merge with someone else's choice to show the incident.
   groups: [['text', 'type', 'isConfidential']],
-  initial: ({ type }) => ({ type: 'other', time: '', isConfidential: type === 'injury' }),
+  initial: ({ type }) => ({ type: 'other', time: '', isConfidential: startsConfidential(type) }),
   audience: ['readerIds', 'isConfidential'],
   canSee: (viewer, incident) =>
     incident.isConfidential ? isEditor(viewer) : isReader(viewer, incident),

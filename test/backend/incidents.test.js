@@ -100,3 +100,13 @@ test('an editor can choose to show an injury', async () => {
   await company.deputy.patch(injury.path, { isConfidential: false }, madeOffline(server, injury));
   assert.equal(await isShownToSound(injury), true);
 });
+
+test('a caller’s mark is confidential until it is let out, and its first wording stays so', async () => {
+  const { at, stageManager, sound } = company;
+  const mark = await publishedIncident({ type: 'mark', text: 'Nell fainted' });
+  assert.equal(await isShownToSound(mark), false);
+
+  await stageManager.patch(mark.path, { text: 'A short pause', isConfidential: false });
+  assert.equal(await isShownToSound(mark), true);
+  assert.doesNotMatch(JSON.stringify(await sound.get(`${at}/history`)), /fainted/);
+});

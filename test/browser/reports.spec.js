@@ -101,6 +101,13 @@ test('an ended run fills in a report, whose points go on as notes once', async (
   for (const line of [/^First half/, /^Hold at The quay: Revolve/, /^Ices/, /The quay: Horn late/])
     await expect(button(page, line)).toBeVisible();
 
+  await button(page, 'Publish…').click();
+  const mark = page.getByRole('switch', { name: 'The quay: Horn late' });
+  await expect(mark).not.toBeChecked();
+  await mark.click();
+  await expect(mark).toBeChecked();
+  await button(page, 'Close').click();
+
   await button(page, 'Sound').click();
   await field(page, 'Sound').fill('- **SQ 6** late\n- Gulls');
   await button(page, 'Done').click();

@@ -1,5 +1,5 @@
 import { pick } from '@wingcall/rules/collections.js';
-import { incidents } from '@wingcall/rules/reports/resources.js';
+import { incidents, startsConfidential } from '@wingcall/rules/reports/resources.js';
 import { INCIDENT_TYPE_NAMES } from '@wingcall/rules/reports/templates.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useEditor } from '../../hooks/useProduction.js';
@@ -29,7 +29,7 @@ export default function IncidentSheet({ reportId, incident, onClose }) {
 
   function handleType(type) {
     form.setValue('type', type);
-    if (incidents.initial({ type }).isConfidential) form.setValue('isConfidential', true);
+    if (startsConfidential(type)) form.setValue('isConfidential', true);
   }
 
   return (

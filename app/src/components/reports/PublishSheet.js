@@ -11,10 +11,12 @@ import { usePublish } from '../../hooks/reports/usePublish.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDraft } from '../../hooks/useKept.js';
 import { useDepartments, useRows, useRowsWhere } from '../../hooks/useProduction.js';
-import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
-import { countOf, memberName, NEEDS_CONNECTION } from '../../utils/wording.js';
-import { Banner, Button, HeroCard, Labelled, Sheet, Text } from '../kit/index.js';
+import { useFeedback } from '../../hooks/useStore.js';
+import { countOf, memberName } from '../../utils/wording.js';
+import { Banner, HeroCard, Sheet, Text } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
+import OnlineButton from '../shell/OnlineButton.js';
+import MarkChoices from './MarkChoices.js';
 
 /** Shows exactly who will get a report, starting from last time's choice, then sends it. */
 export default function PublishSheet({ report, onPublished, onClose }) {
@@ -23,7 +25,6 @@ export default function PublishSheet({ report, onPublished, onClose }) {
   const reports = useRows('reports');
   const incidents = useRowsWhere('incidents', 'reportId', report.id);
   const publish = usePublish();
-  const isOffline = useIsOffline();
   const { say } = useFeedback();
   const [chosen, setChosen] = useDraft(`report-recipients:${report.id}`);
 
@@ -50,15 +51,13 @@ export default function PublishSheet({ report, onPublished, onClose }) {
       subtitle={reportTitle(report)}
       onClose={onClose}
       footer={
-        <Labelled hint={isOffline && NEEDS_CONNECTION}>
-          <Button
-            icon={Send}
-            title={readers.length > 0 ? `Publish to ${people}` : 'Choose who gets it'}
-            disabled={isOffline || readers.length === 0}
-            isBusy={isBusy}
-            onPress={handlePublish}
-          />
-        </Labelled>
+        <OnlineButton
+          icon={Send}
+          title={readers.length > 0 ? `Publish to ${people}` : 'Choose who gets it'}
+          disabled={readers.length === 0}
+          isBusy={isBusy}
+          onPress={handlePublish}
+        />
       }
     >
       <RecipientPicker
@@ -77,6 +76,7 @@ export default function PublishSheet({ report, onPublished, onClose }) {
           </Text>
         </HeroCard>
       )}
+      <MarkChoices incidents={incidents} />
       {withheld > 0 && (
         <Banner
           icon={Lock}

@@ -1,6 +1,6 @@
 import { pick, sameValue } from '@wingcall/rules/collections.js';
 import { Refusal } from '@wingcall/rules/errors.js';
-import { PART_KINDS } from '@wingcall/rules/reports/resources.js';
+import { PART_KINDS, startsConfidential } from '@wingcall/rules/reports/resources.js';
 import { nextTitle } from '@wingcall/rules/reports/templates.js';
 import { dateInZone } from '@wingcall/rules/zones.js';
 import { checkDepartments, checkPeople } from '../members/checkRecipients.js';
@@ -48,8 +48,8 @@ async function wasHiddenMeanwhile({ tables }, { viewer, edit, transaction }, { i
 /** When two edits cross, the incident is confidential if either says so, whichever was later. */
 export const prepareIncident = (sync) => async (change, edit) => {
   const { row } = edit;
-  const becomesInjury = edit.values.type === 'injury' && row?.type !== 'injury';
-  const values = becomesInjury ? { isConfidential: true, ...edit.values } : edit.values;
+  const turnsSensitive = startsConfidential(edit.values.type) && edit.values.type !== row?.type;
+  const values = turnsSensitive ? { isConfidential: true, ...edit.values } : edit.values;
   if (!row || (values.isConfidential ?? row.isConfidential) === row.isConfidential) return values;
   if (row.isConfidential)
     return { ...values, isConfidential: await wasHiddenMeanwhile(sync, change, row) };
