@@ -15,6 +15,29 @@ const FONTS = {
 };
 const MARGINS = { top: 40, left: 40, right: 40, bottom: 52 };
 
+const withBreaks = (line) => line.match(/.{1,200} |.{1,50}/gu).join('\u200b');
+
+// The fonts have no tab. And pdfkit's time and memory grow with the square of a stretch that it
+// cannot break, which may even have spaces in it ("! ! !"), so long lines get invisible breaks.
+const printable = (text) =>
+  String(text ?? '')
+    .replaceAll('\t', '  ')
+    .replace(/^.{201,}/gm, withBreaks);
+
+class PrintableDocument extends PDFDocument {
+  text(text, ...rest) {
+    return super.text(printable(text), ...rest);
+  }
+
+  widthOfString(text, options) {
+    return super.widthOfString(printable(text), options);
+  }
+
+  heightOfString(text, options) {
+    return super.heightOfString(printable(text), options);
+  }
+}
+
 function drawFooters(doc, footer) {
   const { count } = doc.bufferedPageRange();
   for (let index = 0; index < count; index += 1) {
@@ -36,7 +59,7 @@ function drawFooters(doc, footer) {
  * `footer` and its number. `paper` is A4 or Letter. Call it from a module that `runIsolated` runs.
  */
 export function renderPdf({ title, footer, paper = 'A4', layout = 'portrait' }, draw) {
-  const doc = new PDFDocument({
+  const doc = new PrintableDocument({
     size: paper.toUpperCase(),
     layout,
     margins: MARGINS,
