@@ -98,8 +98,8 @@ export function createFileService({ database, sync, identity, fileStore }) {
       const [file] = await sync.tables.files.select({ id });
       if (!file) throw new Refusal('not_found');
       const viewer = await identity.viewerOf(actor, file.productionId);
-      if (canSeeFile(viewer, file)) return file;
-      if (file.purpose === 'chat' && (await isGranted(viewer, file))) return file;
+      const mayHave = file.purpose === 'chat' ? isGranted : canSeeFile;
+      if (await mayHave(viewer, file)) return file;
       throw new Refusal('not_found');
     },
 
