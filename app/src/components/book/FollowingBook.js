@@ -37,6 +37,7 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
     pages.indexOf(page)
   );
   const first = Math.min(...ends);
+  const isNextUnmarked = nextStep && !places[nextStep.index];
 
   return (
     <CallContext value={call}>
@@ -47,8 +48,9 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
           last={Math.max(first + 1, ...ends)}
           place={place}
           coming={coming}
+          canSkip={!isNextUnmarked}
         />
-        {nextStep && !places[nextStep.index] && <UnmarkedNext />}
+        {isNextUnmarked && <UnmarkedNext />}
       </Stack>
     </CallContext>
   );

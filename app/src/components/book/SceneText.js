@@ -1,9 +1,14 @@
 import { overlaps } from '@wingcall/rules/book/runs.js';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useCallback, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
-import { useMarginRunsheet, useMarkFilter, useTextSize } from '../../hooks/book/useBookSettings.js';
+import {
+  useMarginRunsheet,
+  useMarginWidth,
+  useMarkFilter,
+  useTextSize,
+} from '../../hooks/book/useBookSettings.js';
 import { useSceneRows } from '../../hooks/book/useSceneRows.js';
 import { useWordPointer } from '../../hooks/book/useWordPointer';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -30,7 +35,7 @@ export default function SceneText({
   const navigator = useNavigator();
   const { canEdit } = useAbilities();
   const { isWide } = useLayout();
-  const marginWidth = MARGIN_WIDTHS[isWide ? 'wide' : 'phone'] * useWindowDimensions().fontScale;
+  const marginWidth = useMarginWidth(MARGIN_WIDTHS[isWide ? 'wide' : 'phone']);
   const [runsheetId] = useMarginRunsheet();
   const [filter] = useMarkFilter();
   const [textSize] = useTextSize();
@@ -75,7 +80,6 @@ export default function SceneText({
           <ScriptBlock
             row={item}
             highlight={highlight && overlaps(highlight, item.block) ? highlight : null}
-
             textSize={textSize}
             marginWidth={marginWidth}
             presses={presses}

@@ -1,4 +1,5 @@
 import { NO_FILTER } from '@wingcall/rules/book/marks.js';
+import { useWindowDimensions } from 'react-native';
 import { TYPE } from '../../constants/tokens.js';
 import { NO_ROWS } from '../../utils/tableViews.js';
 import { useDraft, usePreference } from '../useKept.js';
@@ -7,9 +8,16 @@ import { useRows } from '../useProduction.js';
 
 export const TEXT_SIZES = [15, 17, 20, 24, 28];
 const WIDE_TEXT_SIZE = 20;
+const WIDEST_MARGIN = 0.4;
 
 export const useTextSize = () =>
   usePreference('book:textSize', useLayout().isWide ? WIDE_TEXT_SIZE : TYPE.script.fontSize);
+
+/** The margin grows with the phone's text size, but leaves most of the screen to the script. */
+export function useMarginWidth(usual) {
+  const { width, fontScale } = useWindowDimensions();
+  return Math.min(usual * fontScale, width * WIDEST_MARGIN);
+}
 
 export const useMarkFilter = () => useDraft('book:filter', NO_FILTER);
 export const useMyCharacters = () => useDraft('book:characters', NO_ROWS);

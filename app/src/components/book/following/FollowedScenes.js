@@ -1,8 +1,8 @@
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import { memo, useCallback, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
-import { useTextSize } from '../../../hooks/book/useBookSettings.js';
+import { useMarginWidth, useTextSize } from '../../../hooks/book/useBookSettings.js';
 import { useSceneRows } from '../../../hooks/book/useSceneRows.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useRows } from '../../../hooks/useProduction.js';
@@ -32,13 +32,13 @@ const renderMarks = (marks) =>
   );
 
 /** The pages from `first` to `last` as one run of text, open at `place`, with `coming` in reach. */
-export default memo(function FollowedScenes({ runsheetId, first, last, place, coming }) {
+export default memo(function FollowedScenes({ runsheetId, first, last, place, coming, canSkip }) {
   const allPages = useRows('pages');
   const pages = useMemo(() => allPages.slice(first, last + 1), [allPages, first, last]);
   const rows = useSceneRows(pages, runsheetId);
   const { isWide, isShort } = useLayout();
   const [textSize] = useTextSize();
-  const marginWidth = MARGIN_WIDTH * useWindowDimensions().fontScale;
+  const marginWidth = useMarginWidth(MARGIN_WIDTH);
   const [skippedFrom, setSkippedFrom] = useState(null);
   const [inSight, setInSight] = useState([]);
 
@@ -91,7 +91,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
         onViewableItemsChanged={({ viewableItems }) => setInSight(viewableItems)}
         renderItem={renderRow}
       />
-      {isOutOfSight && (
+      {canSkip && isOutOfSight && (
         <Button
           compact
           icon={ArrowDown}
@@ -108,5 +108,6 @@ const styles = StyleSheet.create({
   jotting: { alignItems: 'flex-start', marginBottom: SPACE.sm },
   label: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   scene: { paddingTop: SPACE.xl },
-  skip: { position: 'absolute', right: SPACE.md, bottom: SPACE.gap },
+  // Away from the margin, where a second tap could call the cue that the first brought into sight.
+  skip: { position: 'absolute', left: SPACE.md, bottom: SPACE.lg, maxWidth: '50%' },
 });
