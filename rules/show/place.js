@@ -29,6 +29,12 @@ export function placeOf({ steps, stepByBeatId }, vacated, beatId) {
   return { isDeleted: beatId !== null, index, previous, next: steps[index + 1] };
 }
 
+/** The steps of those beats that exist, once each and in show order. */
+export const stepsOf = ({ stepByBeatId }, beatIds) =>
+  [...new Set(beatIds)]
+    .flatMap((id) => stepByBeatId.get(id) ?? [])
+    .sort((a, b) => a.index - b.index);
+
 /** The next beat, and those that follow too closely for a standby of their own. */
 export function closeRun({ steps }, first) {
   const run = [first];
@@ -62,30 +68,4 @@ export function cuesToRestore({ steps }, { index }) {
     if (card.type !== 'blocking') latest.set(card.department, card);
   }
   return [...latest.values()];
-}
-
-/**
- * The standby that concerns these departments (all, if none are given), as `{ status, steps }`:
- * `standing`, or how it ended: `go`, `passed` or `cancelled`.
- *
- * @param {Map} remembered Steps as they were last seen, for beats that have since been deleted.
- */
-export function standbyFor({ outline, vacated, standby, lapsed, remembered }, departments) {
-  const exists = (beatId) => outline.stepByBeatId.has(beatId);
-  const concerns = (step) => step && (!departments || calledCards(step, departments).length > 0);
-  const stepsOf = (beatIds, source) => beatIds.map((beatId) => source.get(beatId)).filter(concerns);
-
-  const standing = stepsOf(standby?.beatIds ?? [], outline.stepByBeatId);
-  if (standing.length > 0) return { status: 'standing', steps: standing };
-  const withdrawn = stepsOf(standby?.beatIds ?? [], remembered);
-  if (withdrawn.length > 0) return { status: 'cancelled', steps: withdrawn };
-
-  for (const { beatId, wentGo, placeId } of lapsed) {
-    const steps = stepsOf([beatId], exists(beatId) ? outline.stepByBeatId : remembered);
-    if (steps.length === 0) continue;
-    if (wentGo) return { status: 'go', steps };
-    const wasReached = exists(beatId) && placeOf(outline, vacated, placeId).index >= steps[0].index;
-    return { status: wasReached ? 'passed' : 'cancelled', steps };
-  }
-  return null;
 }

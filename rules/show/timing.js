@@ -2,9 +2,13 @@ import { MINUTE_MS } from '../time.js';
 
 export const SHOW_TIMING = {
   doubleTapMs: 250,
+  /** Next is dead for this long when the desk appears, under a thumb that meant something else. */
+  armingMs: 400,
   /** An older Next is shown as the place, never as a GO. */
   goFreshMs: 2_000,
   goShownMs: 3_000,
+  /** The least time in which a GO can be read. */
+  goGlimpseMs: 1_000,
   standbyOutcomeMs: 5_000,
   callerAwayMs: 3_400,
   linkLostMs: 30_000,

@@ -185,7 +185,11 @@ test('a pedal gives one GO a press, and none while typing or on the last beat', 
   await field(caller, 'What happened').pressSequentially('Late on the tabs');
   await caller.keyboard.press('Enter');
   await expect(heading(caller, 'Preset')).toBeVisible();
-  await callOn(caller, 'Overture', () => caller.keyboard.press('PageDown'));
+  await button(caller, 'Show options').click();
+  await callOn(caller, 'Overture', () => caller.keyboard.press('Space'));
+  await button(caller, 'Close').click();
+  await callOn(caller, 'Storm', () => caller.keyboard.press('PageDown'));
+  await callOn(caller, 'Overture', () => caller.keyboard.press('PageUp'));
   await callOn(caller, 'Preset', () => caller.keyboard.press('PageUp'));
 
   await button(caller, 'Hold').click();

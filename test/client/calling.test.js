@@ -49,6 +49,8 @@ describe('calling a show', () => {
   const delivered = (device, id = session.id) =>
     eventually(() => device.run(id).unsent.length === 0);
 
+  const gosShown = () => follower.run(session.id).heard.gos.filter(({ isOver }) => !isOver);
+
   let thumbMs = 0;
   function tap(afterMs, kind = 'next') {
     thumbMs += afterMs;
@@ -65,6 +67,34 @@ describe('calling a show', () => {
     await eventually(() => placeOn(follower) === 5);
   });
 
+  it('does not let a bounce on Standby cancel it, or one on Hold resume', () => {
+    const stopwatch = mock.method(performance, 'now', () => 0);
+    for (const call of [
+      { type: 'standby', beatIds: [beats[0].id] },
+      { type: 'standby', beatIds: [] },
+      { type: 'hold', reason: '' },
+      { type: 'resume' },
+    ])
+      caller.state('runs').call(session.id, call);
+    stopwatch.mock.restore();
+    const { standby, state } = caller.run(session.id).show;
+    assert.deepEqual([standby.beatIds, state], [[beats[0].id], 'paused']);
+  });
+
+  it('tells followers that the caller is away while a batch is stuck beside a live socket', async () => {
+    const stuck = mock.method(caller.services.api, 'post', () => Promise.reject(new Error('Lost')));
+    caller.link.cut();
+    move('jump', 5);
+    await eventually(() => caller.run(session.id).isStalled);
+    await caller.reconnect();
+    await assert.rejects(caller.services.socket.request({ type: 'sync' }), { code: 'not_joined' });
+    await eventually(() => !follower.state('seat').callerHere);
+
+    stuck.mock.restore();
+    await eventually(() => follower.state('seat').callerHere);
+    assert.equal(placeOn(follower), 5);
+  });
+
   it('raises the revision for Back and for a jump, with no GO', async () => {
     for (const gap of [400, 400]) tap(gap);
     for (const [act, index, revision] of [
@@ -73,7 +103,7 @@ describe('calling a show', () => {
     ]) {
       act();
       await eventually(() => follower.run(session.id).show.revision === revision);
-      assert.deepEqual([placeOn(follower), follower.run(session.id).heard.go], [index, null]);
+      assert.deepEqual([placeOn(follower), gosShown()], [index, []]);
     }
   });
 
@@ -85,7 +115,7 @@ describe('calling a show', () => {
     follower.services.socket.on('beat', (frame) => heard.push(frame.currentBeatId));
     await follower.reconnect();
     await eventually(() => placeOn(follower) === 11);
-    assert.deepEqual([heard, follower.run(session.id).heard.go], [[beats[11].id], null]);
+    assert.deepEqual([heard, gosShown()], [[beats[11].id], []]);
   });
 
   it('moves the caller at once through 1,000 cues on a link with 3 s of delay', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { applyEvent, beatFrame, newShow } from '@wingcall/rules/show/showState.js';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -19,6 +19,7 @@ const beats = ['Preset', 'Storm'].map((title, order) =>
 );
 const cards = [
   row('cards', { beatId: beats[0].id, type: 'sound', cueNumber: '19A', text: 'Thunder' }),
+  row('cards', { beatId: beats[1].id, type: 'sound', cueNumber: '20' }),
 ];
 const session = row('sessions', {
   runsheetId: runsheet.id,
@@ -32,6 +33,7 @@ test('a stage manager calls and ends a show with no network, on a screen that st
   await renderApp({ path: `show/${runsheet.id}`, rows });
   await press(/^Start performance/);
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
+  await waitFor(() => expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled());
   await press('Next');
   expect(screen.getByRole('heading', { name: 'Preset' })).toBeOnTheScreen();
 
@@ -44,14 +46,14 @@ test('a stage manager calls and ends a show with no network, on a screen that st
   expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.calls[0][0]);
 });
 
-test('a follower is stood by, feels the GO, and is told when the link goes', async () => {
+test('a follower is stood by, feels the GO once, and is told when the link goes', async () => {
   const { services } = await renderApp({
     path: `live/${session.id}`,
     role: 'crew',
     departments: ['sound'],
     rows: { ...rows, sessions: [session] },
   });
-  const moment = Date.now();
+  let moment = Date.now();
   services.clock.now = () => moment;
   let show = newShow({ userId: 'someone', deviceId: 'theirs' });
   async function hear(event) {
@@ -66,6 +68,12 @@ test('a follower is stood by, feels the GO, and is told when the link goes', asy
   Haptics.impactAsync.mockClear();
   await hear({ type: 'next', kind: 'next', beatId: beats[0].id });
   expect(screen.getByText('GO SQ 19A')).toBeOnTheScreen();
+
+  moment += 1_500;
+  await hear({ type: 'standby', beatIds: [beats[1].id] });
+  await hear({ type: 'standby', beatIds: [] });
+  expect(screen.getByText('Cancelled · SQ 20')).toBeOnTheScreen();
+  expect(screen.queryByText(/^GO /)).toBeNull();
   expect(Haptics.impactAsync.mock.calls).toEqual([['heavy']]);
 
   await settle(() => services.socket.emit('link', 'stale'));

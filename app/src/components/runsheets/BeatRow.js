@@ -1,16 +1,18 @@
+import { shownCards } from '@wingcall/rules/show/place.js';
 import { formatDuration } from '@wingcall/rules/time.js';
 import Coffee from 'lucide-react-native/icons/coffee';
-import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { useIsLiveBeat } from '../../hooks/show/useLivePlace.js';
 import { Card, Chip, Stack, Text, Touch } from '../kit/index.js';
+import LivePlaceChip from '../show/LivePlaceChip.js';
 import CueChip from './CueChip.js';
 
 /** A step of the outline in a list: its number, title, length and cues, with `trailing` at its end. */
-export default function BeatRow({ step: { beat, cards, index }, isSelected, onPress, trailing }) {
+export default function BeatRow({ step, isSelected, onPress, trailing }) {
+  const { beat, index } = step;
   const isLive = useIsLiveBeat(beat);
-  const called = cards.filter((card) => !card.isCut);
+  const called = shownCards(step);
   return (
     <Card tint={(isLive && 'live') || (isSelected && 'accent')} style={styles.card}>
       <Touch onPress={onPress} style={[styles.main, !trailing && styles.alone]}>
@@ -30,7 +32,7 @@ export default function BeatRow({ step: { beat, cards, index }, isSelected, onPr
           </Stack>
           {(called.length > 0 || isLive || beat.isInterval) && (
             <Stack row wrap gap="xs">
-              {isLive && <Chip icon={Radio} tone="live" title="Now" />}
+              {isLive && <LivePlaceChip beatId={beat.id} />}
               {beat.isInterval && <Chip icon={Coffee} title="Interval" />}
               {called.map((card, place) => (
                 <CueChip key={place} card={card} />

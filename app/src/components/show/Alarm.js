@@ -1,20 +1,25 @@
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../constants/tokens.js';
-import { usePalette } from '../../contexts/PaletteContext.js';
+import { useSignalColours } from '../../hooks/show/useSignalColours.js';
 import { Icon, Stack, Text } from '../kit/index.js';
 
-/** A solid block of colour, for what must be seen from the corner of an eye. */
-export default function Alarm({ icon, tone = 'warning', variant = 'heading', title, children }) {
-  const backgroundColor = usePalette()[tone];
+/** A block of colour, for what must be seen from the corner of an eye. */
+export default function Alarm({ icon, isGo, title, children }) {
+  const { face, tone } = useSignalColours(isGo ? 'go' : 'warning');
   return (
-    <Stack row gap="gap" style={[styles.alarm, { backgroundColor }]}>
-      <Icon icon={icon} tone="onBright" size={26} />
+    <Stack row gap="gap" style={[styles.alarm, face]}>
+      <Icon icon={icon} tone={tone} size={26} />
       <Stack grow gap="none">
-        <Text role="alert" variant={variant} tone="onBright">
+        <Text
+          role="alert"
+          variant={isGo ? 'display' : 'heading'}
+          tone={tone}
+          maxFontSizeMultiplier={1.4}
+        >
           {title}
         </Text>
         {children && (
-          <Text variant="small" tone="onBright">
+          <Text variant="small" tone={tone} maxFontSizeMultiplier={1.4}>
             {children}
           </Text>
         )}
@@ -27,7 +32,7 @@ const styles = StyleSheet.create({
   alarm: {
     minHeight: 64,
     paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.lg,
   },
 });

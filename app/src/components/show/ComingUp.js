@@ -10,7 +10,7 @@ const BEATS_SHOWN = 8;
 export default function ComingUp({ live: { outline, place }, onPressBeat }) {
   const steps = outline.steps.slice(place.index + 2, place.index + 2 + BEATS_SHOWN);
   return (
-    <Pane grow>
+    <Pane kind="main" topic={place.index}>
       <SectionLabel title={steps.length > 0 ? 'After the next beat' : 'Nothing further'} />
       {steps.map((step) => (
         <Card key={step.beat.id} onPress={onPressBeat && (() => onPressBeat(step.beat))}>

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { useCompanyCall } from '../../hooks/show/useCompanyCall.js';
 import { useServices, useStore } from '../../hooks/useStore.js';
 import { dotted } from '../../utils/wording.js';
-import { Banner } from '../kit/index.js';
+import DeskNotice from './DeskNotice.js';
 
 /** The stage manager's latest call to the company, until it is acknowledged or grows old. */
 export default function CompanyCallNotice({ style }) {
@@ -20,12 +20,9 @@ export default function CompanyCallNotice({ style }) {
   }, [haptics, callId]);
 
   if (!call) return null;
-  const message = dotted(
-    production.name,
-    `called at ${timeInZone(call.createdAt, production.timeZone)}`
-  );
+  const message = dotted(timeInZone(call.createdAt, production.timeZone), production.name);
   return (
-    <Banner
+    <DeskNotice
       icon={Megaphone}
       tone="title"
       title={call.text}

@@ -1,7 +1,9 @@
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { use } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { OverlayContext } from '../../contexts/OverlayContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useDeskWidth } from '../../hooks/show/useDeskWidth.js';
 import { usePreference } from '../../hooks/useKept.js';
@@ -11,11 +13,13 @@ import FollowingBook from '../book/FollowingBook.js';
 import FeedbackHost from '../kit/FeedbackHost.js';
 import { IconButton } from '../kit/index.js';
 import ComingUp from './ComingUp.js';
+import Dock from './Dock.js';
 import ShowHeader from './ShowHeader.js';
 
 /**
  * Lays out a desk. `controls` are always at the bottom right, whatever else comes and goes. A tablet
  * adds the Book or the coming beats beside it; a phone swaps the Book in for `now` and `next`.
+ * Its children are sheets, under which whatever is `docked` stays uncovered.
  */
 export default function DeskFrame({
   live,
@@ -24,8 +28,10 @@ export default function DeskFrame({
   now,
   next,
   controls,
+  docked,
   onMenu,
   onPressBeat,
+  children,
 }) {
   const styles = useStyles();
   const { isShort } = useLayout();
@@ -38,6 +44,7 @@ export default function DeskFrame({
     hasSidePane
   );
   const { session, show, place } = live;
+  const overlay = { ...use(OverlayContext), dock: docked && <Dock>{docked}</Dock> };
 
   const book = hasBook && wantsBook && (
     <View style={styles.book}>
@@ -86,7 +93,10 @@ export default function DeskFrame({
         </View>
         {controls}
       </View>
-      <FeedbackHost />
+      <OverlayContext value={overlay}>
+        <FeedbackHost />
+        {children}
+      </OverlayContext>
     </View>
   );
 }
@@ -95,7 +105,13 @@ const useStyles = createStyles((palette) => ({
   panes: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1, gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingBottom: SPACE.gap },
   side: { borderRightWidth: 1, borderRightColor: palette.border },
-  body: { flex: 1, gap: SPACE.sm },
+  body: {
+    flex: 1,
+    gap: SPACE.sm,
+    overflow: 'hidden',
+    marginHorizontal: -SPACE.md,
+    paddingHorizontal: SPACE.md,
+  },
   top: { paddingTop: SPACE.gap },
   book: { flex: 1, marginHorizontal: -SPACE.md },
 }));

@@ -1,12 +1,13 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/tokens.js';
+import { SIZE, SPACE } from '../../constants/tokens.js';
 
 /**
- * A part of the desk that scrolls when room is short; one that `yields` gives way first.
+ * A part of the desk that scrolls when room is short. By `kind`, `later` cues give way first, then
+ * the `main` pane, which also takes any room to spare, then `notices`, and last what is `vital`.
  * A new `topic` starts at the top.
  */
-export default function Pane({ grow, yields, topic, children }) {
+export default function Pane({ kind = 'vital', topic, children }) {
   const scroller = useRef(null);
   const isScrolled = useRef(false);
 
@@ -21,7 +22,7 @@ export default function Pane({ grow, yields, topic, children }) {
       tabIndex={0}
       onScroll={() => (isScrolled.current = true)}
       scrollEventThrottle={250}
-      style={[grow ? styles.growing : styles.hugging, yields && styles.yielding]}
+      style={styles[kind]}
       contentContainerStyle={styles.content}
     >
       {children}
@@ -30,8 +31,9 @@ export default function Pane({ grow, yields, topic, children }) {
 }
 
 const styles = StyleSheet.create({
-  growing: { flexGrow: 1, flexShrink: 40, minHeight: 60 },
-  hugging: { flexGrow: 0, flexShrink: 1 },
-  yielding: { flexShrink: 1600 },
+  later: { flexGrow: 0, flexShrink: 27_000 },
+  main: { flexGrow: 1, flexShrink: 900, minHeight: 60 },
+  notices: { flexGrow: 0, flexShrink: 30, minHeight: SIZE.target },
+  vital: { flexGrow: 0, flexShrink: 1 },
   content: { gap: SPACE.sm },
 });

@@ -28,12 +28,12 @@ function Clock({ live: { show, session, outline, isCurrent }, detail }) {
   return (
     <Stack grow gap="none">
       <Stack row wrap gap="xs">
-        <Text role="timer" aria-label="Show clock" variant="heading">
+        <Text role="timer" aria-label="Show clock" variant="heading" maxFontSizeMultiplier={1.2}>
           {formatDuration(elapsedSec(show, now), { withHours: true })}
         </Text>
         {isCurrent && <Chip {...STATES[show.state]} />}
       </Stack>
-      <Text variant="caption" tone="muted" numberOfLines={1}>
+      <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
         {dotted(againstPlan(secondsOverPlan({ show, kind: session.kind, outline, now })), detail)}
       </Text>
     </Stack>

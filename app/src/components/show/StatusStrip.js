@@ -1,30 +1,40 @@
 import Pause from 'lucide-react-native/icons/pause';
+import { useCompanyCall } from '../../hooks/show/useCompanyCall.js';
 import { useStore } from '../../hooks/useStore.js';
-import { Banner } from '../kit/index.js';
 import Toast from '../kit/Toast.js';
 import CompanyCallNotice from './CompanyCallNotice.js';
+import DeskNotice from './DeskNotice.js';
+import Pane from './Pane.js';
 import TimeSince from './TimeSince.js';
 
-/** Everything that would elsewhere float over the screen, in a strip that covers nothing. */
+/**
+ * Everything that would elsewhere float over the screen, in a strip that covers nothing. Its
+ * children are about the link, and never give way.
+ */
 export default function StatusStrip({ hold, holdAction, children }) {
   const toast = useStore('feedback', (state) => state.toast);
+  const [companyCall] = useCompanyCall();
   return (
     <>
       {children}
-      {hold && (
-        <Banner
-          icon={Pause}
-          title={
-            <>
-              Holding <TimeSince moment={Date.parse(hold.at)} />
-            </>
-          }
-          message={hold.reason}
-          action={holdAction}
-        />
+      {(toast || hold || companyCall) && (
+        <Pane kind="notices" topic={toast}>
+          {toast && <Toast toast={toast} />}
+          {hold && (
+            <DeskNotice
+              icon={Pause}
+              title={
+                <>
+                  Holding <TimeSince moment={Date.parse(hold.at)} />
+                </>
+              }
+              message={hold.reason}
+              action={holdAction}
+            />
+          )}
+          <CompanyCallNotice />
+        </Pane>
       )}
-      <CompanyCallNotice />
-      {toast && <Toast toast={toast} />}
     </>
   );
 }

@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { useProductionId, useRowsWhere, useTable } from '../useProduction.js';
 import { useStore } from '../useStore.js';
+import { useShowLink } from './useShowLink.js';
 
 const isGoing = ({ show, refusal }) => Boolean(show) && !show.endedAt && !refusal;
 const useRunsWhere = (matches) =>
@@ -44,4 +45,10 @@ export function useLiveBeatId(runsheetId) {
 export function useIsLiveBeat({ id, runsheetId }) {
   const isCurrent = useStore('runs', (state) => liveBeatId(state, runsheetId) === id);
   return useIsRunning(runsheetId) && isCurrent;
+}
+
+/** Whether the show that was last heard of on this beat is certainly still there. */
+export function useKnowsLivePlace(beatId) {
+  const isThere = (run) => isGoing(run) && run.show.currentBeatId === beatId;
+  return useShowLink(useRunsWhere(isThere).at(-1)?.id).knowsPlace;
 }

@@ -1,4 +1,5 @@
 const KEYS = { ' ': 'next', PageDown: 'next', PageUp: 'back' };
+const OPEN_FIELD = '[role=dialog] :is(textarea, input:not([type=checkbox]))';
 
 /** Page-turner pedals and presenters' clickers are keyboards. */
 export const pedal = {
@@ -7,8 +8,8 @@ export const pedal = {
     function handleKey(event) {
       const action = KEYS[event.key];
       if (!action || event.ctrlKey || event.metaKey || event.altKey) return;
-      // With a sheet open, a space is typing, wherever the focus has strayed.
-      if (event.key === ' ' && document.querySelector('[role=dialog]')) return;
+      // With a field on screen, a space is typing, wherever the focus has strayed.
+      if (event.key === ' ' && document.querySelector(OPEN_FIELD)) return;
       // Otherwise Space would also press whichever button has the focus.
       event.preventDefault();
       event.stopPropagation();

@@ -1,10 +1,14 @@
 import { Refusal } from '@wingcall/rules/errors.js';
+import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
 import { deliveredNumber, owesServer } from './run.js';
 
 const ANSWER_WITHIN_MS = 10_000;
 const RETRY_MS = 1_500;
 
-/** Gets calls to the server: one by one on a live socket, and as one batch after any gap. */
+/**
+ * Gets calls to the server: one by one on a live socket, and as one batch after any gap. A run
+ * `isStalled` from when a batch fails or is overdue until one is answered.
+ */
 export function createCallSender({ services: { api, socket }, stores }, { runs, change, hear }) {
   const { deviceId } = stores.auth.getState();
   let streamed = {};
@@ -14,7 +18,12 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
   let isRunning = false;
 
   const markAnswered = (id, number, rest) =>
-    change(id, (run) => ({ answeredNumber: Math.max(run.answeredNumber, number), ...rest }));
+    change(id, (run) => ({
+      answeredNumber: Math.max(run.answeredNumber, number),
+      isStalled: false,
+      ...rest,
+    }));
+  const markStalled = (id) => change(id, () => ({ isStalled: true }));
 
   async function sendBatch({
     session: { id, productionId, runsheetId, kind },
@@ -26,6 +35,7 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
     const mayBeInOutbox =
       needsStart && stores.outbox.getState().waiting.some(({ rowId }) => rowId === runsheetId);
     inFlight = new AbortController();
+    const overdue = setTimeout(markStalled, SHOW_TIMING.callerAwayMs, id);
     try {
       const options = { signal: inFlight.signal, timeoutMs: ANSWER_WITHIN_MS };
       const { show, ignoredBecause } = await api.post(
@@ -47,6 +57,8 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
       stores.feedback
         .getState()
         .say(`Your calls were not accepted. ${error.message}`, { tone: 'danger' });
+    } finally {
+      clearTimeout(overdue);
     }
   }
 
@@ -60,7 +72,9 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
         await sendBatch(run);
       } catch (error) {
         if (error.name === 'AbortError') continue;
-        if (isRunning) retryTimer = setTimeout(catchUp, RETRY_MS);
+        if (!isRunning) break;
+        markStalled(run.session.id);
+        retryTimer = setTimeout(catchUp, RETRY_MS);
         break;
       }
     }

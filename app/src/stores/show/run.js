@@ -28,6 +28,7 @@ export function withShow(run, deviceId) {
   return {
     ...run,
     unsent,
+    isStalled: Boolean(run.isStalled) && owesServer({ ...run, unsent }),
     holdsCall,
     show: holdsCall ? unsent.reduce(applyOwn, confirmed) : confirmed,
   };

@@ -1,13 +1,13 @@
 import { omit, pick } from '@wingcall/rules/collections.js';
 import { hearBeat, leavesGap, NOTHING_HEARD } from '@wingcall/rules/show/following.js';
 import { newShow } from '@wingcall/rules/show/showState.js';
-import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
 import { parseCursor } from '@wingcall/rules/sync/cursor.js';
 import { createStore } from 'zustand/vanilla';
 import { together } from '../../utils/emitter.js';
 import { createCallSender } from './callSender.js';
 import { deliveredNumber, newRun, owesServer, withShow } from './run.js';
 import { createRunDisk } from './runDisk.js';
+import { createTapGuard } from './tapGuard.js';
 
 // Long enough for a new beat to be painted before the disk is touched.
 const SAVE_AFTER_MS = 50;
@@ -24,7 +24,7 @@ export function createRunStore(given) {
   const { fail } = stores.feedback.getState();
   const disk = createRunDisk(storage.within('runs'));
   const saveTimers = {};
-  let lastMoveAt = -Infinity;
+  const isSecondTap = createTapGuard();
 
   return createStore((set, get) => {
     const runs = () => get().runs;
@@ -133,10 +133,7 @@ export function createRunStore(given) {
       call(id, fields) {
         const run = runs()[id];
         if (!run.holdsCall || run.show.endedAt) return undefined;
-        if (fields.type === 'next' && fields.kind !== 'jump') {
-          if (performance.now() - lastMoveAt < SHOW_TIMING.doubleTapMs) return undefined;
-          lastMoveAt = performance.now();
-        }
+        if (isSecondTap(fields)) return undefined;
         const n = Math.max(run.calls.at(-1)?.n ?? 0, deliveredNumber(run, deviceId)) + 1;
         const call = { ...fields, n, at: new Date(clock.now()).toISOString() };
         put({ ...run, calls: [...run.calls, call] });

@@ -23,7 +23,8 @@ export function createSeatStore({ services: { socket }, stores, userId }) {
       wishes.findLast(({ background }) => !background) ??
       (called ? { sessionId: called.session.id, background: true } : wishes.at(-1));
     const run = runs[wish?.sessionId];
-    if (!run || run.needsStart) return null;
+    // A caller whose calls are stuck stays out, so that followers are told not to trust their screens.
+    if (!run || run.needsStart || (run.isStalled && run.holdsCall)) return null;
     // Joining again is how the screen claims a call that was handed to its owner.
     const isOffered = run.show?.callerId === userId && !run.show.callerDeviceId;
     return isOffered && !wish.background ? { ...wish, claims: true } : wish;

@@ -1,3 +1,4 @@
+import { stepsOf } from '@wingcall/rules/show/place.js';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Flag from 'lucide-react-native/icons/flag';
@@ -11,16 +12,17 @@ import DeskButton from '../DeskButton.js';
 
 /** The row above Next. Each button acts on one tap; words can follow. */
 export default function CallerControls({
-  live: { show, session, place, standbyFor },
+  live: { show, session, outline, place },
   calls,
   setSheet,
 }) {
   const { say } = useFeedback();
-  const isStanding = standbyFor()?.status === 'standing';
+  const isStanding = stepsOf(outline, show.standby?.beatIds).length > 0;
   const canGoAgain = show.pickUp && show.pickUp.beatId !== show.currentBeatId;
 
   function handleMark() {
-    const { markedAt } = calls.mark();
+    const markedAt = calls.mark()?.markedAt;
+    if (!markedAt) return;
     say('Marked for the report', {
       action: { label: 'Add words', run: () => setSheet({ name: 'mark', markedAt }) },
     });

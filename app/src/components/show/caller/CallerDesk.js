@@ -1,14 +1,17 @@
+import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { use, useState } from 'react';
-import { OverlayContext } from '../../../contexts/OverlayContext.js';
+import { useState } from 'react';
 import { useCallControl } from '../../../hooks/show/useCallControl.js';
 import { useCalls } from '../../../hooks/show/useCalls.js';
+import { useHasLasted } from '../../../hooks/show/useHasLasted.js';
+import { useIsWithin } from '../../../hooks/show/useIsWithin.js';
 import { useIsOffline, useStore } from '../../../hooks/useStore.js';
 import { countOf } from '../../../utils/wording.js';
-import { Banner, Button } from '../../kit/index.js';
+import { Button } from '../../kit/index.js';
 import CompanyCallButtons from '../CompanyCallButtons.js';
 import CurrentBeat from '../CurrentBeat.js';
 import DeskFrame from '../DeskFrame.js';
+import DeskNotice from '../DeskNotice.js';
 import NextBeat from '../NextBeat.js';
 import Pane from '../Pane.js';
 import RestoreTo from '../RestoreTo.js';
@@ -26,30 +29,32 @@ export default function CallerDesk({ live }) {
   const isOffline = useIsOffline();
   const followerCount = useStore('seat', ({ following }) => Object.keys(following).length);
   const [sheet, setSheet] = useState(null);
-  const overlay = {
-    ...use(OverlayContext),
-    dock: <NextButton isDocked step={place.next} onPress={calls.next} />,
-  };
+  const oldestUnsentAt = Date.parse(unsent[0]?.at);
+  const isOverdue = !useIsWithin(oldestUnsentAt, SHOW_TIMING.goFreshMs) && unsent.length > 0;
+  const isArmed = useHasLasted(true, SHOW_TIMING.armingMs);
+  const nextButton = <NextButton place={place} isArmed={isArmed} onPress={calls.next} />;
 
-  const handlePressBeat = ({ id: beatId }) =>
-    beatId === place.next?.beat.id ? calls.next() : setSheet({ name: 'jump', beatId });
+  function handlePressBeat({ id: beatId }) {
+    if (beatId !== place.next?.beat.id) setSheet({ name: 'jump', beatId });
+    else if (isArmed) calls.next();
+  }
 
   const strip = (
     <StatusStrip
       hold={show.hold}
       holdAction={{ label: 'Reason', run: () => setSheet({ name: 'reason' }) }}
     >
-      {isOffline && (
-        <Banner
+      {(isOffline || isOverdue) && (
+        <DeskNotice
           icon={WifiOff}
-          title="You are offline"
-          message={`Followers are not moving with you. ${unsent.length > 0 ? `${countOf(unsent.length, 'call')} kept to send.` : 'Keep calling.'}`}
+          title={isOffline ? 'You are offline' : 'Calls are not getting through'}
+          message={`Nobody moves with you. ${unsent.length > 0 ? `${countOf(unsent.length, 'call')} kept to send.` : 'Keep calling.'}`}
         />
       )}
     </StatusStrip>
   );
   const now = (
-    <Pane grow topic={show.currentBeatId}>
+    <Pane kind="main" topic={show.currentBeatId}>
       <CurrentBeat live={live} place={place} label="Now">
         <RestoreTo live={live} />
       </CurrentBeat>
@@ -70,19 +75,19 @@ export default function CallerDesk({ live }) {
     <>
       <StandbyBoard live={live} onStandby={calls.standby} />
       <CallerControls live={live} calls={calls} setSheet={setSheet} />
-      <NextButton step={place.next} onPress={calls.next} />
+      {nextButton}
     </>
   );
 
   return (
-    <OverlayContext value={overlay}>
-      <DeskFrame
-        {...{ live, strip, now, next, controls }}
-        detail={live.isCurrent && `${followerCount} following`}
-        onMenu={() => setSheet({ name: 'menu' })}
-        onPressBeat={handlePressBeat}
-      />
+    <DeskFrame
+      {...{ live, strip, now, next, controls }}
+      docked={nextButton}
+      detail={live.isCurrent && `${followerCount} following`}
+      onMenu={() => setSheet({ name: 'menu' })}
+      onPressBeat={handlePressBeat}
+    >
       {sheet && <CallerSheets live={live} calls={calls} sheet={sheet} setSheet={setSheet} />}
-    </OverlayContext>
+    </DeskFrame>
   );
 }

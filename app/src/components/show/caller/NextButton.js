@@ -1,31 +1,29 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/tokens.js';
 import { usePalette } from '../../../contexts/PaletteContext.js';
-import { useDeskWidth } from '../../../hooks/show/useDeskWidth.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { Text, Touch } from '../../kit/index.js';
 
-/** Next. Its size never depends on the show, and `isDocked` puts it in the same place under a sheet. */
-export default function NextButton({ step, isDocked, onPress }) {
+/** Next. Its size never depends on the show. */
+export default function NextButton({ place: { next, isUnknown }, isArmed, onPress }) {
   const { go, goDeep } = usePalette();
   const { isShort } = useLayout();
-  const width = useDeskWidth() ?? '100%';
   const words = { tone: 'onBright', numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+  const whyNot = isUnknown ? 'Waiting for the runsheet' : 'No more beats';
 
-  const button = (
-    <Touch label="Next" disabled={!step} onPress={onPress}>
+  return (
+    <Touch label="Next" disabled={!next || !isArmed} onPress={onPress}>
       <LinearGradient colors={[go, goDeep]} style={[styles.face, isShort && styles.short]}>
         <Text variant="display" {...words}>
           Next
         </Text>
         <Text variant="small" bold {...words}>
-          {step ? `GO · ${step.beat.title}` : 'No more beats'}
+          {next ? `GO · ${next.beat.title}` : whyNot}
         </Text>
       </LinearGradient>
     </Touch>
   );
-  return isDocked ? <View style={[styles.dock, { width }]}>{button}</View> : button;
 }
 
 const styles = StyleSheet.create({
@@ -35,12 +33,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
     borderRadius: RADIUS.xl,
+    // A thumb that rests here until the cue would otherwise select the word and lose the GO.
+    userSelect: 'none',
   },
   short: { height: 68 },
-  dock: {
-    alignSelf: 'flex-end',
-    paddingHorizontal: SPACE.md,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.gap,
-  },
 });

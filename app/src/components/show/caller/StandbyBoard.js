@@ -1,6 +1,6 @@
 import { departmentName } from '@wingcall/rules/departments.js';
 import { MOST_STANDBY_BEATS } from '@wingcall/rules/show/calls.js';
-import { calledCards, closeRun } from '@wingcall/rules/show/place.js';
+import { calledCards, closeRun, stepsOf } from '@wingcall/rules/show/place.js';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -36,30 +36,22 @@ function Lamp({ name, icon, tone, status, ...props }) {
 }
 
 /** Each stood-by department's answer, and the offer to take in the beats that follow closely. */
-export default function StandbyBoard({
-  live: { show, outline, isCurrent, standbyFor },
-  onStandby,
-}) {
+export default function StandbyBoard({ live: { show, outline, isCurrent }, onStandby }) {
   const departments = useDepartments();
   const following = useStore('seat', (seat) => seat.following);
-  const standby = standbyFor();
-  if (!standby) return null;
-  const { status, steps } = standby;
-  if (status !== 'standing')
+  if (!show.standby) return null;
+  const steps = stepsOf(outline, show.standby.beatIds);
+  if (steps.length === 0)
     return (
       <Stack row>
-        <Lamp
-          name={`Standby for ${steps[0].beat.title}`}
-          icon={BellOff}
-          tone="warning"
-          status="Cancelled"
-        />
+        <Lamp name="Standby for a deleted beat" icon={BellOff} tone="warning" status="Cancelled" />
       </Stack>
     );
 
   const listening = isCurrent ? Object.values(following).flat() : [];
+  // Someone who answered and then dropped out will see no GO, so their lamp must not stay green.
   const answerOf = (key) =>
-    show.standby.ready.includes(key) ? 'ready' : listening.includes(key) ? 'waiting' : 'offline';
+    !listening.includes(key) ? 'offline' : show.standby.ready.includes(key) ? 'ready' : 'waiting';
   const keys = [
     ...new Set(steps.flatMap((step) => calledCards(step)).map((card) => card.department)),
   ];

@@ -1,60 +1,39 @@
 import { cueLabel } from '@wingcall/rules/runsheets/cardTypes.js';
-import { calledCards } from '@wingcall/rules/show/place.js';
-import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Play from 'lucide-react-native/icons/play';
-import { useEffect } from 'react';
-import { useIsWithin } from '../../../hooks/show/useIsWithin.js';
 import { useDepartments } from '../../../hooks/useProduction.js';
-import { useServices } from '../../../hooks/useStore.js';
-import { Banner } from '../../kit/index.js';
 import Alarm from '../Alarm.js';
+import DeskNotice from '../DeskNotice.js';
 import StandbyCard from './StandbyCard.js';
 
-const OUTCOMES = {
-  passed: { title: 'Passed', message: 'The show is past this cue. No GO reached this screen.' },
-  cancelled: { title: 'Cancelled', message: 'Stand down. This is not a GO.' },
-};
-
-/** A follower's cue light: standby, and then always a word for how it ended. */
-export default function CueLight({ live, own, hearsCaller }) {
-  const { go, place } = live;
-  const { haptics } = useServices();
+/** Draws `useCueLight`: a standby, and then always a word for how it ended. */
+export default function CueLight({ light, ...standbyProps }) {
+  const { standing, going, gone, passed, cancelled } = light;
   const departments = useDepartments();
-  const labelsOn = (steps) =>
-    steps
-      .flatMap((step) => calledCards(step, own))
-      .map((card) => cueLabel(card, departments))
-      .join(', ');
-  const standby = live.standbyFor(own);
-  const outcome = OUTCOMES[standby?.status];
-  const isGo =
-    useIsWithin(go?.at, SHOW_TIMING.goShownMs) &&
-    place.step &&
-    calledCards(place.step, own).length > 0;
-  // Green beside a fresh standby could be read as that cue's GO.
-  const isStoodBySince = standby?.status === 'standing' && live.show.standby.at > live.show.movedAt;
-  const goAt = isGo && !isStoodBySince ? go.at : null;
-
-  useEffect(() => {
-    if (goAt) haptics.thump();
-  }, [haptics, goAt]);
+  const labels = (cards) => cards.map((card) => cueLabel(card, departments)).join(', ');
 
   return (
     <>
-      {goAt && (
-        <Alarm icon={Play} tone="go" variant="display" title={`GO ${labelsOn([place.step])}`} />
-      )}
-      {outcome && (
-        <Banner
+      {passed.length > 0 && (
+        <DeskNotice
           icon={BellOff}
-          title={`${outcome.title} · ${labelsOn(standby.steps)}`}
-          message={outcome.message}
+          title={`Passed · ${labels(passed)}`}
+          message="No GO reached this screen in time."
         />
       )}
-      {standby?.status === 'standing' && (
-        <StandbyCard live={live} steps={standby.steps} own={own} hearsCaller={hearsCaller} />
+      {cancelled.length > 0 && (
+        <DeskNotice
+          icon={BellOff}
+          title={`Cancelled · ${labels(cancelled)}`}
+          message="Stand down. This is not a GO."
+        />
       )}
+      {going.length > 0 && (
+        <Alarm isGo icon={Play} title={`GO ${labels(going)}`}>
+          {gone.length > 0 && `Straight after ${labels(gone)}`}
+        </Alarm>
+      )}
+      {standing.length > 0 && <StandbyCard cards={standing} {...standbyProps} />}
     </>
   );
 }

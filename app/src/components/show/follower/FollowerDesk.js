@@ -1,17 +1,19 @@
 import { departmentName } from '@wingcall/rules/departments.js';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Eye from 'lucide-react-native/icons/eye';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState } from 'react';
+import { useCueLight } from '../../../hooks/show/useCueLight.js';
 import { useOwnPlace } from '../../../hooks/show/useOwnPlace.js';
 import { useDepartments } from '../../../hooks/useProduction.js';
-import { useStore } from '../../../hooks/useStore.js';
 import { departmentOptions } from '../../../utils/options.js';
 import { Picker, Sheet, Stack } from '../../kit/index.js';
 import CurrentBeat from '../CurrentBeat.js';
 import DeskButton from '../DeskButton.js';
 import DeskFrame from '../DeskFrame.js';
+import DeskNotice from '../DeskNotice.js';
 import NextBeat from '../NextBeat.js';
 import Pane from '../Pane.js';
 import RestoreTo from '../RestoreTo.js';
@@ -28,11 +30,10 @@ function labelOf({ isAway }, hearsCaller) {
 
 /** Following the caller, with the chosen `departments` to the fore. */
 export default function FollowerDesk({ live, departments, setDepartments }) {
-  const { show, outline } = live;
+  const { show, outline, place, hearsCaller } = live;
   const allDepartments = useDepartments();
-  const hearsCaller =
-    useStore('seat', (seat) => seat.callerHere) && live.isCurrent && !show.linkLost;
-  const view = useOwnPlace(live, hearsCaller);
+  const view = useOwnPlace(live);
+  const light = useCueLight(live, departments);
   const [sheet, setSheet] = useState(null);
   // Someone whose departments have no cues, such as an actor, sees every cue alike.
   const own = useMemo(
@@ -42,22 +43,31 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
       ),
     [departments, outline]
   );
+  const isLit = Object.values(light).some((cards) => cards.length > 0);
   const chooseDepartments = () => setSheet({ name: 'departments' });
 
   const strip = (
     <StatusStrip hold={show.hold}>
-      <LinkNotices live={live} hearsCaller={hearsCaller} />
+      <LinkNotices live={live} />
+      {view.isAway && hearsCaller && (
+        <DeskNotice
+          icon={Eye}
+          tone="title"
+          title={view.shown.index > place.index ? 'Looking ahead' : 'Looking back'}
+          message={place.step && `The show is on “${place.step.beat.title}”.`}
+        />
+      )}
     </StatusStrip>
   );
   const now = (
-    <Pane grow topic={view.shown.index}>
+    <Pane kind="main" topic={view.shown.index}>
       <CurrentBeat live={live} place={view.shown} label={labelOf(view, hearsCaller)} own={own}>
         {!view.isAway && <RestoreTo live={live} own={own} />}
       </CurrentBeat>
     </Pane>
   );
   const next = (
-    <Pane yields topic={view.shown.index}>
+    <Pane kind="later" topic={view.shown.index}>
       {own.length > 0 ? (
         <OwnNextCues outline={outline} place={view.shown} own={own} />
       ) : (
@@ -67,7 +77,7 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   );
   const controls = (
     <>
-      <CueLight live={live} own={own} hearsCaller={hearsCaller} />
+      <CueLight live={live} light={light} />
       <Stack row>
         <DeskButton
           icon={ChevronLeft}
@@ -96,14 +106,14 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   );
 
   return (
-    <>
-      <DeskFrame
-        {...{ live, strip, now, next, controls }}
-        detail={
-          own.map((key) => departmentName(allDepartments, key)).join(', ') || 'Following the caller'
-        }
-        onMenu={() => setSheet({ name: 'menu' })}
-      />
+    <DeskFrame
+      {...{ live, strip, now, next, controls }}
+      docked={isLit && <CueLight isBrief live={live} light={light} />}
+      detail={
+        own.map((key) => departmentName(allDepartments, key)).join(', ') || 'Following the caller'
+      }
+      onMenu={() => setSheet({ name: 'menu' })}
+    >
       {sheet && <ShowMenu live={live} sheet={sheet} setSheet={setSheet} items={[]} />}
       {sheet?.name === 'departments' && (
         <Sheet
@@ -120,6 +130,6 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
           />
         </Sheet>
       )}
-    </>
+    </DeskFrame>
   );
 }

@@ -3,18 +3,23 @@ import Hand from 'lucide-react-native/icons/hand';
 import RadioOff from 'lucide-react-native/icons/radio-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallControl } from '../../../hooks/show/useCallControl.js';
+import { useHasLasted } from '../../../hooks/show/useHasLasted.js';
 import { useRow, useViewer } from '../../../hooks/useProduction.js';
 import { useActions, useIsOffline } from '../../../hooks/useStore.js';
 import { memberName } from '../../../utils/wording.js';
-import { Banner, Button } from '../../kit/index.js';
+import { Button } from '../../kit/index.js';
 import Alarm from '../Alarm.js';
+import DeskNotice from '../DeskNotice.js';
 import TimeSince from '../TimeSince.js';
 
+const JOINING_MS = 1_000;
+
 /** Says in words why this screen may be behind: our link, the caller's, or a change of caller. */
-export default function LinkNotices({ live, hearsCaller }) {
-  const { session, show, outline, lostCall } = live;
+export default function LinkNotices({ live }) {
+  const { session, show, outline, lostCall, hearsCaller } = live;
   const viewer = useViewer();
   const isOffline = useIsOffline();
+  const isSlowToJoin = useHasLasted(!live.isCurrent, JOINING_MS);
   const control = useCallControl(live);
   const heardAt = useActions('link').lastHeardAt();
   const { dismissLostCall } = useActions('runs');
@@ -26,10 +31,10 @@ export default function LinkNotices({ live, hearsCaller }) {
 
   return (
     <>
-      {isOffline && (
+      {(isOffline || isSlowToJoin) && (
         <Alarm icon={WifiOff} title="Reconnecting">
-          You are offline.
-          {heardAt && (
+          {isOffline ? 'You are offline.' : 'Asking the server where the show is.'}
+          {isOffline && heardAt && (
             <>
               {' '}
               Last in touch <TimeSince moment={heardAt} /> ago.
@@ -45,7 +50,7 @@ export default function LinkNotices({ live, hearsCaller }) {
         </Alarm>
       )}
       {lostCall && (
-        <Banner
+        <DeskNotice
           icon={Hand}
           tone="accent"
           title={isOwnCall ? 'Your other device is calling' : `${callerName} is calling`}

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
 import { Card, SectionLabel, Text } from '../../kit/index.js';
 import CueChip from '../../runsheets/CueChip.js';
+import { beatsAway } from './beatsAway.js';
 
 const CUES_SHOWN = 4;
 
@@ -20,7 +21,7 @@ export default function OwnNextCues({ outline, place, own }) {
             {card.isFollowOn ? `Follows on. ${card.text}` : card.text}
           </Text>
           <Text variant="caption" tone="muted">
-            {away === 1 ? 'next beat' : `in ${away} beats`}
+            {beatsAway(away)}
           </Text>
         </Card>
       ))}

@@ -1,56 +1,59 @@
 import { mayAnswerFor } from '@wingcall/rules/show/calls.js';
-import { calledCards } from '@wingcall/rules/show/place.js';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
-import { RADIUS, SPACE } from '../../../constants/tokens.js';
-import { createStyles } from '../../../contexts/PaletteContext.js';
+import { StyleSheet } from 'react-native';
+import { RADIUS, SIZE, SPACE } from '../../../constants/tokens.js';
+import { useSignalColours } from '../../../hooks/show/useSignalColours.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useViewer } from '../../../hooks/useProduction.js';
-import { useActions, useServices } from '../../../hooks/useStore.js';
+import { useActions } from '../../../hooks/useStore.js';
+import { dotted } from '../../../utils/wording.js';
 import BeatTrigger from '../../book/BeatTrigger.js';
 import { Card, Icon, Stack, Text, Touch } from '../../kit/index.js';
 import CueChip from '../../runsheets/CueChip.js';
 import CueLabel from '../../runsheets/CueLabel.js';
 import Pane from '../Pane.js';
+import { beatsAway } from './beatsAway.js';
 
-/** The cues that this follower is stood by for, and the one tap that answers. */
-export default function StandbyCard({
-  live: {
+/** The `cards` that this follower is stood by for, and the one tap that answers. */
+export default function StandbyCard({ live, cards, isBrief }) {
+  const {
     show: { standby },
+    outline,
     place,
-  },
-  steps,
-  own,
-  hearsCaller,
-}) {
-  const styles = useStyles();
-  const { haptics } = useServices();
+    hearsCaller,
+  } = live;
+  const signal = useSignalColours('danger');
   const viewer = useViewer();
   const { answerStandby } = useActions('seat');
-  const [first, ...rest] = steps.flatMap((step) => calledCards(step, own));
-  const answerable = [first, ...rest]
+  const [first, ...rest] = cards;
+  const { beat, index } = outline.stepByBeatId.get(first.beatId);
+  const answerable = cards
     .map((card) => card.department)
     .filter((key) => mayAnswerFor(viewer, key));
   const owed = answerable.filter((key) => !standby.ready.includes(key));
   const [answer] = useAction(() => answerStandby(standby, owed));
-  const away = steps[0].index - place.index;
-
-  useEffect(() => haptics.alert(), [haptics, standby.at]);
+  const away = index - place.index;
+  const answerStyle = [styles.answer, isBrief && styles.briefAnswer];
 
   return (
-    <Card role="group" aria-label="Standby" tint="danger" style={styles.card}>
-      <Pane>
+    <Card
+      role="group"
+      aria-label="Standby"
+      tint="danger"
+      style={[styles.card, isBrief ? styles.brief : styles.full]}
+    >
+      <Pane topic={first.id}>
         <Stack row>
           <Icon icon={BellRing} tone="danger" size={16} />
           <Text role="alert" variant="label" tone="danger" grow>
-            Standby · {away === 1 ? 'next beat' : `in ${away} beats`}
+            {dotted('Standby', !place.isUnknown && away > 0 && beatsAway(away))}
           </Text>
         </Stack>
-        <CueLabel card={first} variant="display" />
-        {Boolean(first.text) && <Text numberOfLines={3}>{first.text}</Text>}
-        <BeatTrigger beat={steps[0].beat} tone="soft" />
+        <CueLabel card={first} variant={isBrief ? 'heading' : 'display'} />
+        {!isBrief && Boolean(first.text) && <Text numberOfLines={3}>{first.text}</Text>}
+        {!isBrief && <BeatTrigger beat={beat} tone="soft" />}
         {rest.length > 0 && (
           <Stack row wrap gap="xs">
             <Text variant="small" tone="soft">
@@ -63,15 +66,15 @@ export default function StandbyCard({
         )}
       </Pane>
       {hearsCaller && owed.length > 0 && (
-        <Touch onPress={() => answer()} style={[styles.answer, styles.owed]}>
-          <Icon icon={Check} tone="onBright" size={24} />
-          <Text variant="heading" tone="onBright">
+        <Touch onPress={() => answer()} style={[answerStyle, signal.face]}>
+          <Icon icon={Check} tone={signal.tone} size={24} />
+          <Text variant="heading" tone={signal.tone}>
             Standing by
           </Text>
         </Touch>
       )}
       {(!hearsCaller || (owed.length === 0 && answerable.length > 0)) && (
-        <Stack style={styles.answer}>
+        <Stack style={answerStyle}>
           <Icon icon={hearsCaller ? Check : WifiOff} tone="danger" size={24} />
           <Text bold tone="danger" style={styles.status}>
             {hearsCaller ? 'Ready. Wait for GO.' : 'Reconnecting. Go on the voice.'}
@@ -82,8 +85,11 @@ export default function StandbyCard({
   );
 }
 
-const useStyles = createStyles((palette) => ({
-  card: { maxHeight: '62%', gap: SPACE.sm, borderWidth: 2, borderRadius: RADIUS.xl },
+const styles = StyleSheet.create({
+  full: { maxHeight: '62%', flexShrink: 1 },
+  brief: { paddingVertical: SPACE.sm, gap: SPACE.xs },
+  briefAnswer: { minHeight: SIZE.target },
+  card: { gap: SPACE.sm, borderWidth: 2, borderRadius: RADIUS.xl },
   answer: {
     minHeight: 60,
     flexDirection: 'row',
@@ -92,6 +98,5 @@ const useStyles = createStyles((palette) => ({
     gap: SPACE.sm,
     borderRadius: RADIUS.xl,
   },
-  owed: { backgroundColor: palette.danger },
   status: { flexShrink: 1 },
-}));
+});

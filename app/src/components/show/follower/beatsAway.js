@@ -1,0 +1,1 @@
+export const beatsAway = (count) => (count === 1 ? 'next beat' : `in ${count} beats`);

@@ -1,0 +1,40 @@
+import { calledCards, placeOf, stepsOf } from './place.js';
+
+/**
+ * What the cue light of these departments says: the cards that are `standing`, the `gos` (latest
+ * first, each with its `cards`), and the cards that were `passed` or `cancelled`. A card that has
+ * been standing is always in one of them, so that no standby goes out without a word.
+ *
+ * @param stoodBy The cards seen standing so far, which may since have been cut, moved or deleted.
+ */
+export function cueLightOf({ outline, vacated, heard, stoodBy }, departments) {
+  const { currentBeatId, standby } = heard.confirmed;
+  const cardsOn = (steps) => steps.flatMap((step) => calledCards(step, departments));
+  const { index: reached } = placeOf(outline, vacated, currentBeatId);
+
+  // A Next that skipped beats or went backwards is a place to be, not a GO.
+  const gos = heard.gos
+    .filter((go) => placeOf(outline, vacated, go.fromBeatId).next?.beat.id === go.beatId)
+    .map((go) => ({ ...go, cards: cardsOn(stepsOf(outline, [go.beatId])) }));
+  const hadNoGo = ({ beat }) => !gos.some(({ beatId }) => beatId === beat.id);
+
+  const standingIds = standby?.beatIds ?? [];
+  const lapsedIds = heard.lapsed.map(({ beatId }) => beatId);
+  const lapsed = stepsOf(outline, lapsedIds);
+  const standing = cardsOn(stepsOf(outline, standingIds));
+  const isStillCalled = ({ id, beatId }) =>
+    [...standing, ...cardsOn(stepsOf(outline, [beatId]))].some((card) => card.id === id);
+  const withdrawn = stoodBy.filter(
+    (card) =>
+      departments.includes(card.department) &&
+      [...standingIds, ...lapsedIds].includes(card.beatId) &&
+      !isStillCalled(card)
+  );
+
+  return {
+    standing,
+    gos: gos.filter(({ isOver, cards }) => !isOver && cards.length > 0),
+    passed: cardsOn(lapsed.filter((step) => step.index <= reached && hadNoGo(step))),
+    cancelled: [...withdrawn, ...cardsOn(lapsed.filter((step) => step.index > reached))],
+  };
+}
