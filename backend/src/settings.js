@@ -10,11 +10,12 @@ export class SettingError extends Error {
   }
 }
 
-const url = (protocol, example) => z.url({ protocol, error: `must be an address like ${example}` });
+const url = (protocol, example, hostname) =>
+  z.url({ protocol, hostname, error: `must be an address like ${example}` });
 
 const environment = z.object({
   DATABASE_URL: url(/^postgres(ql)?$/, 'postgres://user:password@host/wingcall'),
-  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com'),
+  SMTP_URL: url(/^smtps?$/, 'smtps://user:password@mail.example.com', /./),
   MAIL_FROM: z.string('must be the address that mail is sent from').includes('@'),
   PUBLIC_URL: url(/^https?$/, 'https://wingcall.example.com'),
   APP_SECRET: z.string('must be at least 32 random characters').min(32),
@@ -68,6 +69,9 @@ export function readSettings(variables) {
   }
   if (publicUrl.protocol === 'http:' && !isLoopback(publicUrl.hostname)) {
     throw new SettingError('PUBLIC_URL', 'must start with https:// unless it is on loopback');
+  }
+  if (publicUrl.pathname !== '/') {
+    throw new SettingError('PUBLIC_URL', 'must have no path, as Wingcall is served from the root');
   }
 
   return {

@@ -36,6 +36,8 @@ describe('the release server', () => {
       assert.throws(() => read({ [name]: value }), {
         message: new RegExp(`^${name} (must|is not) .*\\.$`),
       });
+    assert.throws(() => read({ PUBLIC_URL: 'https://example.com/show' }), /PUBLIC_URL must/);
+    assert.throws(() => read({ SMTP_URL: 'smtp://' }), /SMTP_URL must/);
     assert.equal(read({ HOST: '0.0.0.0', TRUST_PROXY: '1' }).trustProxy, 1);
   });
 
