@@ -22,6 +22,7 @@ const showInbox = (mails) =>
         body {
           max-width: 720px;
           margin: 32px auto;
+          padding: 0 16px;
           background: #0a0e17;
           color: #fff;
           font: 16px system-ui;
