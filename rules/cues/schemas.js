@@ -35,10 +35,12 @@ const ownCards = z.array(cards.createSchema.omit({ beatId: true })).default([]);
 
 const importSchema = z.object({
   beats: z.array(
-    beats.createSchema.omit({ runsheetId: true }).extend({ ...place, cards: ownCards })
+    beats.createSchema
+      .omit({ runsheetId: true, bookAnchorId: true })
+      .extend({ ...place, cards: ownCards })
   ),
   cards: z.array(cards.createSchema.extend(place)).default([]),
-  changedBeats: z.array(beats.patchSchema.extend({ id })).default([]),
+  changedBeats: z.array(beats.patchSchema.omit({ bookAnchorId: true }).extend({ id })).default([]),
   changedCards: z.array(cards.patchSchema.omit({ beatId: true }).extend({ id })).default([]),
   removedBeatIds: z.array(id).default([]),
   removedCardIds: z.array(id).default([]),

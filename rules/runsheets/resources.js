@@ -37,6 +37,7 @@ export const beats = defineResource({
     scene: line(LIMITS.nameChars),
     trigger: line(TRIGGER_CHARS),
     isInterval: z.boolean(),
+    bookAnchorId: id.nullable(),
   },
   initial: () => ({
     durationSec: null,
