@@ -13,7 +13,7 @@ const time = z.iso.time({ precision: -1, error: 'Choose a time.' });
 const daysBetween = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
 
 /** How many weekly calls fall from `date` to `until`. */
-export const weekCount = (form) => Math.floor(daysBetween(form.date, form.until) / 7) + 1;
+const weekCount = (form) => Math.floor(daysBetween(form.date, form.until) / 7) + 1;
 
 const targetsOf = ({ wholeCompany, recipients, roles }) =>
   wholeCompany

@@ -1,7 +1,8 @@
 import { isAdmin } from '@wingcall/rules/roles.js';
 import Drama from 'lucide-react-native/icons/drama';
 import { useState } from 'react';
-import { COMPANY_ROUTES } from '../../constants/routes/company.js';
+import { MEMBER_ROUTES } from '../../constants/routes/members.js';
+import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useServices } from '../../hooks/useStore.js';
@@ -32,9 +33,12 @@ export default function OwnedProduction({ production, onFreed }) {
       return { subtitle: 'Transfer it to another admin.', onPress: () => setIsTransferring(true) };
     return {
       subtitle: archived
-        ? 'It has no other admin. Restore it from the archive first.'
+        ? 'It has no other admin. Reopen it first.'
         : 'Everyone else in it is leaving too. Remove them, or invite someone.',
-      onPress: () => navigator.open(COMPANY_ROUTES.tab, { productionId: id }),
+      onPress: () =>
+        navigator.open(archived ? PRODUCTION_ROUTES.settings : MEMBER_ROUTES.list, {
+          productionId: id,
+        }),
     };
   }
 

@@ -4,7 +4,8 @@ import { useChatTimes, useNameOf } from '../../hooks/chat/useChat.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
-import { Button, Picker, Sheet, Text } from '../kit/index.js';
+import { Picker, Sheet, Text } from '../kit/index.js';
+import OnlineButton from '../shell/OnlineButton.js';
 
 const LENGTHS = [
   { value: 15, label: '15 minutes' },
@@ -31,7 +32,7 @@ export default function SilenceSheet({ message: { authorId: userId }, onClose })
     <Sheet
       title={`Silence ${name}`}
       onClose={onClose}
-      footer={<Button icon={MicOff} title="Silence" isBusy={isBusy} onPress={silence} />}
+      footer={<OnlineButton icon={MicOff} title="Silence" isBusy={isBusy} onPress={silence} />}
     >
       <Picker label="For how long?" options={LENGTHS} value={minutes} onChange={setMinutes} />
       <Text variant="small" tone="muted">

@@ -4,9 +4,8 @@ import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useAnswerNote } from '../../hooks/notes/useAnswerNote.js';
-import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useEditor } from '../../hooks/useProduction.js';
-import { useFeedback } from '../../hooks/useStore.js';
 import { Button, IconButton, Stack } from '../kit/index.js';
 import NoteSheet from './NoteSheet.js';
 
@@ -14,27 +13,24 @@ const REOPEN = {
   title: 'Reopen this note?',
   message: 'Everyone it is for will be asked to acknowledge it again.',
   confirmLabel: 'Reopen',
+  isDestructive: false,
 };
 const DELETE = {
   title: 'Delete this note?',
   message: 'It goes for everyone it was sent to.',
   confirmLabel: 'Delete',
-  isDestructive: true,
 };
 
 /** What the author can do with a note. */
 export default function AuthorButtons({ note, onDeleted }) {
   const editor = useEditor();
   const answer = useAnswerNote();
-  const { confirm } = useFeedback();
+  const ask = useConfirmedAction();
   const [isEditing, setIsEditing] = useState(false);
 
-  const handleReopen = async () => (await confirm(REOPEN)) && answer(note, 'open');
-  const [handleDelete] = useAction(async () => {
-    if (!(await confirm(DELETE))) return;
-    await editor.remove('notes', note);
-    onDeleted?.();
-  });
+  const handleReopen = () => ask(REOPEN, () => answer(note, 'open'));
+  const handleDelete = () =>
+    ask(DELETE, () => editor.remove('notes', note).then(() => onDeleted?.()));
 
   return (
     <Stack row>

@@ -2,7 +2,6 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { NOTE_ROUTES } from '../../constants/routes/reports.js';
 import { useWaitingNotes } from '../../hooks/notes/useWaitingNotes.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { countOf } from '../../utils/wording.js';
 import { Badge, Row } from '../kit/index.js';
 
 /** The Company tab's row for notes. */
@@ -14,7 +13,7 @@ export default function NotesEntry() {
       icon={StickyNote}
       tone="blocking"
       title="Notes"
-      subtitle={waiting ? `${countOf(waiting, 'open', 'open')} for you` : 'Nothing new for you'}
+      subtitle={waiting ? `${waiting} open for you` : 'Nothing new for you'}
       trailing={<Badge count={waiting} />}
       onPress={() => navigator.open(NOTE_ROUTES.list)}
     />

@@ -3,9 +3,8 @@ import { REPORT_ROUTES } from '../../constants/routes/reports.js';
 import { useStartReport } from '../../hooks/reports/useStartReport.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useRowsWhere } from '../../hooks/useProduction.js';
-import { useIsOffline } from '../../hooks/useStore.js';
-import { NEEDS_CONNECTION } from '../../utils/wording.js';
-import { Button, Labelled } from '../kit/index.js';
+import { Button } from '../kit/index.js';
+import OnlineButton from '../shell/OnlineButton.js';
 
 /** Starts an ended run's report with its times and marks, or opens the one that it has. */
 export default function ReportFromRunButton({ sessionId }) {
@@ -13,7 +12,6 @@ export default function ReportFromRunButton({ sessionId }) {
   const [report] = useRowsWhere('reports', 'sessionId', sessionId);
   const [start, isBusy] = useStartReport();
   const { canEdit } = useAbilities();
-  const isOffline = useIsOffline();
 
   if (report) {
     const isUnfinished = canEdit && report.status === 'draft';
@@ -28,14 +26,11 @@ export default function ReportFromRunButton({ sessionId }) {
   }
   if (!canEdit) return null;
   return (
-    <Labelled hint={isOffline && NEEDS_CONNECTION}>
-      <Button
-        icon={ClipboardList}
-        title="Write the report"
-        disabled={isOffline}
-        isBusy={isBusy}
-        onPress={() => start({ sessionId })}
-      />
-    </Labelled>
+    <OnlineButton
+      icon={ClipboardList}
+      title="Write the report"
+      isBusy={isBusy}
+      onPress={() => start({ sessionId })}
+    />
   );
 }

@@ -13,9 +13,10 @@ import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import { useSharePdf } from '../../hooks/reports/useSharePdf.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useEditor, useRowsWhere } from '../../hooks/useProduction.js';
-import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
+import { useIsOffline } from '../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
 import { IconButton, Menu } from '../kit/index.js';
 import SendOnSheet from './SendOnSheet.js';
@@ -28,7 +29,7 @@ export default function ReportMenu({ report, isInEditor, onOpen, onDeleted }) {
   const incidents = useRowsWhere('incidents', 'reportId', report.id);
   const isOffline = useIsOffline();
   const { canEdit } = useAbilities();
-  const { confirm } = useFeedback();
+  const ask = useConfirmedAction();
   const [sharePdf, isSharing] = useSharePdf(report);
   const [sheet, setSheet] = useState(null);
   const title = reportTitle(report);
@@ -38,15 +39,13 @@ export default function ReportMenu({ report, isInEditor, onOpen, onDeleted }) {
     await onOpen?.();
     setSheet('menu');
   });
-  const [handleDelete] = useAction(async () => {
+  function handleDelete() {
     const message = report.publishedAt
       ? 'It goes from the app for everyone. Emails that have gone cannot be called back.'
       : 'The draft goes, with its timings and incidents.';
     const question = { title: `Delete “${title}”?`, message, confirmLabel: 'Delete' };
-    if (!(await confirm({ ...question, isDestructive: true }))) return;
-    await editor.remove('reports', report);
-    onDeleted?.();
-  });
+    ask(question, () => editor.remove('reports', report).then(() => onDeleted?.()));
+  }
 
   const online = { disabled: isOffline, hint: isOffline && NEEDS_CONNECTION };
   const items = [

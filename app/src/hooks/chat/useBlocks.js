@@ -1,5 +1,6 @@
 import { blocksWithQueued } from '@wingcall/rules/chat/queued.js';
 import { useMemo } from 'react';
+import { useConfirmedAction } from '../useConfirmedAction.js';
 import { useActions, useFeedback, useStore } from '../useStore.js';
 import { useQueuedIn } from './useChat.js';
 
@@ -17,24 +18,25 @@ export function useBlockedIds() {
 
 export function useBlocking() {
   const { add } = useActions('chatQueue');
-  const { confirm, say } = useFeedback();
+  const { say } = useFeedback();
+  const ask = useConfirmedAction();
 
   const block = (blockedId, displayName) => add({ type: 'block', blockedId, displayName });
 
   return {
     block,
 
-    async askToBlock(blockedId, name) {
-      const isConfirmed = await confirm({
+    askToBlock(blockedId, name) {
+      const question = {
         title: `Block ${name}?`,
         message:
           'You will not see their messages in any room, and they will not be told. Calls, notes and reports from them still reach you.',
         confirmLabel: 'Block',
-        isDestructive: true,
+      };
+      ask(question, () => {
+        block(blockedId, name);
+        say(`${name} is blocked`);
       });
-      if (!isConfirmed) return;
-      block(blockedId, name);
-      say(`${name} is blocked`);
     },
 
     unblock(blockedId, name) {

@@ -11,9 +11,10 @@ import Reply from 'lucide-react-native/icons/reply';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Trash from 'lucide-react-native/icons/trash';
 import { memberName, NEEDS_CONNECTION } from '../../utils/wording.js';
-import { useAction } from '../useAction.js';
+import { useConfirmedAction } from '../useConfirmedAction.js';
+import { useCopy } from '../useCopy.js';
 import { useAbilities, useProductionApi, useRow, useViewer } from '../useProduction.js';
-import { useActions, useFeedback, useIsOffline, useServices } from '../useStore.js';
+import { useActions, useIsOffline } from '../useStore.js';
 import { useBlocking } from './useBlocks.js';
 import { useSendIn } from './useChat.js';
 import { useDirectRooms } from './useOpenRoom.js';
@@ -25,8 +26,8 @@ const destructive = (label, icon, onPress) => ({ label, icon, onPress, isDestruc
 export function useMessageActions({ room, message, canSpeak, onOpen }) {
   const { id, authorId, queued } = message;
   const api = useProductionApi();
-  const { copyText } = useServices();
-  const { confirm, say } = useFeedback();
+  const ask = useConfirmedAction();
+  const copy = useCopy();
   const { canWrite, canAdminister } = useAbilities();
   const { discard } = useActions('chatQueue');
   const { askToBlock } = useBlocking();
@@ -36,24 +37,22 @@ export function useMessageActions({ room, message, canSpeak, onOpen }) {
   const author = useRow('members', authorId);
   const isOwn = useViewer().userId === authorId;
   const unlessOffline = useIsOffline() && { disabled: true, hint: NEEDS_CONNECTION };
-  const [remove] = useAction(() => api.post(`/messages/${id}/remove`));
-  const [copy] = useAction(() => copyText(message.text).then(() => say('Copied')));
 
-  const asking = (verb, consequence, act) => async () => {
-    const question = { title: `${verb} this message?`, message: consequence, confirmLabel: verb };
-    if (await confirm({ ...question, isDestructive: true })) act();
-  };
+  const asking = (verb, consequence, act) => () =>
+    ask({ title: `${verb} this message?`, message: consequence, confirmLabel: verb }, act);
   const handleDiscard = asking('Discard', 'What you wrote will be lost.', () => discard(queued));
-  const handleRemove = asking(
-    'Remove',
-    'It goes for everyone, and your decision is logged.',
-    remove
+  const handleRemove = asking('Remove', 'It goes for everyone, and your decision is logged.', () =>
+    api.post(`/messages/${id}/remove`)
   );
   const handleDelete = asking('Delete', 'It goes for everyone in the room.', () =>
     send({ type: 'delete-message', messageId: id })
   );
 
-  const copying = Boolean(message.text) && { label: 'Copy text', icon: Copy, onPress: copy };
+  const copying = Boolean(message.text) && {
+    label: 'Copy text',
+    icon: Copy,
+    onPress: () => copy(message.text, 'Message'),
+  };
   if (queued) {
     const what = queued.frame.type === 'message' ? 'message' : 'edit';
     return [copying, destructive(`Discard unsent ${what}`, Trash, handleDiscard)];
