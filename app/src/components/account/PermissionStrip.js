@@ -6,6 +6,9 @@ import { usePreference } from '../../hooks/useKept.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { Button, Card, IconButton, Stack, Text } from '../kit/index.js';
 
+// The strip does not scroll. Account has the same words at any size.
+const MOST_SCALE = 1.3;
+
 /** Asks above the tabs, where a person first has a company to hear from. It can be put away. */
 export default function PermissionStrip() {
   const notice = usePermissionNotice();
@@ -20,10 +23,10 @@ export default function PermissionStrip() {
   return (
     <Card role="status" tint={tone} style={styles.strip}>
       <Stack grow gap="none">
-        <Text variant="small" bold tone={tone}>
+        <Text variant="small" bold tone={tone} maxFontSizeMultiplier={MOST_SCALE}>
           {title}
         </Text>
-        <Text variant="caption" tone="soft">
+        <Text variant="caption" tone="soft" maxFontSizeMultiplier={MOST_SCALE}>
           {message}
         </Text>
       </Stack>

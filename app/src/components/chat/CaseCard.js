@@ -37,9 +37,9 @@ function Complaint({ report }) {
   const members = useTable('members');
   const isNamed = 'reporterId' in report;
   return (
-    <Stack row style={styles.complaint}>
+    <Stack row wrap style={styles.complaint}>
       <Chip icon={Flag} tone="danger" title={REASON_NAMES[report.reason]} />
-      <Text variant="small" tone="soft" grow>
+      <Text variant="small" tone="soft" style={styles.comment}>
         <Text variant="small" bold>
           {isNamed ? memberName(members.get(report.reporterId)) : 'Name withheld'}
         </Text>
@@ -126,5 +126,6 @@ export default function CaseCard({ reports }) {
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   complaint: { alignItems: 'flex-start' },
+  comment: { flexGrow: 1, flexShrink: 1, flexBasis: 190 },
   choices: { paddingTop: SPACE.sm },
 });

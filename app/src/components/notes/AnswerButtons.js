@@ -10,6 +10,7 @@ export default function AnswerButtons({ note, compact, style }) {
   return (
     <Stack row wrap style={style}>
       <Button
+        grow
         compact={compact}
         kind={isOpen ? 'primary' : 'secondary'}
         icon={Check}

@@ -5,7 +5,6 @@ import { Card, Text, Touch } from '../kit/index.js';
 import AnswerButtons from './AnswerButtons.js';
 import NoteHeading from './NoteHeading.js';
 import NoteProgress from './NoteProgress.js';
-import NoteStatusChip from './NoteStatusChip.js';
 import NoteTie from './NoteTie.js';
 
 /** A note in a list, which its recipient can answer without opening it. */
@@ -13,7 +12,7 @@ function NoteCard({ note, canAnswer, isSelected, onOpen }) {
   return (
     <Card tint={isSelected && 'accent'} style={styles.card}>
       <Touch onPress={() => onOpen(note)} style={styles.main}>
-        <NoteHeading note={note} lines={1} trailing={<NoteStatusChip status={note.status} />} />
+        <NoteHeading note={note} lines={1} />
         <NoteTie note={note} />
         <Text numberOfLines={5}>{note.text}</Text>
         <NoteProgress note={note} />

@@ -11,7 +11,6 @@ import NoteHeading from './NoteHeading.js';
 import NoteLinks from './NoteLinks.js';
 import NoteProgress from './NoteProgress.js';
 import NoteResponses from './NoteResponses.js';
-import NoteStatusChip from './NoteStatusChip.js';
 import NoteTie from './NoteTie.js';
 
 const WHOLE_QUOTE = 20;
@@ -50,10 +49,7 @@ export default function NoteDetail({ note, onDeleted }) {
           <NoteHeading note={note} />
           <NoteTie note={note} quoteLines={WHOLE_QUOTE} />
           <Text selectable>{note.text}</Text>
-          <Stack row wrap>
-            <NoteStatusChip status={note.status} />
-            <NoteProgress note={note} />
-          </Stack>
+          <NoteProgress note={note} />
         </Stack>
       </Card>
       <NoteLinks note={note} />

@@ -8,7 +8,7 @@ import { Avatar, IconDisc, Stack, Text } from '../kit/index.js';
 const DISC = 36;
 
 /** Who a note is from and to, and when it was written. */
-export default function NoteHeading({ note, lines, trailing }) {
+export default function NoteHeading({ note, lines }) {
   const { nameOf, namesOf, timeOf } = useWording();
   const isOwn = isAuthor(useViewer(), note);
   const author = nameOf(note.authorId);
@@ -29,7 +29,6 @@ export default function NoteHeading({ note, lines, trailing }) {
           {dotted(timeOf(note.createdAt), !isOwn && to)}
         </Text>
       </Stack>
-      {trailing && <Stack>{trailing}</Stack>}
     </Stack>
   );
 }

@@ -1,9 +1,10 @@
 import { isAuthor, recipientsOf } from '@wingcall/rules/notes/responses.js';
 import { useRows, useViewer } from '../../hooks/useProduction.js';
 import { countOf, dotted, memberName } from '../../utils/wording.js';
-import { Text } from '../kit/index.js';
+import { Stack, Text } from '../kit/index.js';
+import NoteStatusChip from './NoteStatusChip.js';
 
-/** One line on how far others have got with a note. */
+/** A note's status, and how far others have got with it. */
 export default function NoteProgress({ note }) {
   const viewer = useViewer();
   const members = useRows('members');
@@ -17,16 +18,14 @@ export default function NoteProgress({ note }) {
     doers.length === 1 && `Done by ${memberName(doers[0])}`,
     doers.length > 1 && `Done by ${countOf(doers.length, 'person', 'people')}`
   );
-  if (note.seq === 0)
-    return (
-      <Text variant="caption" tone="warning">
-        Not sent yet
-      </Text>
-    );
-  if (!progress) return null;
+  const isUnsent = note.seq === 0;
+
   return (
-    <Text variant="caption" tone="muted">
-      {progress}
-    </Text>
+    <Stack row wrap>
+      <NoteStatusChip status={note.status} />
+      <Text variant="caption" tone={isUnsent ? 'warning' : 'muted'}>
+        {isUnsent ? 'Not sent yet' : progress}
+      </Text>
+    </Stack>
   );
 }

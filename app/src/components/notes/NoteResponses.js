@@ -21,17 +21,14 @@ export default function NoteResponses({ note }) {
         <Text tone="muted">Nobody at present. Whoever joins its departments will see it.</Text>
       )}
       {recipients.map(({ userId }) => (
-        <Row
-          key={userId}
-          leading={<Avatar name={nameOf(userId)} />}
-          title={nameOf(userId)}
-          subtitle={describe(note.responses[userId])}
-          trailing={
-            <Stack>
-              <NoteStatusChip status={note.responses[userId]?.status ?? 'open'} />
-            </Stack>
-          }
-        />
+        <Row key={userId} leading={<Avatar name={nameOf(userId)} />} title={nameOf(userId)}>
+          <Stack row wrap>
+            <NoteStatusChip status={note.responses[userId]?.status ?? 'open'} />
+            <Text variant="small" tone="muted">
+              {describe(note.responses[userId])}
+            </Text>
+          </Stack>
+        </Row>
       ))}
     </Stack>
   );

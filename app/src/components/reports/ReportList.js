@@ -31,10 +31,11 @@ export default function ReportList({ reports, selectedId, onOpen }) {
             {...TEMPLATE_LOOKS[item.template]}
             title={reportTitle(item)}
             subtitle={dayjs(item.date).format('ddd D MMM YYYY')}
-            trailing={<ReportChip report={item} />}
             isSelected={item.id === selectedId}
             onPress={() => onOpen(item)}
-          />
+          >
+            <ReportChip report={item} />
+          </Row>
         )}
         empty={<EmptyState icon={SearchX} title="No report matches" message="Try fewer words." />}
       />

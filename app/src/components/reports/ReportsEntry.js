@@ -26,8 +26,9 @@ export default function ReportsEntry() {
       tone="preset"
       title="Reports"
       subtitle={summary || 'None yet'}
-      trailing={latest && <ReportChip report={latest} />}
       onPress={() => navigator.open(REPORT_ROUTES.list)}
-    />
+    >
+      {latest && <ReportChip report={latest} />}
+    </Row>
   );
 }

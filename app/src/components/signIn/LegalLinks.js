@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { SIZE } from '../../constants/tokens.js';
+import { SIZE, SPACE } from '../../constants/tokens.js';
 import { useLegalLinks } from '../../hooks/account/useLegalLinks.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { Stack, Text, Touch } from '../kit/index.js';
@@ -12,7 +12,7 @@ export default function LegalLinks() {
   const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
   if (isShort || isTyping) return null;
   return (
-    <Stack row wrap gap="lg" style={styles.links}>
+    <Stack row wrap gap="none" style={styles.links}>
       {Object.values(links).map(({ title, ...link }) => (
         <Touch key={title} {...link} style={styles.link}>
           <Text variant="small" tone="muted" style={styles.title}>
@@ -25,7 +25,7 @@ export default function LegalLinks() {
 }
 
 const styles = StyleSheet.create({
-  links: { justifyContent: 'center' },
+  links: { justifyContent: 'center', columnGap: SPACE.lg },
   link: { minHeight: SIZE.target, justifyContent: 'center' },
   title: { textDecorationLine: 'underline' },
 });
