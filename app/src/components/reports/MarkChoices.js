@@ -5,11 +5,9 @@ import { dotted } from '../../utils/wording.js';
 import { SectionLabel, Stack, Toggle } from '../kit/index.js';
 
 /** The caller's marks in full, each with a switch that lets the report's readers see it. */
-export default function MarkChoices({ incidents }) {
+export default function MarkChoices({ marks }) {
   const editor = useEditor();
   const { fail } = useFeedback();
-  const marks = inTimeOrder(incidents.filter(({ type }) => type === 'mark'));
-  if (marks.length === 0) return null;
 
   const handleChange = (mark, isIncluded) =>
     editor.update('incidents', mark, { isConfidential: !isIncluded }).catch(fail);
@@ -17,7 +15,7 @@ export default function MarkChoices({ incidents }) {
   return (
     <Stack>
       <SectionLabel title="Include the caller’s marks?" />
-      {marks.map((mark) => (
+      {inTimeOrder(marks).map((mark) => (
         <Toggle
           key={mark.id}
           label={mark.text}

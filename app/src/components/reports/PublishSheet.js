@@ -13,7 +13,7 @@ import { useDraft } from '../../hooks/useKept.js';
 import { useDepartments, useRows, useRowsWhere } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
 import { countOf, memberName } from '../../utils/wording.js';
-import { Banner, HeroCard, Sheet, Text } from '../kit/index.js';
+import { Banner, HeroCard, Labelled, Sheet, Text } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
 import OnlineButton from '../shell/OnlineButton.js';
 import MarkChoices from './MarkChoices.js';
@@ -35,6 +35,8 @@ export default function PublishSheet({ report, onPublished, onClose }) {
   );
   const readers = addressedMembers({ recipientIds, toDepartments }, members);
   const people = countOf(readers.length, 'person', 'people');
+  const marks = incidents.filter(({ type }) => type === 'mark');
+  const included = marks.filter(({ isConfidential }) => !isConfidential);
   const withheld = incidents.filter(({ isConfidential }) => isConfidential).length;
 
   const [handlePublish, isBusy] = useAction(async () => {
@@ -51,13 +53,20 @@ export default function PublishSheet({ report, onPublished, onClose }) {
       subtitle={reportTitle(report)}
       onClose={onClose}
       footer={
-        <OnlineButton
-          icon={Send}
-          title={readers.length > 0 ? `Publish to ${people}` : 'Choose who gets it'}
-          disabled={readers.length === 0}
-          isBusy={isBusy}
-          onPress={handlePublish}
-        />
+        <Labelled
+          hint={
+            marks.length > 0 &&
+            `With ${included.length} of ${countOf(marks.length, 'caller’s mark')}. Choose above.`
+          }
+        >
+          <OnlineButton
+            icon={Send}
+            title={readers.length > 0 ? `Publish to ${people}` : 'Choose who gets it'}
+            disabled={readers.length === 0}
+            isBusy={isBusy}
+            onPress={handlePublish}
+          />
+        </Labelled>
       }
     >
       <RecipientPicker
@@ -76,7 +85,7 @@ export default function PublishSheet({ report, onPublished, onClose }) {
           </Text>
         </HeroCard>
       )}
-      <MarkChoices incidents={incidents} />
+      {marks.length > 0 && <MarkChoices marks={marks} />}
       {withheld > 0 && (
         <Banner
           icon={Lock}
