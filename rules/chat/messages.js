@@ -1,5 +1,6 @@
 import { pick } from '../collections.js';
 import { Refusal, refuseField } from '../errors.js';
+import { excerpt } from '../excerpt.js';
 import { mediaKindOf } from '../files/media.js';
 import { CHAT_LIMITS } from './limits.js';
 
@@ -47,14 +48,9 @@ export const NO_CONTENT = {
 
 const WITHHELD_QUOTE = { state: 'withheld' };
 
-function excerpt(text) {
-  const letters = [...text.replace(/\s+/g, ' ').trim()];
-  const { quoteChars } = CHAT_LIMITS;
-  return letters.slice(0, quoteChars).join('') + (letters.length > quoteChars ? '…' : '');
-}
-
 /** One line that stands for a message in a quote, a list or a notification. */
-export const previewOf = ({ text, fileId }) => excerpt(text) || (fileId ? 'Photo' : '');
+export const previewOf = ({ text, fileId }) =>
+  excerpt(text, CHAT_LIMITS.quoteChars) || (fileId ? 'Photo' : '');
 
 export const quoteOf = (message) => ({
   ...pick(message, ['id', 'authorId', 'position', 'state']),

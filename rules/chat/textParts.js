@@ -6,9 +6,6 @@ const LETTER = /[\p{L}\p{N}]/u;
 
 export const firstName = (name) => name.split(' ')[0];
 
-/** The words that a search must all find in a message's folded text. */
-export const searchWords = (query) => [...new Set(fold(query).split(/\s+/).filter(Boolean))];
-
 /** Everyone answers to their full name, and to a first name that nobody shares. Longest first. */
 function namesOf(people) {
   const named = people.filter(({ displayName }) => displayName);

@@ -1,19 +1,10 @@
-import { addDays, dateInZone, formatInZone, timeInZone } from '../zones.js';
-
-const DAY = 'ddd D MMM';
-
-/** "Today", "Tomorrow" or "Yesterday", and undefined for any other date. */
-export const nearDayName = (date, today) =>
-  ({ [today]: 'Today', [addDays(today, 1)]: 'Tomorrow', [addDays(today, -1)]: 'Yesterday' })[date];
-
-/** A date by a dayjs pattern, with its year unless that is today's. */
-export const formatDay = (date, today, pattern = DAY) =>
-  formatInZone(date, 'UTC', date.slice(0, 4) === today.slice(0, 4) ? pattern : `${pattern} YYYY`);
+import { dateInZone, formatInZone, timeInZone } from '../zones.js';
+import { DAY, dayTimes } from './dayWording.js';
 
 /** "Today, 18:00" or "Fri 12 Mar, 18:00". */
 export function callStart({ at }, zone, now) {
-  const [date, today] = [dateInZone(at, zone), dateInZone(now, zone)];
-  return `${nearDayName(date, today) ?? formatDay(date, today)}, ${timeInZone(at, zone)}`;
+  const { day, time } = dayTimes(zone, dateInZone(now, zone));
+  return `${day(at)}, ${time(at)}`;
 }
 
 export const callHours = ({ at, endsAt }, zone) =>

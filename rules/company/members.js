@@ -1,16 +1,16 @@
-import { fold } from '../runsheets/search.js';
+import { holdsWords, searchWords } from '../searchWords.js';
 
 export const MOST_INVITATIONS = 500;
 
 export const isActive = (member) => member?.status === 'active';
 export const isInvited = (member) => member?.status === 'invited';
 
-/** The members whose name or title holds what was typed, whatever its case and accents. */
+/** The members whose name or title holds every word typed, whatever its case and accents. */
 export function searchMembers(members, query) {
-  const wanted = fold(query.trim());
-  if (!wanted) return members;
+  const words = searchWords(query);
+  if (words.length === 0) return members;
   return members.filter(({ displayName, email, title }) =>
-    fold([displayName || email, title].join(' ')).includes(wanted)
+    holdsWords([displayName || email, title], words)
   );
 }
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { excerpt } from '../excerpt.js';
 import { LIMITS } from '../limits.js';
 import { everyone } from '../roles.js';
 import { departmentKey, id, setOf, text } from '../schemas.js';
 import { defineResource } from '../sync/defineResource.js';
-import { excerpt } from './excerpt.js';
 import { asSeenBy, isAuthor, isRecipient, NOTE_STATUS_NAMES } from './responses.js';
 
 export const QUOTE_CHARS = 500;

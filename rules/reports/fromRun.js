@@ -1,5 +1,5 @@
+import { excerpt } from '../excerpt.js';
 import { LIMITS } from '../limits.js';
-import { excerpt } from '../notes/excerpt.js';
 import { dateInZone, timeInZone } from '../zones.js';
 
 const joined = (separator, ...parts) => parts.filter(Boolean).join(separator);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { omit } from '../collections.js';
+import { excerpt } from '../excerpt.js';
 import { LIMITS } from '../limits.js';
-import { excerpt } from '../notes/excerpt.js';
 import { chosenDepartments, chosenPeople } from '../notes/resources.js';
 import { isEditor } from '../roles.js';
 import { editorsOnly } from '../runsheets/resources.js';

@@ -1,7 +1,7 @@
+import { excerpt } from '@wingcall/rules/excerpt.js';
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { STARTING_DEPARTMENTS } from '@wingcall/rules/departments.js';
-import { excerpt } from '@wingcall/rules/notes/excerpt.js';
 import { notes } from '@wingcall/rules/notes/resources.js';
 import { asSeenBy, isRecipient, withResponse } from '@wingcall/rules/notes/responses.js';
 import { searchNotes } from '@wingcall/rules/notes/search.js';

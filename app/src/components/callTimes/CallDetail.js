@@ -1,9 +1,5 @@
-import {
-  callHours,
-  formatDay,
-  movedLabel,
-  nearDayName,
-} from '@wingcall/rules/company/callWording.js';
+import { callHours, movedLabel } from '@wingcall/rules/company/callWording.js';
+import { formatDay, nearDayName } from '@wingcall/rules/company/dayWording.js';
 import { isEditor } from '@wingcall/rules/roles.js';
 import { MINUTE_MS } from '@wingcall/rules/time.js';
 import { dateInZone, zoneNameIfForeign } from '@wingcall/rules/zones.js';

@@ -1,4 +1,4 @@
-import { formatDay, nearDayName } from '@wingcall/rules/company/callWording.js';
+import { formatDay, nearDayName } from '@wingcall/rules/company/dayWording.js';
 import { dateInZone, zoneNameIfForeign } from '@wingcall/rules/zones.js';
 import { useProduction } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';

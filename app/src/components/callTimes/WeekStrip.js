@@ -1,4 +1,4 @@
-import { formatDay } from '@wingcall/rules/company/callWording.js';
+import { formatDay } from '@wingcall/rules/company/dayWording.js';
 import { addDays, formatInZone } from '@wingcall/rules/zones.js';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';

@@ -3,13 +3,14 @@ import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { useBlocking } from '../../hooks/chat/useBlocks.js';
-import { useChatTimes, useRoomTitle } from '../../hooks/chat/useChat.js';
+import { useRoomTitle } from '../../hooks/chat/useChat.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useViewer } from '../../hooks/useProduction.js';
 import { Banner } from '../kit/index.js';
 
 /** Stands where the composer would, and says why it is not there. */
 export default function CannotSpeak({ room, refusal }) {
-  const times = useChatTimes();
+  const times = useDayTimes();
   const title = useRoomTitle(room);
   const { unblock } = useBlocking();
   const partnerId = partnerIdIn(room, useViewer().userId);

@@ -5,8 +5,8 @@ import MicOff from 'lucide-react-native/icons/mic-off';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
-import { useChatTimes } from '../../hooks/chat/useChat.js';
 import { useMayJudge } from '../../hooks/chat/useModeration.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useAction } from '../../hooks/useAction.js';
 import {
   useAbilities,
@@ -53,7 +53,7 @@ function Complaint({ report }) {
 export default function CaseCard({ reports }) {
   const [first] = reports;
   const api = useProductionApi();
-  const times = useChatTimes();
+  const times = useDayTimes();
   const isOffline = useIsOffline();
   const { confirm, say } = useFeedback();
   const { canWrite } = useAbilities();

@@ -4,7 +4,8 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import { previewOf } from '@wingcall/rules/chat/messages.js';
-import { useChatTimes, useNameOf } from '../../hooks/chat/useChat.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { useRows, useRowsWhere } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
 import { EmptyState, List, Row, Text } from '../kit/index.js';
@@ -36,7 +37,7 @@ function Decision({ entry, times }) {
 
 /** Every decision that an admin has made, the latest first. */
 export default function DecisionLog() {
-  const times = useChatTimes();
+  const times = useDayTimes();
   const entries = [...useRows('moderation-log')].reverse();
   return (
     <List

@@ -1,7 +1,7 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import X from 'lucide-react-native/icons/x';
-import { useNameOf } from '../../hooks/chat/useChat.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { gistOf } from '../../utils/chat/chatWording.js';
 import { Icon, IconButton, Stack, Text } from '../kit/index.js';
 

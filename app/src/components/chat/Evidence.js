@@ -1,6 +1,6 @@
 import { groupBy } from '@wingcall/rules/collections.js';
 import { StyleSheet } from 'react-native';
-import { useNameOf } from '../../hooks/chat/useChat.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { gistOf } from '../../utils/chat/chatWording.js';

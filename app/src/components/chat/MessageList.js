@@ -3,7 +3,7 @@ import { useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
-import { useChatTimes } from '../../hooks/chat/useChat.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { Button, List, Text } from '../kit/index.js';
 import MessageRow from './MessageRow.js';
 
@@ -39,7 +39,7 @@ function PageEdge({ failure, onRetry, style }) {
 export default function MessageList({ ref, conversation, ...rowProps }) {
   const { rows, target, hasOlder, hasNewer, failure, loadOlder, loadNewer } = conversation;
   const styles = useStyles();
-  const times = useChatTimes();
+  const times = useDayTimes();
   const list = useRef(null);
   /** While scrolled back, the id of what was then the last message. */
   const [leftAtId, setLeftAtId] = useState(null);

@@ -5,8 +5,9 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { StyleSheet } from 'react-native';
 import { CHAT_ROUTES } from '../../constants/routes/chat.js';
 import { SPACE } from '../../constants/tokens.js';
-import { useChatTimes, useNameOf } from '../../hooks/chat/useChat.js';
 import { useOpenCases, useUnseenOutcomes } from '../../hooks/chat/useModeration.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useProductionApi, useViewer } from '../../hooks/useProduction.js';
@@ -15,7 +16,7 @@ import { Badge, Banner, Row } from '../kit/index.js';
 
 function Outcome({ report }) {
   const api = useProductionApi();
-  const sent = `Sent by ${useNameOf(report.authorId)} (${useChatTimes().full(report.sentAt)}).`;
+  const sent = `Sent by ${useNameOf(report.authorId)} (${useDayTimes().full(report.sentAt)}).`;
   const [acknowledge] = useAction(() => api.post(`/content-reports/${report.id}/seen`));
   const { title, body } = OUTCOMES[report.status];
   return (

@@ -3,9 +3,10 @@ import Share from 'lucide-react-native/icons/share-2';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SPACE } from '../../constants/tokens.js';
-import { useChatTimes, useNameOf } from '../../hooks/chat/useChat.js';
 import { usePhotoSource } from '../../hooks/chat/usePhotoSource.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useShareFile } from '../../hooks/files/useShareFile.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { useIsOffline } from '../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
 import PictureView from '../files/PictureView.js';
@@ -15,7 +16,7 @@ import { Button, EmptyState, Sheet } from '../kit/index.js';
 export default function PhotoSheet({ message, onClose }) {
   const { authorId, createdAt, fileId: id, fileMime: mime, position } = message;
   const author = useNameOf(authorId);
-  const times = useChatTimes();
+  const times = useDayTimes();
   const isOffline = useIsOffline();
   const { address, hasFailed, onError } = usePhotoSource(id);
   const [share, isBusy] = useShareFile({

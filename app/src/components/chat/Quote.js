@@ -2,7 +2,7 @@ import { isVisible } from '@wingcall/rules/chat/messages.js';
 import { View } from 'react-native';
 import { fade, RADIUS, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
-import { useNameOf } from '../../hooks/chat/useChat.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { Text } from '../kit/index.js';
 
 /** The message that a reply answers. One that the reader may not see gives no reason. */

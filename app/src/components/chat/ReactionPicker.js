@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { REACTION_LOOKS } from '../../constants/chatIcons.js';
 import { SPACE } from '../../constants/tokens.js';
 import { useReactions } from '../../hooks/chat/useReactions.js';
-import { useTable } from '../../hooks/useProduction.js';
-import { memberName } from '../../utils/wording.js';
+import { useNamesOf } from '../../hooks/members/useNames.js';
 import { Icon, IconButton, Stack, Text } from '../kit/index.js';
 
 /** The top of a message's menu: the reactions to choose from, and who has given each. */
 export default function ReactionPicker({ message, canReact, onChosen }) {
-  const members = useTable('members');
+  const namesOf = useNamesOf();
   const { groups, isOwn, toggle } = useReactions(message);
 
   function handlePress(reaction) {
@@ -38,8 +37,7 @@ export default function ReactionPicker({ message, canReact, onChosen }) {
         <Stack row key={reaction}>
           <Icon {...REACTION_LOOKS[reaction]} size={14} />
           <Text variant="caption" tone="soft" grow>
-            {REACTION_NAMES[reaction]}:{' '}
-            {given.map(({ userId }) => memberName(members.get(userId))).join(', ')}
+            {REACTION_NAMES[reaction]}: {namesOf(given.map(({ userId }) => userId))}
           </Text>
         </Stack>
       ))}

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { CHAT_ROUTES } from '../../constants/routes/chat.js';
 import { SPACE } from '../../constants/tokens.js';
 import { useBlocks } from '../../hooks/chat/useBlocks.js';
-import { useChatTimes } from '../../hooks/chat/useChat.js';
 import { useRoomSummaries } from '../../hooks/chat/useRoomSummaries.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { Button, List, Row, SectionLabel, Stack } from '../kit/index.js';
 import ModerationNotices from './ModerationNotices.js';
@@ -25,7 +25,7 @@ const QUIET_LABEL = { id: 'quiet', label: 'Quiet so far' };
 /** The company first, then rooms and direct conversations by their last message, then unused rooms. */
 export default function RoomList({ selectedId, onNewDirect }) {
   const navigator = useNavigator();
-  const times = useChatTimes();
+  const times = useDayTimes();
   const blocks = useBlocks();
   const summaries = [...useRoomSummaries()].sort(inListOrder);
 

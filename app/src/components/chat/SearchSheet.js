@@ -5,15 +5,15 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
-import { useChatTimes } from '../../hooks/chat/useChat.js';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useTable } from '../../hooks/useProduction.js';
 import { dotted, memberName } from '../../utils/wording.js';
 import { Banner, EmptyState, List, Row, SearchField, Sheet, Skeleton, Text } from '../kit/index.js';
 
 /** Searches one room, or without one all of the person's. `onChoose` gets `{ roomId, position }`. */
 export default function SearchSheet({ room, onChoose, onClose }) {
-  const times = useChatTimes();
+  const times = useDayTimes();
   const members = useTable('members');
   const rooms = useTable('rooms');
   const [query, setQuery] = useState('');

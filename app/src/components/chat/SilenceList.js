@@ -1,6 +1,7 @@
 import Mic from 'lucide-react-native/icons/mic';
-import { useChatTimes, useNameOf } from '../../hooks/chat/useChat.js';
 import { useMayJudge, useSilences } from '../../hooks/chat/useModeration.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useIsOffline } from '../../hooks/useStore.js';
@@ -10,7 +11,7 @@ import { Avatar, Button, EmptyState, List, Row } from '../kit/index.js';
 function SilenceRow({ silence }) {
   const api = useProductionApi();
   const name = useNameOf(silence.userId);
-  const times = useChatTimes();
+  const times = useDayTimes();
   const isOffline = useIsOffline();
   const mayLift = useMayJudge()(silence.userId);
   const [lift, isBusy] = useAction(() => api.delete(`/silences/${silence.id}`));

@@ -1,6 +1,7 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
 import { useState } from 'react';
-import { useChatTimes, useNameOf } from '../../hooks/chat/useChat.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
+import { useNameOf } from '../../hooks/members/useNames.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
@@ -18,7 +19,7 @@ const LENGTHS = [
 export default function SilenceSheet({ message: { authorId: userId }, onClose }) {
   const api = useProductionApi();
   const name = useNameOf(userId);
-  const times = useChatTimes();
+  const times = useDayTimes();
   const { say } = useFeedback();
   const [minutes, setMinutes] = useState(60);
 

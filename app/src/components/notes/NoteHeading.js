@@ -1,6 +1,7 @@
 import { isAuthor } from '@wingcall/rules/notes/responses.js';
 import Send from 'lucide-react-native/icons/send';
-import { useWording } from '../../hooks/notes/useWording.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
+import { useNameOf, useNamesOf } from '../../hooks/members/useNames.js';
 import { useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
 import { Avatar, IconDisc, Stack, Text } from '../kit/index.js';
@@ -9,9 +10,10 @@ const DISC = 36;
 
 /** Who a note is from and to, and when it was written. */
 export default function NoteHeading({ note, lines }) {
-  const { nameOf, namesOf, timeOf } = useWording();
+  const namesOf = useNamesOf();
+  const times = useDayTimes();
   const isOwn = isAuthor(useViewer(), note);
-  const author = nameOf(note.authorId);
+  const author = useNameOf(note.authorId);
   const to = `To ${namesOf(note.toUserIds, note.toDepartments)}`;
 
   return (
@@ -26,7 +28,7 @@ export default function NoteHeading({ note, lines }) {
           {isOwn ? to : author}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={lines}>
-          {dotted(timeOf(note.createdAt), !isOwn && to)}
+          {dotted(times.full(note.createdAt), !isOwn && to)}
         </Text>
       </Stack>
     </Stack>

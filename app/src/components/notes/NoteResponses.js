@@ -1,17 +1,18 @@
 import { recipientsOf } from '@wingcall/rules/notes/responses.js';
-import { useWording } from '../../hooks/notes/useWording.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useRows } from '../../hooks/useProduction.js';
+import { memberName } from '../../utils/wording.js';
 import { Avatar, Row, SectionLabel, Stack, Text } from '../kit/index.js';
 import NoteStatusChip from './NoteStatusChip.js';
 
 /** For a note's author: where each recipient has got to. */
 export default function NoteResponses({ note }) {
   const recipients = recipientsOf(note, useRows('members'));
-  const { nameOf, timeOf } = useWording();
+  const times = useDayTimes();
 
   function describe(response) {
     if (!response) return 'Not opened yet';
-    return response.status === 'open' ? 'Read' : timeOf(response.at);
+    return response.status === 'open' ? 'Read' : times.full(response.at);
   }
 
   return (
@@ -20,8 +21,8 @@ export default function NoteResponses({ note }) {
       {recipients.length === 0 && (
         <Text tone="muted">Nobody at present. Whoever joins its departments will see it.</Text>
       )}
-      {recipients.map(({ userId }) => (
-        <Row key={userId} leading={<Avatar name={nameOf(userId)} />} title={nameOf(userId)}>
+      {recipients.map(({ userId, ...member }) => (
+        <Row key={userId} leading={<Avatar name={member.displayName} />} title={memberName(member)}>
           <Stack row wrap>
             <NoteStatusChip status={note.responses[userId]?.status ?? 'open'} />
             <Text variant="small" tone="muted">

@@ -1,5 +1,5 @@
 import { pick } from '@wingcall/rules/collections.js';
-import { excerpt } from '@wingcall/rules/notes/excerpt.js';
+import { excerpt } from '@wingcall/rules/excerpt.js';
 import { CHOOSE_SOMEONE, notes, QUOTE_CHARS } from '@wingcall/rules/notes/resources.js';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';

@@ -1,7 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
-import { useWording } from '../../hooks/notes/useWording.js';
+import { useNamesOf } from '../../hooks/members/useNames.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAbilities, useProductionApi } from '../../hooks/useProduction.js';
 import { countOf } from '../../utils/wording.js';
@@ -14,7 +14,7 @@ export default function DeliveryBanner({ report }) {
   const { sent, waiting, isRetrying, declinedIds, failedIds } = report.delivery;
   const api = useProductionApi();
   const { canEdit } = useAbilities();
-  const { namesOf } = useWording();
+  const namesOf = useNamesOf();
   const [retry] = useAction(() => api.post(`/reports/${report.id}/retry-mail`));
 
   if (isRetrying) {
@@ -29,7 +29,7 @@ export default function DeliveryBanner({ report }) {
         icon={MailWarning}
         tone="danger"
         title={`Emailed to ${sent} of ${people(sent + failedIds.length)}`}
-        message={`The mail server did not take it for ${namesOf(failedIds, [])}.`}
+        message={`The mail server did not take it for ${namesOf(failedIds)}.`}
         action={canEdit && { label: 'Try again', run: retry }}
       />
     );
@@ -39,9 +39,7 @@ export default function DeliveryBanner({ report }) {
       icon={MailCheck}
       tone="live"
       title={`Emailed to ${people(sent)}`}
-      message={
-        declinedIds.length > 0 && `Not taking reports by email: ${namesOf(declinedIds, [])}.`
-      }
+      message={declinedIds.length > 0 && `Not taking reports by email: ${namesOf(declinedIds)}.`}
     />
   );
 }

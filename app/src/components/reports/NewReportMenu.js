@@ -1,6 +1,6 @@
 import { TEMPLATES } from '@wingcall/rules/reports/templates.js';
 import Timer from 'lucide-react-native/icons/timer';
-import { useWording } from '../../hooks/notes/useWording.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useStartReport } from '../../hooks/reports/useStartReport.js';
 import { useRows, useRowsBy } from '../../hooks/useProduction.js';
 import { useIsOffline } from '../../hooks/useStore.js';
@@ -15,7 +15,7 @@ export default function NewReportMenu({ onClose }) {
   const [start] = useStartReport();
   const reported = useRowsBy('reports', 'sessionId');
   const isOffline = useIsOffline();
-  const { timeOf } = useWording();
+  const times = useDayTimes();
 
   const runs = useRows('sessions')
     .filter(({ state, startedAt }) => state === 'ended' && startedAt)
@@ -23,7 +23,7 @@ export default function NewReportMenu({ onClose }) {
     .filter(({ id }) => !reported.has(id))
     .reverse()
     .map(({ id, kind, startedAt }) => ({
-      label: `From the ${kind} of ${timeOf(startedAt)}`,
+      label: `From the ${kind} (${times.full(startedAt)})`,
       hint: isOffline ? NEEDS_CONNECTION : 'With its times and marks filled in',
       icon: Timer,
       disabled: isOffline,

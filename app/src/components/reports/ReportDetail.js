@@ -1,6 +1,7 @@
 import { layOutReport } from '@wingcall/rules/reports/layout.js';
 import { useMemo } from 'react';
-import { useWording } from '../../hooks/notes/useWording.js';
+import { useDayTimes } from '../../hooks/company/useDayTimes.js';
+import { useNameOf, useNamesOf } from '../../hooks/members/useNames.js';
 import { useProduction, useRowsWhere, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
 import { Card, Chip, HeroCard, Scroll, SectionLabel, Stack, Text } from '../kit/index.js';
@@ -32,7 +33,9 @@ export default function ReportDetail({ report, onDeleted }) {
   const viewer = useViewer();
   const sections = useRowsWhere('report-sections', 'reportId', report.id);
   const incidents = useRowsWhere('incidents', 'reportId', report.id);
-  const { nameOf, namesOf, timeOf } = useWording();
+  const author = useNameOf(report.authorId);
+  const namesOf = useNamesOf();
+  const times = useDayTimes();
   const page = useMemo(
     () => layOutReport({ production, report, sections, incidents }),
     [production, report, sections, incidents]
@@ -51,7 +54,7 @@ export default function ReportDetail({ report, onDeleted }) {
               {page.title}
             </Text>
             <Text variant="small" tone="soft">
-              {dotted(page.day, nameOf(report.authorId))}
+              {dotted(page.day, author)}
             </Text>
           </Stack>
           <Totals totals={page.totals} />
@@ -82,8 +85,8 @@ export default function ReportDetail({ report, onDeleted }) {
       <Text variant="small" tone="muted">
         {report.publishedAt
           ? dotted(
-              `Published ${timeOf(report.publishedAt)} to ${namesOf(report.recipientIds, report.toDepartments)}`,
-              report.correctedAt && `Corrected ${timeOf(report.correctedAt)}`
+              `Published to ${namesOf(report.recipientIds, report.toDepartments)} (${times.full(report.publishedAt)})`,
+              report.correctedAt && `Corrected (${times.full(report.correctedAt)})`
             )
           : 'Only admins and stage managers see a draft.'}
       </Text>

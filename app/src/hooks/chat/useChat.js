@@ -1,15 +1,11 @@
 import { EMPTY_CHAT, NO_MARK } from '@wingcall/rules/chat/kept.js';
 import { markWithQueued } from '@wingcall/rules/chat/queued.js';
 import { peopleIn } from '@wingcall/rules/chat/rooms.js';
-import { MINUTE_MS } from '@wingcall/rules/time.js';
-import { dateInZone } from '@wingcall/rules/zones.js';
 import { useCallback, useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { chatTimes, roomTitle } from '../../utils/chat/chatWording.js';
-import { memberName } from '../../utils/wording.js';
+import { roomTitle } from '../../utils/chat/chatWording.js';
 import { useMembers } from '../members/useMembers.js';
-import { useNow } from '../useNow.js';
-import { useProduction, useProductionId, useRow, useTable, useViewer } from '../useProduction.js';
+import { useProductionId, useTable, useViewer } from '../useProduction.js';
 import { useActions, useStore } from '../useStore.js';
 
 /** Selects from what the device keeps of this production's chat. */
@@ -42,11 +38,4 @@ export function usePeopleIn(room) {
   return useMemo(() => peopleIn(room, members), [room, members]);
 }
 
-export const useNameOf = (userId) => memberName(useRow('members', userId));
 export const useRoomTitle = (room) => roomTitle(room, useTable('members'), useViewer().userId);
-
-export function useChatTimes() {
-  const { timeZone } = useProduction();
-  const today = dateInZone(useNow(MINUTE_MS), timeZone);
-  return useMemo(() => chatTimes(timeZone, today), [timeZone, today]);
-}

@@ -1,7 +1,6 @@
 import { CHAT_LIMITS } from '@wingcall/rules/chat/limits.js';
 import { presentMessages } from '@wingcall/rules/chat/messages.js';
-import { searchWords } from '@wingcall/rules/chat/textParts.js';
-import { fold } from '@wingcall/rules/runsheets/search.js';
+import { holdsWords, searchWords } from '@wingcall/rules/searchWords.js';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useProductionApi } from '../useProduction.js';
 import { useBlockedIds } from './useBlocks.js';
@@ -13,7 +12,7 @@ function searchKept(stretches, words, roomId) {
   return Object.values(stretches)
     .flatMap(({ messages }) => messages)
     .filter((message) => !roomId || message.roomId === roomId)
-    .filter(({ text }) => words.every((word) => fold(text).includes(word)))
+    .filter(({ text }) => holdsWords([text], words))
     .sort((a, b) => b.position - a.position);
 }
 

@@ -1,7 +1,7 @@
+import { searchWords } from '@wingcall/rules/searchWords.js';
 import { createHash } from 'node:crypto';
 import { CHAT_LIMITS } from '@wingcall/rules/chat/limits.js';
 import { presentMessages } from '@wingcall/rules/chat/messages.js';
-import { searchWords } from '@wingcall/rules/chat/textParts.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { formatCursor, parseCursor } from '@wingcall/rules/sync/cursor.js';
 

@@ -1,5 +1,5 @@
 import { pick, sameValue } from '@wingcall/rules/collections.js';
-import { excerpt } from '@wingcall/rules/notes/excerpt.js';
+import { excerpt } from '@wingcall/rules/excerpt.js';
 import {
   isAuthor,
   isRecipient,
