@@ -115,9 +115,10 @@ describe('what chat keeps from people', () => {
     const message = await sayWithPhoto(sound, secret);
     await quote(musician, message);
     const [reporter, moderator] = [await observe(cast), await observe(admin)];
+    const sender = await observe(sound);
     for (const person of [cast, musician, admin]) await company.report(person, message);
     await quote(cast, message);
-    assert.deepEqual(await reporter(message), []);
+    assert.deepEqual([await reporter(message), await sender(message)], [[], []]);
     assert.deepEqual(await moderator(message), ['socket', 'pull', 'photo', 'address']);
   });
 
