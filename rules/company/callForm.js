@@ -1,6 +1,7 @@
 // A call as people enter it, by the venue's calendar and clocks, and its way to and from a row.
 import { z } from 'zod';
 import { omit, pick, sameValue } from '../collections.js';
+import { findDepartment } from '../departments.js';
 import { date } from '../schemas.js';
 import { DAY_MS } from '../time.js';
 import { addDays, dateInZone, instantInZone, nextTimeInZone, timeInZone } from '../zones.js';
@@ -77,6 +78,17 @@ export const callToForm = (call, zone) => ({
   wholeCompany: isForWholeCompany(call),
   recipients: { userIds: call.memberIds, departments: call.departments },
 });
+
+/** A copy starts on the next day, and cannot call a department that has since been removed. */
+export function copyToForm(call, zone, departments) {
+  const remaining = call.departments.filter((key) => findDepartment(departments, key));
+  const form = callToForm(call, zone);
+  return {
+    ...form,
+    date: addDays(form.date, 1),
+    recipients: { ...form.recipients, departments: remaining },
+  };
+}
 
 /** An end that is earlier than the start falls on the next day. */
 export function formToCall(form, zone) {

@@ -8,8 +8,16 @@ test('a note on a cue reaches its department, and two who answer offline both co
   const company = await createCompany(server, ['stageManager', 'sound', 'soundAssistant']);
   const { at, link, admin, stageManager, sound, soundAssistant } = company;
   const { cards } = await createRunsheet(company, [
-    { title: 'Cast off', cards: [{ type: 'sound', cueNumber: '5' }] },
+    {
+      title: 'Cast off',
+      cards: [
+        { type: 'sound', cueNumber: '5' },
+        { type: 'video', cueNumber: '2' },
+      ],
+    },
   ]);
+  const departments = company.production.departments.filter(({ key }) => key !== 'video');
+  await admin.patch(at, { departments });
 
   const author = await openApp(stageManager, `${link}/notes`);
   await button(author, 'Write a note').click();
@@ -19,6 +27,8 @@ test('a note on a cue reaches its department, and two who answer offline both co
   await expect(field(author, 'Note')).toHaveValue('The horn is late');
   await button(author, 'Tie to a cue').click();
   await button(author, /Cast off/).click();
+  await author.getByRole('radio', { name: 'VQ 2' }).click();
+  await expect(author.getByText('Choose at least one person or department.')).toBeVisible();
   await author.getByRole('radio', { name: 'SQ 5' }).click();
   await expect(author.getByRole('checkbox', { name: 'Sound' })).toBeChecked();
   await expectAccessible(author);

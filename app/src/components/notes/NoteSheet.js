@@ -1,4 +1,5 @@
 import { pick } from '@wingcall/rules/collections.js';
+import { findDepartment } from '@wingcall/rules/departments.js';
 import { excerpt } from '@wingcall/rules/excerpt.js';
 import { CHOOSE_SOMEONE, notes, QUOTE_CHARS } from '@wingcall/rules/notes/resources.js';
 import Send from 'lucide-react-native/icons/send';
@@ -6,7 +7,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useDraftKey } from '../../hooks/useKept.js';
-import { useEditor, useTable } from '../../hooks/useProduction.js';
+import { useDepartments, useEditor, useTable } from '../../hooks/useProduction.js';
 import { useActions, useFeedback, useIsOffline } from '../../hooks/useStore.js';
 import { Button, FormField, Labelled, Sheet } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
@@ -22,6 +23,7 @@ const schema = z.object({
 export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent, onClose }) {
   const editor = useEditor();
   const cards = useTable('cards');
+  const departments = useDepartments();
   const isOffline = useIsOffline();
   const { say } = useFeedback();
   const card = cards.get(cardId);
@@ -34,10 +36,13 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
   const draftKey = useDraftKey(name);
   const drafts = useActions('drafts');
 
+  // A cue outlives its department, and a note to one that has gone would be refused.
+  const departmentsOf = (cue) =>
+    findDepartment(departments, cue?.department) ? [cue.department] : [];
   const start = note ?? {
     text: '',
     toUserIds: [],
-    toDepartments: card ? [card.department] : [],
+    toDepartments: departmentsOf(card),
     beatId: beatId ?? card?.beatId ?? null,
     cardId: cardId ?? null,
     pageId: pageId ?? null,
@@ -76,8 +81,8 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
       to.departments.every((key) => key === cards.get(former.cardId)?.department);
     form.setValue('tie', tie);
     if (!isUnchosen || !cards.has(tie.cardId)) return;
-    const departments = [cards.get(tie.cardId).department];
-    form.setValue('to', { userIds: [], departments }, { shouldValidate: true });
+    const addressed = { userIds: [], departments: departmentsOf(cards.get(tie.cardId)) };
+    form.setValue('to', addressed, { shouldValidate: true });
   }
 
   return (

@@ -2,30 +2,28 @@ import {
   blankCallForm,
   callForm,
   callToForm,
+  copyToForm,
   formToCalls,
   reviseCall,
 } from '@wingcall/rules/company/callForm.js';
 import { callStart } from '@wingcall/rules/company/callWording.js';
-import { addDays } from '@wingcall/rules/zones.js';
 import { useEffect } from 'react';
 import { useDraftForm } from '../useDraftForm.js';
 import { useEditor, useProduction } from '../useProduction.js';
 import { useFeedback, useServices } from '../useStore.js';
 import { useLaterWeeks } from './useCalls.js';
 
-const onNextDay = (values) => ({ ...values, date: addDays(values.date, 1) });
-
 /** The form that edits `call`, copies `original`, or with neither makes a new call on `day`. */
 export function useCallForm({ call, original, day, onSaved }) {
   const editor = useEditor();
-  const { timeZone, endDate } = useProduction();
+  const { timeZone, endDate, departments } = useProduction();
   const { newId, clock } = useServices();
   const { say } = useFeedback();
   const laterWeeks = useLaterWeeks(call);
 
   function startingValues() {
     if (call) return callToForm(call, timeZone);
-    return original ? onNextDay(callToForm(original, timeZone)) : blankCallForm(day);
+    return original ? copyToForm(original, timeZone, departments) : blankCallForm(day);
   }
 
   async function create(values) {
