@@ -1,4 +1,9 @@
-import { hasConfirmed, isCalled, isOver } from '@wingcall/rules/company/calls.js';
+import {
+  awaitsConfirmation,
+  hasConfirmed,
+  isCalled,
+  isOver,
+} from '@wingcall/rules/company/calls.js';
 import { movedLabel } from '@wingcall/rules/company/callWording.js';
 import { isEditor } from '@wingcall/rules/roles.js';
 import { timeInZone } from '@wingcall/rules/zones.js';
@@ -14,7 +19,7 @@ import { callAudience } from './callAudience.js';
 
 function useChips(call, now) {
   const viewer = useViewer();
-  const { timeZone } = useProduction();
+  const { timeZone, archived } = useProduction();
   const overlaps = useOverlaps(call);
   const { confirmed, waiting } = useRoll(call);
 
@@ -27,7 +32,9 @@ function useChips(call, now) {
     ? { title: count, tone: waiting.length > 0 ? 'soft' : 'live' }
     : isMine && hasConfirmed(call, viewer) && { title: 'Confirmed', tone: 'live', icon: Check };
   return [
-    isMine && !hasConfirmed(call, viewer) && { title: 'Please confirm', tone: 'sound' },
+    call.seq === 0 && { title: 'Not sent yet', tone: 'warning' },
+    !archived &&
+      awaitsConfirmation(call, viewer, now) && { title: 'Please confirm', tone: 'sound' },
     standing,
     moved && { title: moved, tone: 'warning' },
     overlaps.length > 0 && { title: 'Overlap', tone: 'danger', icon: TriangleAlert },

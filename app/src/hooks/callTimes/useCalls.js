@@ -6,19 +6,23 @@ import { memoByIdentity } from '../../utils/tableViews.js';
 import { useMembers } from '../members/useMembers.js';
 import { useAction } from '../useAction.js';
 import { useNow } from '../useNow.js';
-import { useEditor, useTable, useViewer } from '../useProduction.js';
+import { useAbilities, useEditor, useTable, useViewer } from '../useProduction.js';
 
 const byStart = (a, b) => ((a.at === b.at ? a.id < b.id : a.at < b.at) ? -1 : 1);
 const inTimeOrder = memoByIdentity((table) => [...table.values()].sort(byStart));
 
 export const useCalls = () => inTimeOrder(useTable('call-times'));
 
-/** `outlookFor` the signed-in person, with the `now` that it holds for. */
+/** `outlookFor` the signed-in person, with the `now` that it holds for. An archive asks nothing. */
 export function useOutlook() {
   const viewer = useViewer();
   const calls = useCalls();
   const now = useNow(MINUTE_MS);
-  return useMemo(() => ({ ...outlookFor(viewer, calls, now), now }), [viewer, calls, now]);
+  const { canWrite } = useAbilities();
+  return useMemo(
+    () => ({ ...outlookFor(viewer, calls, now), ...(!canWrite && { unconfirmed: [] }), now }),
+    [viewer, calls, now, canWrite]
+  );
 }
 
 /** Those who schedule see everyone's overlaps, and others their own. */

@@ -1,14 +1,15 @@
 import { isRecipient } from '@wingcall/rules/notes/responses.js';
 import { memoByIdentity } from '../../utils/tableViews.js';
-import { useView, useViewer } from '../useProduction.js';
+import { useAbilities, useView, useViewer } from '../useProduction.js';
 
 const countWaiting = memoByIdentity(
   (notes, viewer) =>
     [...notes.values()].filter((note) => note.status === 'open' && isRecipient(viewer, note)).length
 );
 
-/** How many notes the viewer has yet to acknowledge. */
+/** How many notes the viewer has yet to acknowledge, and can. */
 export function useWaitingNotes() {
   const viewer = useViewer();
-  return useView(({ tables }) => (viewer ? countWaiting(tables.notes, viewer) : 0));
+  const { canWrite } = useAbilities();
+  return useView(({ tables }) => (canWrite ? countWaiting(tables.notes, viewer) : 0));
 }

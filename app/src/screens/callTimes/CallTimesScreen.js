@@ -38,7 +38,7 @@ export default function CallTimesScreen({ route, navigation }) {
   const navigator = useNavigator();
   const viewer = useViewer();
   const { timeZone } = useProduction();
-  const { canEdit, canWrite } = useAbilities();
+  const { canEdit } = useAbilities();
   const { isWide } = useLayout();
   const { now, unconfirmed } = useOutlook();
   const confirmCalls = useConfirmCalls();
@@ -81,7 +81,7 @@ export default function CallTimesScreen({ route, navigation }) {
         hasCalls={hasCalls}
         onChange={(date) => setChosenDay(date === today ? null : date)}
       />
-      {canWrite && !chosenDay && unconfirmed.length > 1 && (
+      {!chosenDay && unconfirmed.length > 1 && (
         <Button
           compact
           kind="secondary"

@@ -1,4 +1,5 @@
 import { callStart } from '@wingcall/rules/company/callWording.js';
+import Archive from 'lucide-react-native/icons/archive';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Settings from 'lucide-react-native/icons/settings';
@@ -24,7 +25,7 @@ const MOST_CANCELLED_SHOWN = 3;
 /** The Company tab: the viewer's next call, and what else waits for them. */
 export default function CompanyScreen() {
   const navigator = useNavigator();
-  const { timeZone } = useProduction();
+  const { timeZone, archived } = useProduction();
   const { next, soon, cancelled, unconfirmed, now } = useOutlook();
   const members = useMembers();
 
@@ -39,6 +40,14 @@ export default function CompanyScreen() {
         <AccountButton />
       </TabHeader>
       <Scroll gap="sm">
+        {archived && (
+          <Banner
+            icon={Archive}
+            tone="soft"
+            title="Archived"
+            message="Nothing can be changed until an admin reopens this production."
+          />
+        )}
         <NextCallCard call={next} now={now} />
         {cancelled.length > 0 && (
           <Banner
@@ -54,10 +63,11 @@ export default function CompanyScreen() {
         <Row
           icon={CalendarClock}
           title="Call times"
-          subtitle={dotted(
-            `${soon.length || 'None'} in the week ahead`,
-            unconfirmed.length > 0 && `${unconfirmed.length} to confirm`
-          )}
+          subtitle={
+            unconfirmed.length > 0
+              ? `${unconfirmed.length} to confirm`
+              : `${soon.length || 'None'} in the week ahead`
+          }
           trailing={<Badge count={unconfirmed.length} />}
           onPress={() => navigator.open(COMPANY_ROUTES.calls)}
         />
