@@ -51,7 +51,7 @@ test('a note on a cue reaches its department, and two who answer offline both co
     phones.push(phone);
   }
   await expect(heading(phones[1], 'All done')).toBeVisible();
-  await expect(words(author, 'Not opened yet')).toHaveCount(2);
+  await expect(words(author, 'Not read yet')).toHaveCount(2);
 
   for (const phone of phones.reverse()) await phone.context().setOffline(false);
   await expect(words(author, '2 of 2 acknowledged · Done by Sid Second').last()).toBeVisible();

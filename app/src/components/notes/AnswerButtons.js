@@ -14,7 +14,7 @@ export default function AnswerButtons({ note, compact, style }) {
         compact={compact}
         kind={isOpen ? 'primary' : 'secondary'}
         icon={Check}
-        title="Acknowledge"
+        title={isOpen ? 'Acknowledge' : 'Acknowledged'}
         disabled={!isOpen}
         onPress={() => answer(note, 'acknowledged')}
       />

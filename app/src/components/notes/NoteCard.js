@@ -9,17 +9,16 @@ import NoteTie from './NoteTie.js';
 
 /** A note in a list, which its recipient can answer without opening it. */
 function NoteCard({ note, canAnswer, isSelected, onOpen }) {
+  const hasButtons = canAnswer && note.status !== 'done';
   return (
     <Card tint={isSelected && 'accent'} style={styles.card}>
       <Touch onPress={() => onOpen(note)} style={styles.main}>
         <NoteHeading note={note} lines={1} />
         <NoteTie note={note} />
         <Text numberOfLines={5}>{note.text}</Text>
-        <NoteProgress note={note} />
+        <NoteProgress note={note} hideStatus={hasButtons} />
       </Touch>
-      {canAnswer && note.status !== 'done' && (
-        <AnswerButtons key={note.id} compact note={note} style={styles.answers} />
-      )}
+      {hasButtons && <AnswerButtons key={note.id} compact note={note} style={styles.answers} />}
     </Card>
   );
 }

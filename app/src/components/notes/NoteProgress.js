@@ -5,7 +5,7 @@ import { Stack, Text } from '../kit/index.js';
 import NoteStatusChip from './NoteStatusChip.js';
 
 /** A note's status, and how far others have got with it. */
-export default function NoteProgress({ note }) {
+export default function NoteProgress({ note, hideStatus }) {
   const viewer = useViewer();
   const members = useRows('members');
   const statusOf = ({ userId }) => note.responses[userId]?.status ?? 'open';
@@ -20,9 +20,10 @@ export default function NoteProgress({ note }) {
   );
   const isUnsent = note.seq === 0;
 
+  if (hideStatus && !isUnsent && !progress) return null;
   return (
     <Stack row wrap>
-      <NoteStatusChip status={note.status} />
+      {!hideStatus && <NoteStatusChip status={note.status} />}
       <Text variant="caption" tone={isUnsent ? 'warning' : 'muted'}>
         {isUnsent ? 'Not sent yet' : progress}
       </Text>

@@ -1,4 +1,6 @@
 import { recipientsOf } from '@wingcall/rules/notes/responses.js';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/tokens.js';
 import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useRows } from '../../hooks/useProduction.js';
 import { memberName } from '../../utils/wording.js';
@@ -11,7 +13,7 @@ export default function NoteResponses({ note }) {
   const times = useDayTimes();
 
   function describe(response) {
-    if (!response) return 'Not opened yet';
+    if (!response) return 'Not read yet';
     return response.status === 'open' ? 'Read' : times.full(response.at);
   }
 
@@ -23,7 +25,7 @@ export default function NoteResponses({ note }) {
       )}
       {recipients.map(({ userId, ...member }) => (
         <Row key={userId} leading={<Avatar name={member.displayName} />} title={memberName(member)}>
-          <Stack row wrap>
+          <Stack row wrap style={styles.answer}>
             <NoteStatusChip status={note.responses[userId]?.status ?? 'open'} />
             <Text variant="small" tone="muted">
               {describe(note.responses[userId])}
@@ -34,3 +36,5 @@ export default function NoteResponses({ note }) {
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ answer: { marginTop: SPACE.xs } });
