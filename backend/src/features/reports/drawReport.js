@@ -14,10 +14,8 @@ const LENGTH_WIDTH = 70;
 const leftOf = (doc) => doc.page.margins.left;
 const widthOf = (doc) => doc.page.width - doc.page.margins.left - doc.page.margins.right;
 const pen = (doc, font, size, colour = INK) => doc.font(font).fontSize(size).fillColor(colour);
-// The fonts have no tab, and pdfkit needs gigabytes to wrap a very long word with no break in it.
-const printable = (text) => text.replaceAll('\t', '  ').replace(/\S{60}| {60}/gu, '$&\u200b');
 const write = (doc, text, options) =>
-  doc.text(printable(text), leftOf(doc), doc.y, { width: widthOf(doc), lineGap: 2, ...options });
+  doc.text(text, leftOf(doc), doc.y, { width: widthOf(doc), lineGap: 2, ...options });
 
 function makeRoom(doc, height) {
   if (doc.y + height > doc.page.maxY()) doc.addPage();
@@ -63,7 +61,7 @@ function drawParagraph(doc, { depth, marker, spans }) {
     if (line.length === 0) doc.moveDown();
     line.forEach((span, index) => {
       const continued = index < line.length - 1;
-      doc.font(fontOf(span)).text(printable(span.text), { width, lineGap: 2, continued });
+      doc.font(fontOf(span)).text(span.text, { width, lineGap: 2, continued });
     });
   }
   doc.y += depth > 0 ? 2 : 4;
@@ -93,11 +91,11 @@ function drawTotals(doc, totals) {
 
 function drawTiming(doc, { label, span, length }) {
   const width = widthOf(doc) - SPAN_WIDTH - LENGTH_WIDTH;
-  const height = pen(doc, 'sans', BODY_SIZE).heightOfString(printable(label), { width }) + 10;
+  const height = pen(doc, 'sans', BODY_SIZE).heightOfString(label, { width }) + 10;
   makeRoom(doc, height);
   rule(doc, RULE, 0.5);
   const [x, top] = [leftOf(doc), doc.y];
-  doc.text(printable(label), x, top + 5, { width });
+  doc.text(label, x, top + 5, { width });
   doc.fillColor(MUTED).text(span, x + width, top + 5, { width: SPAN_WIDTH, align: 'right' });
   const lengthCell = { width: LENGTH_WIDTH, align: 'right' };
   pen(doc, 'bold', BODY_SIZE).text(length, x + width + SPAN_WIDTH, top + 5, lengthCell);
@@ -119,7 +117,7 @@ export default function drawReport({ document, paper }) {
     document.isDraft && 'Draft',
     incidents.some(({ isConfidential }) => isConfidential) && 'Confidential',
   ].filter(Boolean);
-  const footer = printable([...stamp, productionName, title, day].join(' · '));
+  const footer = [...stamp, productionName, title, day].join(' · ');
 
   return renderPdf({ title, footer, paper }, (doc) => {
     drawTitle(doc, document, stamp);
