@@ -1,7 +1,13 @@
 import { CLOSE_SIGNED_OUT } from '@wingcall/rules/link.js';
+import { Sender } from 'ws';
 
 const CLOSE_RESTART = 1012;
 const NOBODY = new Set();
+const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
+
+/** A frame as its bytes on the wire, so that a thousand sockets cost one encoding. */
+const encode = (frame) =>
+  Buffer.concat(Sender.frame(Buffer.from(JSON.stringify(frame)), WHOLE_TEXT));
 
 /** This process's sockets, in named channels. Each is in `user:<id>` and `device:<id>`. */
 export function createHub({ bus, identity }) {
@@ -10,7 +16,7 @@ export function createHub({ bus, identity }) {
   const closeListeners = [];
   const inChannel = (channel) => channels.get(channel) ?? NOBODY;
 
-  function connect(socket, actor) {
+  function connect(socket, stream, actor) {
     const joined = new Set();
     const viewers = new Map();
     const connection = {
@@ -22,8 +28,10 @@ export function createHub({ bus, identity }) {
       /** From now on the socket is pinged every round. Returns `answeredAt`. */
       watchClosely: () => (connection.answeredAt ??= connection.heardAt),
       /** Takes a frame, or one that `encode` prepared for many sockets. */
-      send: (frame) =>
-        socket.send(Buffer.isBuffer(frame) ? frame : JSON.stringify(frame), { binary: false }),
+      send(frame) {
+        if (socket.readyState === socket.OPEN)
+          stream.write(Buffer.isBuffer(frame) ? frame : encode(frame));
+      },
       join(channel) {
         if (!connections.has(connection)) return;
         if (!channels.has(channel)) channels.set(channel, new Set());
@@ -56,8 +64,6 @@ export function createHub({ bus, identity }) {
     });
     return connection;
   }
-
-  const encode = (frame) => Buffer.from(JSON.stringify(frame));
 
   function broadcast(channel, frame) {
     const encoded = encode(frame);

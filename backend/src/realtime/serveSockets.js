@@ -42,8 +42,8 @@ export function serveSockets(context, listener, frames) {
     handleProtocols: (offered) => offered.has(SOCKET_PROTOCOL) && SOCKET_PROTOCOL,
   });
 
-  function accept(socket, actor) {
-    const connection = hub.connect(socket, actor);
+  function accept(socket, stream, actor) {
+    const connection = hub.connect(socket, stream, actor);
     function markHeard() {
       connection.heardAt = performance.now();
       silentRounds.set(socket, 0);
@@ -68,7 +68,7 @@ export function serveSockets(context, listener, frames) {
           message: `A device may hold ${LIMITS.socketsPerDevice} sockets at most.`,
         });
       }
-      server.handleUpgrade(request, stream, head, (socket) => accept(socket, actor));
+      server.handleUpgrade(request, stream, head, (socket) => accept(socket, stream, actor));
     } catch (error) {
       refuseUpgrade(stream, toRefusal(error, logger));
     }

@@ -2,6 +2,7 @@ import { parseOrRefuse, Refusal } from '@wingcall/rules/errors.js';
 import { instant } from '@wingcall/rules/schemas.js';
 import { formatCursor } from '@wingcall/rules/sync/cursor.js';
 import { z } from 'zod';
+import { notifySql } from '../realtime/bus.js';
 import { createTurns } from '../services/turns.js';
 import { createChangeReader, EPOCH_SQL, visibleRows } from './changes.js';
 import { createChange } from './createChange.js';
@@ -24,11 +25,11 @@ export function createSync({ database, identity, bus, clock }) {
   const parts = { database, identity, tables, hooksOf };
 
   async function takeTurn(productionId, transaction) {
-    // This row's lock makes the order of `seq` the order of commits.
+    // This row's lock makes the order of `seq` the order of commits. NOTIFY waits for the commit.
     const [turn] = await database.sql(
       `UPDATE production_counters SET seq = seq + 1 WHERE id = $1
-       RETURNING seq, ${EPOCH_SQL}`,
-      [productionId],
+       RETURNING seq, ${EPOCH_SQL}, ${notifySql('$2')}`,
+      [productionId, bus.pack('changed', { productionId })],
       transaction
     );
     if (!turn) throw new Refusal('not_found');
@@ -47,9 +48,8 @@ export function createSync({ database, identity, bus, clock }) {
       edit: { baseSeq: edit?.baseSeq, at: Math.min(edit?.at ?? now, now) },
     });
     const result = await work(change);
-    await bus.publish('changed', { productionId, position }, transaction, {
-      summary: await finish(),
-    });
+    const news = { productionId, position, summary: await finish() };
+    database.afterCommit(transaction, () => bus.deliver('changed', news));
     return result;
   }
 

@@ -1,44 +1,47 @@
 import { RESOURCES } from '@wingcall/rules/resources.js';
+import { literal } from 'sequelize';
 
 const quote = (name) => `"${name}"`;
+const ISO_INSTANT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
 /** Plain reads and writes of one synced kind. Rows come back as the API shows them. */
 function createTable({ sql }, model) {
   const attributes = model.getAttributes();
   const columns = Object.keys(attributes).filter((name) => name !== 'stamps');
-  const instants = columns.filter((name) => attributes[name].type.key === 'DATE');
   const name = quote(model.tableName);
-  const returning = `RETURNING ${columns.map((column) => `${name}.${quote(column)}`)}`;
+  // PostgreSQL writes instants as text, which spares the process that calls the show a Date for each.
+  const read = (column) =>
+    attributes[column].type.key === 'DATE'
+      ? `to_char(${quote(model.name)}.${quote(column)} AT TIME ZONE 'UTC', ${ISO_INSTANT}) AS ${quote(column)}`
+      : `${quote(model.name)}.${quote(column)}`;
+  const shown = columns.map(read).join();
+  const target = `${name} AS ${quote(model.name)}`;
   // One JSON parameter carries any number of rows, several times quicker than model instances.
   const incoming = `jsonb_populate_recordset(NULL::${name}, $1) AS incoming`;
   const givenColumns = (rows) =>
     columns.filter((column) => rows.some((row) => row[column] !== undefined)).map(quote);
   const sortBy = RESOURCES[model.options.kind].ordered ? 'order' : 'createdAt';
 
-  function toRow(record) {
-    for (const column of instants) record[column] &&= record[column].toISOString();
-    return record;
-  }
-
-  const run = async (statement, rows, transaction) =>
-    (await sql(statement, [JSON.stringify(rows)], transaction)).map(toRow);
+  const run = (statement, rows, transaction) =>
+    sql(`${statement} RETURNING ${shown}`, [JSON.stringify(rows)], transaction);
 
   return {
     name,
     columns,
 
-    async select(where, transaction, { withStamps = false } = {}) {
-      const selected = withStamps ? [...columns, 'stamps'] : columns;
-      const order = [sortBy, 'id'];
-      return (
-        await model.findAll({ where, attributes: selected, order, transaction, raw: true })
-      ).map(toRow);
-    },
+    select: (where, transaction, { withStamps = false } = {}) =>
+      model.findAll({
+        where,
+        attributes: [literal(shown), ...(withStamps ? ['stamps'] : [])],
+        order: [sortBy, 'id'],
+        transaction,
+        raw: true,
+      }),
 
     insert(rows, transaction) {
       const given = givenColumns(rows);
       return run(
-        `INSERT INTO ${name} (${given}) SELECT ${given} FROM ${incoming} ${returning}`,
+        `INSERT INTO ${target} (${given}) SELECT ${given} FROM ${incoming}`,
         rows,
         transaction
       );
@@ -48,8 +51,8 @@ function createTable({ sql }, model) {
     update(rows, transaction) {
       const assignments = givenColumns(rows).map((column) => `${column} = incoming.${column}`);
       return run(
-        `UPDATE ${name} SET ${assignments}, stamps = ${name}.stamps || incoming.stamps FROM ${incoming}
-         WHERE ${name}.id = incoming.id AND ${name}."productionId" = incoming."productionId" ${returning}`,
+        `UPDATE ${target} SET ${assignments}, stamps = ${read('stamps')} || incoming.stamps FROM ${incoming}
+         WHERE ${read('id')} = incoming.id AND ${read('productionId')} = incoming."productionId"`,
         rows,
         transaction
       );

@@ -66,10 +66,11 @@ export function createLiveFeed({ sync, hub, bus }) {
   bus.subscribe('changed', ({ productionId, position, summary }) => {
     if (watchersOf(productionId).size === 0) return feeds.delete(productionId);
     return advance(productionId, async (sent) => {
-      if (position.seq <= sent.seq) return sent;
-      const isAtHand = summary && position.seq === sent.seq + 1;
+      if (position?.seq <= sent.seq) return sent;
+      // Only this process's own commits come with their position and summary.
+      const isAtHand = position?.seq === sent.seq + 1;
       const changes = isAtHand ? { position, summary } : await sync.load(productionId, sent.seq);
-      await share(productionId, sent, changes);
+      if (changes.position.seq > sent.seq) await share(productionId, sent, changes);
       return changes.position;
     });
   });
