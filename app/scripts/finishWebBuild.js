@@ -11,6 +11,8 @@ await generateSW({
   globDirectory: dist,
   globPatterns: ['**/*.{html,js,css,png,ico,svg,ttf,webmanifest}'],
   globIgnores: [],
+  // Fingerprinted files come from the browser's cache, so a first visit downloads them once.
+  dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
   inlineWorkboxRuntime: true,
   sourcemap: false,

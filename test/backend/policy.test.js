@@ -53,7 +53,12 @@ describe('every route and socket frame', () => {
     const path = fillPath(route.path, (name, kind) =>
       name === 'productionId' ? productionId : idOf(kind)
     );
-    return person.call(route.method, path, route.method === 'GET' ? undefined : { afterId: null });
+    // No printer has this paper, so the walk does not wait for PDFs.
+    return person.call(
+      route.method,
+      `${path}?paper=none`,
+      route.method === 'GET' ? undefined : { afterId: null }
+    );
   };
 
   it('must have a policy for the server to start', () => {

@@ -1,10 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { createServer } from 'node:net';
 import path from 'node:path';
 import { eventually } from './eventually.js';
 
 export const RELEASE_ENTRY = path.join(import.meta.dirname, '../../backend/src/index.js');
+
+const NODE_OPTIONS = createRequire(import.meta.url)('../../package.json').scripts.start.match(
+  /--\S+/g
+);
 
 export async function freePort() {
   const probe = createServer();
@@ -29,7 +34,7 @@ export const releaseSettings = (site, port) => ({
 /** What `npm start` runs, as a process of its own that can be killed. */
 export async function startReleaseServer(site, { port, settings } = {}) {
   const env = { ...releaseSettings(site, port ?? (await freePort())), ...settings };
-  const child = spawn(process.execPath, [RELEASE_ENTRY], {
+  const child = spawn(process.execPath, [...NODE_OPTIONS, RELEASE_ENTRY], {
     env,
     stdio: ['ignore', 'pipe', 'inherit'],
   });
