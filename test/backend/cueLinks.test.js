@@ -43,6 +43,30 @@ describe('cue links', () => {
     assert.equal(await lineOf(swim), null);
   });
 
+  it("links, relinks and unlinks by a beat's bookAnchorId", async () => {
+    const { id: bookAnchorId } = await link('Fog', {}, sound);
+    const linked = await admin.patch(`${at}/beats/${bell.id}`, { bookAnchorId });
+    assert.deepEqual([linked.bookAnchorId, await lineOf(bell)], [bookAnchorId, bookAnchorId]);
+
+    const made = await admin.post(`${at}/beats`, { runsheetId, title: 'Fog', bookAnchorId });
+    assert.deepEqual([await lineOf(bell), await lineOf(made)], [null, bookAnchorId]);
+    assert.equal((await reread({ id: bookAnchorId })).beatId, made.id);
+    await admin.patch(`${at}/beats/${made.id}`, { bookAnchorId: null });
+    assert.deepEqual(
+      [await lineOf(made), (await reread({ id: bookAnchorId })).beatId],
+      [null, null]
+    );
+
+    for (const [author, status] of [
+      [admin, 400],
+      [sound, 404],
+    ]) {
+      const { id } = await link('water', { visibility: 'private' }, author);
+      const answer = await admin.call('PATCH', `${at}/beats/${bell.id}`, { bookAnchorId: id });
+      assert.equal(answer.status, status);
+    }
+  });
+
   it('prefers a placed link to a loose one, but keeps a loose one over none', async () => {
     const older = await link('A bell', { beatId: bell.id });
     await link('coroner', { beatId: bell.id });

@@ -6,7 +6,7 @@ import { isEditor } from '@wingcall/rules/roles.js';
 import { cueLabel } from '@wingcall/rules/runsheets/cardTypes.js';
 import { adjustAnchors } from './PlacementService.js';
 
-const NO_LINK = { beatId: null, cardId: null, runsheetId: null };
+export const NO_LINK = { beatId: null, cardId: null, runsheetId: null };
 
 const idsOf = (rows) => rows.map(({ id }) => id);
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));

@@ -1,4 +1,5 @@
 import { erasePrivateAnchors, prepareAudience } from './anchorPrivacy.js';
+import { createBeatLineHooks } from './beatLineHooks.js';
 import { createComparisonService } from './ComparisonService.js';
 import { createCueLinkService } from './CueLinkService.js';
 import { createDraftService } from './DraftService.js';
@@ -23,6 +24,7 @@ export default function createScriptsFeature(context) {
     written: links.onAnchorsWritten,
     removing: links.onAnchorsRemoving,
   });
+  sync.hook('beats', createBeatLineHooks());
   sync.hook('beats', { written: links.onBeatsWritten, removing: links.onBeatsRemoving });
   sync.hook('cards', { written: links.onCardsWritten, removing: links.onCardsRemoving });
   sync.hook('runsheets', { duplicated: links.onRunsheetDuplicated });
