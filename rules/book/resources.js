@@ -9,7 +9,7 @@ import { defineResource } from '../sync/defineResource.js';
 export const MOST_SCENES = 2_000;
 
 export const ANCHOR_KIND_NAMES = { cue: 'Cue', note: 'Note', annotation: 'Annotation' };
-export const VISIBILITIES = ['private', 'department', 'company'];
+const VISIBILITIES = ['private', 'department', 'company'];
 
 /** A page is one scene of the Book. */
 export const pages = defineResource({

@@ -5,9 +5,8 @@ import Copy from 'lucide-react-native/icons/copy';
 import Send from 'lucide-react-native/icons/send';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/tokens.js';
-import { useAction } from '../../../hooks/useAction.js';
+import { useCopy } from '../../../hooks/useCopy.js';
 import { useAbilities } from '../../../hooks/useProduction.js';
-import { useFeedback, useServices } from '../../../hooks/useStore.js';
 import { KIND_LOOKS } from '../../../utils/book/markLook.js';
 import { Button, IconButton } from '../../kit/index.js';
 import Bar from './Bar.js';
@@ -15,16 +14,11 @@ import Bar from './Bar.js';
 /** What can be done with the selected words. `onMark(kind, place)` and `onSend(place)` open forms. */
 export default function SelectionBar({ page, selection: { range, clear }, onMark, onSend }) {
   const { canWrite } = useAbilities();
-  const { copyText } = useServices();
-  const { say } = useFeedback();
+  const copy = useCopy();
   const quote = range && page.text.slice(range.startOffset, range.endOffset);
   const place = () => placeOn(page, range.startOffset, range.endOffset);
 
-  const [copy] = useAction(async () => {
-    await copyText(plainWords(quote));
-    clear();
-    say('Copied');
-  });
+  const handleCopy = () => copy(plainWords(quote), 'Words').then(clear);
 
   if (!range) return <Bar prompt="Tap the first word, then the last." onCancel={clear} />;
   return (
@@ -35,7 +29,7 @@ export default function SelectionBar({ page, selection: { range, clear }, onMark
       onCancel={clear}
       tools={
         <>
-          <IconButton bare icon={Copy} label="Copy" onPress={copy} />
+          <IconButton bare icon={Copy} label="Copy" onPress={handleCopy} />
           {canWrite && (
             <IconButton bare icon={Send} label="Send as a note" onPress={() => onSend(place())} />
           )}

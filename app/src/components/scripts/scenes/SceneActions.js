@@ -5,31 +5,21 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { BOOK_ROUTES } from '../../../constants/routes/book.js';
 import { SCRIPT_ROUTES } from '../../../constants/routes/scripts.js';
-import { useAction } from '../../../hooks/useAction.js';
+import { useDeleteRows } from '../../../hooks/files/useDeleteRows.js';
 import { useNavigator } from '../../../hooks/useNavigator.js';
-import { useEditor } from '../../../hooks/useProduction.js';
-import { useFeedback } from '../../../hooks/useStore.js';
 import { Menu } from '../../kit/index.js';
 import MoveSceneSheet from './MoveSceneSheet.js';
 
 /** An editor's menu for one scene. */
 export default function SceneActions({ page, onDeleted, onClose }) {
   const { open } = useNavigator();
-  const editor = useEditor();
-  const { confirm } = useFeedback();
   const [isMoving, setIsMoving] = useState(false);
 
-  const [handleDelete] = useAction(async () => {
-    const isSure = await confirm({
-      title: `Delete “${page.scene}”?`,
-      message:
-        'Its cues and notes are kept, under “Needs placing”. The scene can be restored from History.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    });
-    if (!isSure) return;
-    await editor.remove('pages', page);
-    onDeleted?.();
+  const handleDelete = useDeleteRows('pages', [page], {
+    name: page.scene,
+    message:
+      'Its cues and notes are kept, under “Needs placing”. The scene can be restored from History.',
+    onDeleted,
   });
 
   if (isMoving) return <MoveSceneSheet page={page} onClose={onClose} />;
