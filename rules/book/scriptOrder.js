@@ -15,12 +15,32 @@ export function placesOfSteps(steps, anchors, pages) {
   });
 }
 
+/** Where a loose mark's new words may be: where it was, or if that scene has gone, at the cue before. */
+export function whereToLook(mark, { anchors, beats, pages }) {
+  if (pages.has(mark.pageId) || !mark.beat) return mark;
+  const earlier = [...beats.values()]
+    .filter(({ runsheetId, order }) => runsheetId === mark.runsheetId && order < mark.beat.order)
+    .sort((a, b) => a.order - b.order)
+    .map((beat) => ({ beat }));
+  return placesOfSteps(earlier, anchors, pages).findLast(Boolean) ?? mark;
+}
+
+/** How far through the Book's text a place ends, from 0 to 1. */
+export function shareOfBook(pages, { pageId, endOffset }) {
+  const index = pages.findIndex(({ id }) => id === pageId);
+  const lengthOf = (some) => some.reduce((sum, { text }) => sum + text.length, 0);
+  return index < 0
+    ? 1
+    : Math.min(1, (lengthOf(pages.slice(0, index)) + endOffset) / lengthOf(pages));
+}
+
 const compare = (a, b) =>
   a.page.order - b.page.order || a.startOffset - b.startOffset || a.endOffset - b.endOffset;
 
 /**
  * Where a cue made at `place` goes. If it `joins` a link on the same words, it goes on the step at
- * `index`. Otherwise it is a new beat after that step (-1 is the top), under `heading`.
+ * `index`. Otherwise it is a new beat after that step (-1 is the top), under `heading`. With no
+ * step placed yet, it goes as far through the show as its `share` is through the Book.
  */
 export function landingFor(place, steps, places) {
   const earlier = places.findLastIndex((other) => other && compare(other, place) <= 0);
@@ -29,7 +49,7 @@ export function landingFor(place, steps, places) {
   const later = places.findIndex((other, index) => other && index > earlier);
   const isOnPage = (index) => places[index]?.page.id === place.page.id;
 
-  if (earlier < 0 && later < 0) return { index: steps.length - 1 };
+  if (earlier < 0 && later < 0) return { index: Math.ceil(place.share * steps.length) - 1 };
   if (earlier >= 0 && (isOnPage(earlier) || !isOnPage(later))) return { index: earlier };
   // Ahead of a beat that starts a scene, the new beat starts it instead.
   const { act, scene } = steps[later].beat;

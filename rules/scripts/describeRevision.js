@@ -1,3 +1,4 @@
+import { inBookOrder } from '../book/marks.js';
 import { pick } from '../collections.js';
 import { plainLetters } from './carry/words.js';
 
@@ -20,14 +21,14 @@ export function describeRevision(pages, targets, moves) {
   const counts = { kept: 0, moved: 0, detached: 0 };
   for (const [anchor, place] of moves) counts[fateOf(anchor, place)] += 1;
 
+  const loose = moves.filter(([, place]) => place.detached).map(([anchor]) => anchor);
   const versions = new Map(pages.map(({ id, version }) => [id, version]));
   const staying = targets.filter(({ id }) => versions.has(id));
   return {
     ...counts,
-    loose: moves
-      .filter(([, place]) => place.detached)
+    loose: inBookOrder(loose, pages)
       .slice(0, MOST_LISTED)
-      .map(([anchor]) => pick(anchor, ['id', 'kind', 'quote', 'body', 'beatId', 'cardId'])),
+      .map((anchor) => pick(anchor, ['id', 'kind', 'quote', 'body', 'beatId', 'cardId'])),
     pages: {
       added: targets.length - staying.length,
       rewritten: staying.filter(({ id, version }) => versions.get(id) !== version).length,

@@ -3,6 +3,7 @@ import { MOST_SCENES, pages } from '../book/resources.js';
 import { formatCount, LIMITS } from '../limits.js';
 import { cleanText } from '../schemas.js';
 
+export const FRONT_MATTER = 'Front matter';
 export const TOO_MANY_SCENES = `The Book holds at most ${formatCount(MOST_SCENES)} scenes.`;
 
 export const draftSchema = z.object({

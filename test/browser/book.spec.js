@@ -1,4 +1,6 @@
 import { TABLET } from '../support/chromium.js';
+import { createRunsheet } from '../support/company.js';
+import { addScenes } from '../support/markedScenes.js';
 import { dragOver, lineWith, middleOf, radio, setUp, tapWords } from './bookFixtures.js';
 import {
   button,
@@ -87,6 +89,30 @@ test('a cue whose passage is cut waits under Needs placing, and two taps place i
     .toMatchObject([{ quote: 'climb', detached: false }]);
 });
 
+test('when a scene goes, its reader stays near, and any runsheet’s loose cue leads to the one before', async ({
+  server,
+  openApp,
+}) => {
+  const company = await setUp(server);
+  const { admin, book, at, mark } = company;
+  const added = await addScenes(company, {
+    'The attic': 'IDA\nMind the beam.',
+    Dawn: 'BEN\nWell.',
+  });
+  const { beats } = await createRunsheet(company, ['Lamp', 'Bump'], 'Understudies');
+  await mark(admin, 'lantern', { beatId: beats[0].id });
+  await added.mark(admin, 'beam', { beatId: beats[1].id });
+  const page = await openApp(admin, `${book}?pageId=${added.pages[0].id}`);
+  await expect(heading(page, 'The attic')).toBeVisible();
+
+  await admin.delete(`${at}/pages/${added.pages[0].id}`);
+  await expect(heading(page, 'Dawn')).toBeVisible();
+  await button(page, 'Needs placing: 1 mark').click();
+  await expect(sheet(page)).toContainText(/Bump.*Understudies/);
+  await button(page, 'Place').click();
+  await expect(lineWith(page, 'lantern')).toBeInViewport();
+});
+
 test('offline, “lx47” or half a line finds the place, and a restart returns to it', async ({
   server,
   openApp,
@@ -142,6 +168,22 @@ test('an editor drags over words to make a cue in script order, and links anothe
   await button(page, /^LX 41 on/).click();
   await button(sheet(page), /^SQ 3.*Cue sheet/).click();
   await expect(page.getByRole('tab', { name: /^Cue sheet/, selected: true })).toBeVisible();
+});
+
+test('with no cue placed yet, a new one is offered early and can go after any beat', async ({
+  server,
+  openApp,
+}) => {
+  const { admin, book, at } = await setUp(server);
+  const page = await openApp(admin, book, { hasTouch: true });
+  await tapWords(page, 'ladder');
+  await button(page, 'Cue').click();
+  await button(page, 'Make a new cue here').click();
+  await button(page, /^After beat 1, “The storm”/).click();
+  await button(sheet(page), /The top/).click();
+  await expect(field(page, 'Cue number')).toHaveValue('48');
+  await button(page, 'Add cue').click();
+  await expect.poll(async () => (await admin.get(`${at}/beats`))[2]?.title).toBe('Ladder');
 });
 
 test('marks show their author, and are filtered, edited, moved and deleted', async ({
@@ -237,7 +279,8 @@ test('the caller calls from the Book, and a follower’s turns with it', async (
   const { admin, sound, link, at, runsheetId, beats, mark } = await setUp(server, ['sound']);
   await mark(admin, 'thunder', { beatId: beats[0].id });
   await mark(admin, 'lantern', { beatId: beats[1].id });
-  await admin.post(`${at}/beats`, { runsheetId, title: 'Bows', trigger: 'Bar 32' });
+  const bows = await admin.post(`${at}/beats`, { runsheetId, title: 'Bows', trigger: 'Bar 32' });
+  const moveBows = ({ id }) => admin.post(`${at}/beats/${bows.id}/move`, { afterId: id });
   const session = await admin.post(`${at}/sessions`, { runsheetId });
   const caller = await openApp(admin, `${link}/live/${session.id}`, { viewport: TABLET });
   const follower = await openApp(sound, `${link}/live/${session.id}`, { viewport: TABLET });
@@ -250,6 +293,11 @@ test('the caller calls from the Book, and a follower’s turns with it', async (
     }).toPass();
 
   await call('LX 40');
+  await expect(button(caller, 'Skip to the cue')).toBeVisible();
+  await moveBows(beats[0]);
+  await expect(button(caller, 'Call Bows')).toBeVisible();
+  await expect(button(caller, 'Skip to the cue')).toHaveCount(0);
+  await moveBows(beats[1]);
   await expect(words(caller, '“Pass up the lantern.”')).toBeVisible();
   await button(caller, 'Skip to the cue').click();
   await expect(button(caller, 'Call LX 47, SQ 3')).toBeInViewport();

@@ -73,12 +73,12 @@ test('a new draft shows what will happen, notices a rival edit, and can be undon
     scenes: [HARBOUR, ISLAND],
     viewport: TABLET,
   });
-  const { page, admin, at, link, company, stored, titles } = opened;
+  const { page, admin, at, company, stored, titles } = opened;
   const [harbour, island] = await stored();
-  const { cards } = await createRunsheet(company, [
+  const { beats } = await createRunsheet(company, [
     { title: 'Swim', cards: [{ type: 'light', cueNumber: '40' }] },
   ]);
-  await markWords(admin, harbour, 'I shall swim', { kind: 'cue', cardId: cards[0].id });
+  await markWords(admin, harbour, 'I shall swim', { kind: 'cue', beatId: beats[0].id });
   await markWords(admin, island, 'long frost');
   const looseCount = async () => (await stored('anchors')).filter((one) => one.detached).length;
 
@@ -101,7 +101,8 @@ test('a new draft shows what will happen, notices a rival edit, and can be undon
   await expect(words(page, 'New draft in: 1 kept, 0 moved, 1 needs placing.')).toBeVisible();
   expect([await titles(), await looseCount()]).toEqual([['Scene 1', 'Scene 2'], 1]);
 
-  await page.goto(`${link}/script/import`);
+  await button(page, 'Book options').press('Enter');
+  await button(page, 'Import a new draft').click();
   await button(page, /^Undo the last draft/).click();
   await button(page, 'Undo the draft').click();
   await expect(words(page, 'The draft was undone.')).toBeVisible();
@@ -109,7 +110,7 @@ test('a new draft shows what will happen, notices a rival edit, and can be undon
 });
 
 test('a PDF is kept with the Book, even a scan with no text', async ({ server, openApp }) => {
-  const { page, link, stored, titles } = await openScripts({ server, openApp }, 'import');
+  const { page, stored, titles } = await openScripts({ server, openApp }, 'import');
   const attached = async () =>
     (await stored('files')).map(({ name, purpose }) => `${purpose} ${name}`);
   await chooseFile(page, 'scan.pdf', pdfOf([[]]));
@@ -117,11 +118,16 @@ test('a PDF is kept with the Book, even a scan with no text', async ({ server, o
   await button(page, 'Attach the PDF').click();
   await expect.poll(attached).toEqual(['script scan.pdf']);
 
-  await page.goto(`${link}/script/import`);
+  await button(page, 'Import a script').click();
   await chooseFile(page, 'typed.pdf', pdfOf([[[`Scene 1\n${ISLAND.text}`, 50, 50]]]));
   await button(page, 'Import 1 scene').click();
   await expect.poll(attached).toEqual(['script scan.pdf', 'script typed.pdf']);
   expect(await titles()).toEqual(['Scene 1']);
+
+  await button(page, 'Book options').press('Enter');
+  await button(page, /^Read the PDF.*typed/).click();
+  await button(page, 'Previous file').click();
+  await expect(heading(page, 'scan.pdf')).toBeVisible();
 });
 
 test('scenes are edited offline, restored, added, moved and deleted', async ({

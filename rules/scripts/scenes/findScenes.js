@@ -1,6 +1,6 @@
 import { formatCount, LIMITS } from '../../limits.js';
 import { plainLetters } from '../carry/words.js';
-import { continuedTitle, fitTitle, trimBlankLines } from '../draft.js';
+import { continuedTitle, fitTitle, FRONT_MATTER, trimBlankLines } from '../draft.js';
 import { findHeadings, isBlank } from './findHeadings.js';
 import { wordsFor } from './languages.js';
 import { lineOf, undecorated } from './readHeading.js';
@@ -139,7 +139,7 @@ export function findScenes(lines, outline = NO_OUTLINE) {
   const played = withFurtherPlays(lines, headed, lengthBetween);
   const backFrom = findBackMatter(lines, played.at(-1).from + 1);
   const sections = [
-    lengthBetween(0, played[0].from) > 0 && { from: 0, scene: 'Front matter' },
+    lengthBetween(0, played[0].from) > 0 && { from: 0, scene: FRONT_MATTER },
     ...played,
     lengthBetween(backFrom) > 0 && { from: backFrom, scene: 'Back matter' },
   ].filter(Boolean);

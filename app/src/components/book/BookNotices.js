@@ -3,7 +3,7 @@ import ListFilter from 'lucide-react-native/icons/list-filter';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '../../constants/tokens.js';
-import { useMarginRunsheet, useMarkFilter } from '../../hooks/book/useBookSettings.js';
+import { useMarkFilter } from '../../hooks/book/useBookSettings.js';
 import { useLooseMarks } from '../../hooks/book/useMarks.js';
 import { countOf } from '../../utils/wording.js';
 import { Card, Icon, Text } from '../kit/index.js';
@@ -22,9 +22,8 @@ const Notice = ({ icon, tone, title, detail, onPress }) => (
 
 /** Says when a mark may be missing from the margin: it needs placing, or a filter hides it. */
 export default function BookNotices({ onShowLoose }) {
-  const [runsheetId] = useMarginRunsheet();
   const [filter, setFilter] = useMarkFilter();
-  const { length: looseCount } = useLooseMarks(runsheetId);
+  const { length: looseCount } = useLooseMarks();
   return (
     <>
       {looseCount > 0 && (

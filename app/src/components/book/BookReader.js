@@ -51,11 +51,11 @@ export default function BookReader({ page, target, found, goTo, remember }) {
     selection.select(found.page, found);
   }
 
-  function handlePlacing(mark) {
+  function handlePlacing(mark, near = mark) {
     handleClose();
     selection.clear();
     setPlacing(mark);
-    if (mark?.detached) goTo({ pageId: mark.pageId, offset: mark.startOffset });
+    if (mark?.detached) goTo({ pageId: near.pageId, offset: near.startOffset });
   }
 
   function handleMarkAgain(mark) {

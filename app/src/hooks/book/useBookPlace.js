@@ -1,3 +1,4 @@
+import { FRONT_MATTER } from '@wingcall/rules/scripts/draft.js';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAnchors } from '../scripts/useAnchors.js';
 import { useDraftKey } from '../useKept.js';
@@ -5,6 +6,12 @@ import { useRows, useTable } from '../useProduction.js';
 import { useStores } from '../useStore.js';
 
 const FOUND_DEPTH = 0.3;
+
+/** The scene that now stands where a removed one stood, or else the start of the play itself. */
+const pageNear = (pages, order) =>
+  order === undefined
+    ? (pages.find(({ scene }) => scene !== FRONT_MATTER) ?? pages[0])
+    : (pages[order] ?? pages.at(-1));
 
 /**
  * Where the reader is: the `page`, the list's `target`, and the anchor that a link `found`.
@@ -15,18 +22,22 @@ export function useBookPlace({ route: { params }, navigation }) {
   const key = useDraftKey('book:place');
   const anchors = useAnchors();
   const pageById = useTable('pages');
-  const [firstPage] = useRows('pages');
+  const pages = useRows('pages');
+  const lastPlace = () => drafts.getState().values[key];
 
   const [place, goTo] = useState(() => {
-    const last = drafts.getState().values[key];
+    const last = lastPlace();
     const isElsewhere = params?.anchorId || (params?.pageId && params.pageId !== last?.pageId);
     return isElsewhere ? params : { ...last, depth: 0 };
   });
   const anchor = anchors.get(place.anchorId);
   if (anchor && place.offset === undefined)
     goTo({ anchorId: anchor.id, pageId: anchor.pageId, offset: anchor.startOffset });
-  const page = pageById.get(place.pageId) ?? pageById.get(params?.pageId) ?? firstPage;
-  const pageId = page?.id;
+  const page =
+    pageById.get(place.pageId) ??
+    pageById.get(params?.pageId) ??
+    pageNear(pages, lastPlace()?.order);
+  const { id: pageId, order } = page ?? {};
 
   const [seenParams, setSeenParams] = useState(params);
   if (params !== seenParams) {
@@ -40,14 +51,14 @@ export function useBookPlace({ route: { params }, navigation }) {
   }, [navigation, pageId, place]);
 
   const target = useMemo(
-    () => ({ pageId, offset: 0, depth: FOUND_DEPTH, ...place }),
+    () => ({ pageId, offset: 0, depth: FOUND_DEPTH, ...(place.pageId === pageId && place) }),
     [pageId, place]
   );
   const found = anchor?.pageId === pageId && !anchor?.detached ? anchor : undefined;
 
   const remember = useCallback(
-    (offset) => drafts.getState().keep(key, { pageId, offset }),
-    [drafts, key, pageId]
+    (offset) => drafts.getState().keep(key, { pageId, order, offset }),
+    [drafts, key, pageId, order]
   );
   useEffect(() => {
     if (pageId) remember(target.offset);

@@ -5,18 +5,24 @@ import { NO_ROWS, rowsBy } from '../../utils/tableViews.js';
 import { useAnchors } from '../scripts/useAnchors.js';
 import { useAbilities, useRowsBy, useTable, useViewer } from '../useProduction.js';
 
-/** A function that turns anchors into the marks shown with a runsheet, in the order of the text. */
-export function useMarksFrom(runsheetId) {
+/** What `toMark` looks a cue up in. */
+export function useCueTables() {
   const beats = useTable('beats');
   const cards = useTable('cards');
   const cardsByBeat = useRowsBy('cards', 'beatId');
+  return useMemo(() => ({ beats, cards, cardsByBeat }), [beats, cards, cardsByBeat]);
+}
+
+/** A function that turns anchors into the marks shown with a runsheet, in the order of the text. */
+export function useMarksFrom(runsheetId) {
+  const cues = useCueTables();
   return useCallback(
     (anchors) =>
       anchors
-        .map((anchor) => toMark(anchor, { beats, cards, cardsByBeat }))
+        .map((anchor) => toMark(anchor, cues))
         .filter((mark) => belongsWith(mark, runsheetId))
         .sort(inTextOrder),
-    [beats, cards, cardsByBeat, runsheetId]
+    [cues, runsheetId]
   );
 }
 
@@ -27,10 +33,13 @@ export function useMayChange() {
   return (mark) => canWrite && anchorRules.canUpdate(viewer, mark, {});
 }
 
-/** The marks whose words are gone, and that this person may place again. */
-export function useLooseMarks(runsheetId) {
+/** The marks whose words are gone, and that this person may place again, whatever their runsheet. */
+export function useLooseMarks() {
   const detached = rowsBy(useAnchors(), 'detached').get(true) ?? NO_ROWS;
-  const marksFrom = useMarksFrom(runsheetId);
+  const runsheets = useTable('runsheets');
+  const cues = useCueTables();
   const mayChange = useMayChange();
-  return useMemo(() => marksFrom(detached), [marksFrom, detached]).filter(mayChange);
+  return useMemo(() => detached.map((anchor) => toMark(anchor, cues)), [detached, cues]).filter(
+    (mark) => mayChange(mark) && (!mark.runsheetId || runsheets.has(mark.runsheetId))
+  );
 }

@@ -13,21 +13,23 @@ import MissingScreen from '../../components/shell/MissingScreen.js';
 import { SPACE } from '../../constants/tokens.js';
 import { useFileOrder } from '../../hooks/files/useLibrary.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useProduction, useRow } from '../../hooks/useProduction.js';
+import { useProduction, useRow, useRowsWhere } from '../../hooks/useProduction.js';
 import { restrictionOf } from '../../utils/fileWording.js';
 import { dotted, memberName } from '../../utils/wording.js';
 
-/** One file, with steps to its neighbours in the folder. */
+/** One file, with steps to its neighbours in the folder, or among the Book's PDFs. */
 export default function FilePreviewScreen({ route, navigation }) {
   const navigator = useNavigator();
   const { timeZone } = useProduction();
   const file = useRow('files', route.params.fileId);
   const uploader = useRow('members', file?.uploadedBy);
   const { files } = useFileOrder();
+  const scripts = useRowsWhere('files', 'purpose', 'script');
   const [isMenuOpen, setIsMenuOpen] = useState(false);
 
   if (!file) return <MissingScreen noun="file" />;
-  const siblings = files.filter(({ folder }) => folder === file.folder);
+  const siblings =
+    file.purpose === 'script' ? scripts : files.filter(({ folder }) => folder === file.folder);
   const index = siblings.indexOf(file);
   const day = dayjs(dateInZone(file.createdAt, timeZone)).format('D MMM');
 

@@ -2,7 +2,7 @@ import { audienceOf, markTitle } from '@wingcall/rules/book/marks.js';
 import { quoted } from '@wingcall/rules/book/trigger.js';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../../constants/tokens.js';
-import { useDepartments, useRow } from '../../../hooks/useProduction.js';
+import { useDepartments, useRow, useTable } from '../../../hooks/useProduction.js';
 import { markTone, VISIBILITY_ICONS } from '../../../utils/book/markLook.js';
 import { dotted, memberName } from '../../../utils/wording.js';
 import { Card, Chip, Stack, Text, Touch } from '../../kit/index.js';
@@ -13,20 +13,18 @@ export default function MarkCard({ mark, onOpenCard, children }) {
   const departments = useDepartments();
   const author = useRow('members', mark.authorId);
   const page = useRow('pages', mark.pageId);
+  const runsheets = useTable('runsheets');
+  const runsheet = runsheets.size > 1 && runsheets.get(mark.runsheetId)?.title;
   const CueRow = onOpenCard ? Touch : View;
   const formerly = mark.detached && `Was in ${page?.scene ?? 'a scene that has gone'}`;
 
   return (
     <Card edge={markTone(mark)} style={styles.card}>
-      <Stack row>
-        <Text bold grow>
+      <Stack row wrap>
+        <Text bold style={styles.words}>
           {mark.beat?.title ?? markTitle(mark, departments)}
         </Text>
-        <Chip
-          icon={VISIBILITY_ICONS[mark.visibility]}
-          title={audienceOf(mark, departments)}
-          style={styles.audience}
-        />
+        <Chip icon={VISIBILITY_ICONS[mark.visibility]} title={audienceOf(mark, departments)} />
       </Stack>
       <Text variant="script" tone="soft">
         {quoted(mark)}
@@ -37,10 +35,12 @@ export default function MarkCard({ mark, onOpenCard, children }) {
           onPress={onOpenCard && (() => onOpenCard(card))}
           style={[styles.cue, onOpenCard && styles.target]}
         >
-          <CueLabel card={card} variant="body" />
-          <Text variant="small" grow>
-            {card.text}
-          </Text>
+          <Stack row wrap grow style={styles.cueWords}>
+            <CueLabel card={card} variant="body" />
+            <Text variant="small" style={styles.words}>
+              {card.text}
+            </Text>
+          </Stack>
           {onOpenCard && (
             <Text variant="caption" bold tone="accent">
               Cue sheet
@@ -50,7 +50,7 @@ export default function MarkCard({ mark, onOpenCard, children }) {
       ))}
       {Boolean(mark.body) && <Text selectable>{mark.body}</Text>}
       <Text variant="caption" tone="soft">
-        {dotted(memberName(author), formerly)}
+        {dotted(memberName(author), runsheet, formerly)}
       </Text>
       <Stack row wrap gap="xs">
         {children}
@@ -61,7 +61,8 @@ export default function MarkCard({ mark, onOpenCard, children }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
-  audience: { maxWidth: '50%' },
+  words: { flexGrow: 1, flexShrink: 1 },
   cue: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  cueWords: { rowGap: 0 },
   target: { minHeight: SIZE.target },
 });

@@ -19,7 +19,7 @@ import CueLinkFields from './CueLinkFields.js';
 
 const WORDING = {
   cue: { noun: 'cue link', label: 'Remark', placeholder: 'Optional: “wait for the laugh”' },
-  note: { noun: 'note', label: 'Note', placeholder: 'What should be remembered here?' },
+  note: { noun: 'margin note', label: 'Note', placeholder: 'What should be remembered here?' },
   annotation: {
     noun: 'annotation',
     label: 'Annotation',

@@ -2,28 +2,27 @@ import { titleFromWords, quoted } from '@wingcall/rules/book/trigger.js';
 import { offerCueNumber } from '@wingcall/rules/cues/cueNumbers.js';
 import { cards } from '@wingcall/rules/runsheets/resources.js';
 import { line } from '@wingcall/rules/schemas.js';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
+import { useState } from 'react';
 import { useMarginRunsheet } from '../../../hooks/book/useBookSettings.js';
 import { useDraftForm } from '../../../hooks/useDraftForm.js';
 import { useOutline } from '../../../hooks/useOutline.js';
 import { useDepartments, useEditor } from '../../../hooks/useProduction.js';
-import { Button, FormField, Sheet, Text } from '../../kit/index.js';
+import { Button, FormField, Row, Sheet, Text } from '../../kit/index.js';
+import BeatPicker from '../../runsheets/BeatPicker.js';
 import CardFields, { BLANK_CARD } from '../../runsheets/CardFields.js';
 
 const schema = cards.patchSchema.extend({ title: line() });
 
-function describeLanding({ joins }, neighbour) {
-  if (!neighbour) return 'It becomes the first beat of the runsheet.';
-  return joins
-    ? `It goes with “${neighbour.title}”, which is called on these words.`
-    : `It becomes a new beat, after “${neighbour.title}”.`;
-}
-
-/** Makes a cue on the words at `place`: a card, its beat at `landing`, and the company's link. */
-export default function NewCueSheet({ place, landing, onMade, onClose }) {
+/** Makes a cue on the words at `place`: a card, its beat at `landing` or elsewhere, and the company's link. */
+export default function NewCueSheet({ place, landing: offered, onMade, onClose }) {
   const editor = useEditor();
   const departments = useDepartments();
   const [runsheetId] = useMarginRunsheet();
-  const { steps } = useOutline(runsheetId);
+  const { steps, stepByBeatId } = useOutline(runsheetId);
+  const [chosen, setChosen] = useState(null);
+  const [isChoosing, setIsChoosing] = useState(false);
+  const landing = chosen ? { index: stepByBeatId.get(chosen.id)?.index ?? -1 } : offered;
   const neighbour = steps[landing.index]?.beat;
   const offerNumber = (card) => offerCueNumber(steps, landing.index, card, departments);
 
@@ -51,6 +50,33 @@ export default function NewCueSheet({ place, landing, onMade, onClose }) {
     },
   });
 
+  function handleChoose(beat, { index }) {
+    const card = form.getValues();
+    if (card.cueNumber === offerNumber(card))
+      form.setValue('cueNumber', offerCueNumber(steps, index, card, departments));
+    setChosen(beat);
+    setIsChoosing(false);
+  }
+
+  if (isChoosing) {
+    return (
+      <BeatPicker
+        title="After which beat?"
+        runsheetId={runsheetId}
+        nearBeatId={neighbour?.id}
+        onPick={handleChoose}
+        onClose={() => setIsChoosing(false)}
+      >
+        <Button
+          compact
+          kind="secondary"
+          title="At the top"
+          onPress={() => handleChoose({}, { index: -1 })}
+        />
+      </BeatPicker>
+    );
+  }
+
   return (
     <Sheet
       title="New cue"
@@ -58,9 +84,22 @@ export default function NewCueSheet({ place, landing, onMade, onClose }) {
       onClose={onClose}
       footer={<Button title="Add cue" isBusy={form.isBusy} onPress={form.submit} />}
     >
-      <Text variant="small" tone="soft">
-        {describeLanding(landing, neighbour)}
-      </Text>
+      {landing.joins ? (
+        <Text variant="small" tone="soft">
+          It goes with “{neighbour.title}”, which is called on these words.
+        </Text>
+      ) : (
+        <Row
+          icon={ListOrdered}
+          title={
+            neighbour
+              ? `After beat ${landing.index + 1}, “${neighbour.title}”`
+              : 'At the top of the runsheet'
+          }
+          subtitle="It becomes a new beat"
+          onPress={steps.length > 0 ? () => setIsChoosing(true) : undefined}
+        />
+      )}
       <CardFields form={form} offerNumber={offerNumber} />
       {!landing.joins && (
         <FormField

@@ -5,7 +5,7 @@ import { useMarginRunsheet, useMarkFilter } from '../../../hooks/book/useBookSet
 import { useAction } from '../../../hooks/useAction.js';
 import { usePreference } from '../../../hooks/useKept.js';
 import { useProduction } from '../../../hooks/useProduction.js';
-import { useIsOffline, useServices } from '../../../hooks/useStore.js';
+import { useActions, useIsOffline, useServices } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
 import { Button, Picker, Sheet } from '../../kit/index.js';
 import FilterFields from './FilterFields.js';
@@ -16,6 +16,7 @@ const PAPER_OPTIONS = PAPERS.map((value) => ({ value, label: value }));
 /** Makes the prompt book as a PDF and shares it. Closing the sheet cancels the work. */
 export default function PrintSheet({ onClose }) {
   const { transfers } = useServices();
+  const { flush } = useActions('outbox');
   const production = useProduction();
   const isOffline = useIsOffline();
   const [runsheetId] = useMarginRunsheet();
@@ -31,6 +32,7 @@ export default function PrintSheet({ onClose }) {
       ...filter.visibilities.map((visibility) => ['visibility', visibility]),
       ...filter.departments.map((department) => ['department', department]),
     ]);
+    await flush();
     await transfers.share(
       `/productions/${production.id}/book/prompt-book.pdf?${query}`,
       { name: `${production.name} prompt book.pdf`, mime: 'application/pdf' },

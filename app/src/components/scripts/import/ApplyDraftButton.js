@@ -50,13 +50,7 @@ export default function ApplyDraftButton({ scenes, hasBook, onApplied }) {
         onPress={handlePress}
       />
       {isReviewing && (
-        <RevisionSheet
-          title="Use this draft?"
-          confirmLabel="Use this draft"
-          send={send}
-          onDone={handleRevised}
-          onClose={() => setIsReviewing(false)}
-        />
+        <RevisionSheet send={send} onDone={handleRevised} onClose={() => setIsReviewing(false)} />
       )}
     </>
   );

@@ -46,8 +46,7 @@ export default function LastDraft() {
       )}
       {undoing && (
         <RevisionSheet
-          title="Undo the last draft?"
-          confirmLabel="Undo the draft"
+          isUndo
           caution={cautionFor(undoing)}
           send={(body, options) => api.post('/book/undo', body, options)}
           onDone={handleUndone}

@@ -1,12 +1,15 @@
-import { ANCHOR_KIND_NAMES } from '@wingcall/rules/book/resources.js';
+import { toMark } from '@wingcall/rules/book/marks.js';
+import { quoted } from '@wingcall/rules/book/trigger.js';
 import { formatCount } from '@wingcall/rules/limits.js';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
+import { useCueTables } from '../../../hooks/book/useMarks.js';
 import { useTable } from '../../../hooks/useProduction.js';
 import { revisionSummary } from '../../../utils/scripts/wording.js';
 import { countOf } from '../../../utils/wording.js';
-import { Card, Chip, SectionLabel, Stack, Text } from '../../kit/index.js';
-import CueChip from '../../runsheets/CueChip.js';
+import MarkChips from '../../book/MarkChips.js';
+import { Banner, Card, SectionLabel, Stack, Text } from '../../kit/index.js';
 
 const FATES = [
   { key: 'kept', name: 'Kept', tone: 'live' },
@@ -21,13 +24,20 @@ function sceneChanges(pages) {
 }
 
 /** What a draft does to the scenes and to the marks that this editor can see. */
-export default function RevisionOutcome({ outcome }) {
-  const cards = useTable('cards');
-  const beats = useTable('beats');
+export default function RevisionOutcome({ outcome, isUndo }) {
+  const cues = useCueTables();
+  const losesMost = outcome.pages.removed > useTable('pages').size / 2;
   const unlisted = outcome.detached - outcome.loose.length;
 
   return (
     <>
+      {losesMost && !isUndo && (
+        <Banner
+          icon={TriangleAlert}
+          title="Most of the Book would go"
+          message="A draft replaces the whole script. For a few new pages, edit or add those scenes instead."
+        />
+      )}
       <Text bold>{sceneChanges(outcome.pages)}.</Text>
       <Stack
         row
@@ -52,15 +62,11 @@ export default function RevisionOutcome({ outcome }) {
         none is deleted: each person finds their loose ones under “Needs placing”.
       </Text>
       {outcome.detached > 0 && <SectionLabel title="Will need placing" tone="warning" />}
-      {outcome.loose.map(({ id, kind, quote, beatId, cardId }) => (
-        <Stack key={id} row>
-          {cards.has(cardId) ? (
-            <CueChip card={cards.get(cardId)} style={styles.chip} />
-          ) : (
-            <Chip title={beats.get(beatId)?.title ?? ANCHOR_KIND_NAMES[kind]} style={styles.chip} />
-          )}
-          <Text variant="small" tone="soft" grow numberOfLines={2}>
-            “{quote.replace(/\s+/g, ' ')}”
+      {outcome.loose.map((anchor) => (
+        <Stack key={anchor.id} row wrap gap="xs">
+          <MarkChips mark={toMark(anchor, cues)} />
+          <Text variant="small" tone="soft" style={styles.quote}>
+            {quoted(anchor)}
           </Text>
         </Stack>
       ))}
@@ -76,5 +82,5 @@ export default function RevisionOutcome({ outcome }) {
 const styles = StyleSheet.create({
   fates: { alignItems: 'stretch' },
   fate: { flex: 1, gap: 0, paddingHorizontal: SPACE.xs },
-  chip: { maxWidth: '45%' },
+  quote: { flexShrink: 1 },
 });

@@ -2,7 +2,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction.js';
 import { useRequest } from '../../../hooks/useRequest.js';
-import { useIsOffline } from '../../../hooks/useStore.js';
+import { useActions, useIsOffline } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
 import { Banner, Button, Loaded, Sheet } from '../../kit/index.js';
 import RevisionOutcome from './RevisionOutcome.js';
@@ -14,10 +14,14 @@ export const WHOLE_BOOK = { timeoutMs: 180_000 };
  * Shows what replacing the Book will do, and does it once confirmed. `send(body, options)` makes the
  * request, first as a dry run.
  */
-export default function RevisionSheet({ title, confirmLabel, caution, send, onDone, onClose }) {
+export default function RevisionSheet({ isUndo, caution, send, onDone, onClose }) {
   const isOffline = useIsOffline();
-  const request = useRequest(() => send({ dryRun: true }, WHOLE_BOOK));
+  const { flush } = useActions('outbox');
+  const request = useRequest(() => flush().then(() => send({ dryRun: true }, WHOLE_BOOK)));
   const [outdated, setOutdated] = useState(null);
+  const [title, confirmLabel] = isUndo
+    ? ['Undo the last draft?', 'Undo the draft']
+    : ['Use this draft?', 'Use this draft'];
 
   const [handleConfirm, isBusy] = useAction(async () => {
     try {
@@ -50,7 +54,7 @@ export default function RevisionSheet({ title, confirmLabel, caution, send, onDo
       )}
       {Boolean(caution) && <Banner icon={TriangleAlert} message={caution} />}
       <Loaded request={{ ...request, data: outcome }}>
-        {(data) => <RevisionOutcome outcome={data} />}
+        {(data) => <RevisionOutcome outcome={data} isUndo={isUndo} />}
       </Loaded>
     </Sheet>
   );
