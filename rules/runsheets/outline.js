@@ -1,26 +1,25 @@
 const NO_CARDS = [];
 
 /**
- * A runsheet in show order. Each step is `{ beat, cards, index, section }`. A section is a run of
- * beats under one heading: `{ act, scene, title, firstIndex, durationSec }`.
+ * A runsheet in show order. Each step is `{ beat, cards, index, section, startsAtSec }`. A section is a run of
+ * beats under one heading: `{ act, scene, title, durationSec }`.
  *
  * @param beats The runsheet's beats, in order.
  * @param {Map} cardsByBeat Each beat's cards, in order, cut ones included.
  */
 export function outlineRunsheet(beats, cardsByBeat) {
-  const sections = [];
+  let section;
   let cueCount = 0;
   let durationSec = 0;
 
   const steps = beats.map((beat, index) => {
-    const previous = sections.at(-1);
+    const previous = section;
     const act = beat.act || (previous?.act ?? '');
     const scene = beat.scene || (act === previous?.act ? previous.scene : '');
     if (act !== previous?.act || scene !== previous.scene) {
       const title = [act, scene].filter(Boolean).join(' · ');
-      sections.push({ act, scene, title, firstIndex: index, durationSec: 0 });
+      section = { act, scene, title, durationSec: 0 };
     }
-    const section = sections.at(-1);
     const cards = cardsByBeat.get(beat.id) ?? NO_CARDS;
     const step = { beat, cards, index, section, startsAtSec: durationSec };
     section.durationSec += beat.durationSec ?? 0;
@@ -30,5 +29,5 @@ export function outlineRunsheet(beats, cardsByBeat) {
   });
 
   const stepByBeatId = new Map(steps.map((step) => [step.beat.id, step]));
-  return { steps, stepByBeatId, sections, cueCount, durationSec };
+  return { steps, stepByBeatId, cueCount, durationSec };
 }

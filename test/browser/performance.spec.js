@@ -182,15 +182,16 @@ test('a pedal gives one GO a press, and none while typing or on the last beat', 
   await caller.keyboard.up('Space');
   await button(caller, 'Mark').click();
   await choose(caller, 'Add words to the last mark');
-  await field(caller, 'What happened').pressSequentially('Late on the tabs');
+  await field(caller, 'What happened').pressSequentially('Late on');
+  await button(caller, 'Next').last().click();
+  await caller.keyboard.type(' the tabs');
   await caller.keyboard.press('Enter');
-  await expect(heading(caller, 'Preset')).toBeVisible();
+  await expect(heading(caller, 'Overture')).toBeVisible();
   await button(caller, 'Show options').click();
-  await callOn(caller, 'Overture', () => caller.keyboard.press('Space'));
+  await callOn(caller, 'Storm', () => caller.keyboard.press('Space'));
   await button(caller, 'Close').click();
-  await callOn(caller, 'Storm', () => caller.keyboard.press('PageDown'));
-  await callOn(caller, 'Overture', () => caller.keyboard.press('PageUp'));
-  await callOn(caller, 'Preset', () => caller.keyboard.press('PageUp'));
+  await callOn(caller, 'Lull', () => caller.keyboard.press('PageDown'));
+  await callOn(caller, 'Storm', () => caller.keyboard.press('PageUp'));
 
   await button(caller, 'Hold').click();
   await button(caller, 'Reason').click();
@@ -201,7 +202,7 @@ test('a pedal gives one GO a press, and none while typing or on the last beat', 
   await choose(caller, 'Look ahead or jump');
   await field(caller, 'Cue number, title or scene').fill('lx8');
   await button(sheet(caller), /Interval/).click();
-  await expect(heading(follower, 'Preset')).toBeVisible();
+  await expect(heading(follower, 'Storm')).toBeVisible();
   await button(caller, 'Jump here').click();
   await expect(follower.getByLabel('Restore to')).toContainText('SQ 7');
   await expect(follower.getByRole('timer', { name: 'Interval' })).toHaveText(/^19:\d\d left$/);
@@ -264,6 +265,7 @@ test('a company call reaches every screen, and an admin hands over a paused show
   await button(sheet(adminPage), 'Hand over').click();
   await callOn(deputyPage, 'Preset');
   await expect(heading(adminPage, 'Preset')).toBeVisible();
+  await expect(button(adminPage, 'Thank you')).toHaveCount(0);
   caller.link.restore();
   await expect(words(caller, 'Dee Deputy is calling')).toBeVisible();
 });

@@ -68,7 +68,7 @@ export default function CueSheetBar({
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', alignItems: 'flex-end' },
+  sideBySide: { flexDirection: 'row', alignItems: 'flex-start' },
   views: { width: '40%', minWidth: SIZE.pane },
   filters: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.xs },
   beside: { paddingLeft: 0, paddingTop: SPACE.gap },

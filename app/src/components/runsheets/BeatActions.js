@@ -8,6 +8,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useEditor, useProductionApi } from '../../hooks/useProduction.js';
@@ -24,7 +25,8 @@ export default function BeatActions({ beat, onAdded, onMerged, onDeleted, onClos
   const editor = useEditor();
   const api = useProductionApi();
   const isOffline = useIsOffline();
-  const { confirm, say } = useFeedback();
+  const { say } = useFeedback();
+  const ask = useConfirmedAction();
   const { steps, stepByBeatId } = useOutline(runsheetId);
   const [form, setForm] = useState(null);
   const [picker, setPicker] = useState(null);
@@ -34,37 +36,32 @@ export default function BeatActions({ beat, onAdded, onMerged, onDeleted, onClos
     onClose();
   });
 
-  const [mergeInto] = useAction(async (kept) => {
+  function handleMerge(kept) {
     if (kept.id === beat.id) return say('Choose another beat.', { tone: 'warning' });
     const question = {
       title: `Merge into “${kept.title}”?`,
       message: `The cues of “${beat.title}” move there and go on the same GO.`,
       confirmLabel: 'Merge',
+      isDestructive: false,
     };
-    if (!(await confirm(question))) return;
-    await api.post(`/beats/${beat.id}/merge`, { intoId: kept.id });
-    onClose();
-    onMerged?.(kept);
-    say(`Merged into “${kept.title}”`);
-  });
+    return ask(question, async () => {
+      await api.post(`/beats/${beat.id}/merge`, { intoId: kept.id });
+      onClose();
+      onMerged?.(kept);
+      say(`Merged into “${kept.title}”`);
+    });
+  }
 
-  const [remove] = useAction(async () => {
+  function handleDelete() {
     const cardCount = stepByBeatId.get(beat.id)?.cards.length;
     const message = cardCount
       ? `Its ${countOf(cardCount, 'card')} will be deleted too.`
       : 'It has no cards.';
-    if (
-      !(await confirm({
-        title: `Delete “${beat.title}”?`,
-        message,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      }))
-    )
-      return;
-    await editor.remove('beats', beat);
-    onDeleted?.();
-  });
+    ask({ title: `Delete “${beat.title}”?`, message, confirmLabel: 'Delete' }, async () => {
+      await editor.remove('beats', beat);
+      onDeleted?.();
+    });
+  }
 
   if (form)
     return <BeatSheet runsheetId={runsheetId} {...form} onAdded={onAdded} onClose={onClose} />;
@@ -75,7 +72,7 @@ export default function BeatActions({ beat, onAdded, onMerged, onDeleted, onClos
         {...picking}
         title={`Merge “${beat.title}”`}
         subtitle="Choose the beat that its cues should go with."
-        onPick={mergeInto}
+        onPick={handleMerge}
       />
     );
   }
@@ -98,7 +95,7 @@ export default function BeatActions({ beat, onAdded, onMerged, onDeleted, onClos
     );
   }
 
-  const previousId = steps[beat.order - 1]?.beat.id ?? null;
+  const previousId = steps[stepByBeatId.get(beat.id)?.index - 1]?.beat.id ?? null;
   const items = [
     { label: 'Edit beat', icon: Pencil, staysOpen: true, onPress: () => setForm({ beat }) },
     {
@@ -127,7 +124,7 @@ export default function BeatActions({ beat, onAdded, onMerged, onDeleted, onClos
       icon: RotateCcw,
       onPress: () => navigator.open(SYNC_ROUTES.history, { rowId: beat.id }),
     },
-    { label: 'Delete beat', icon: Trash, isDestructive: true, onPress: remove },
+    { label: 'Delete beat', icon: Trash, isDestructive: true, onPress: handleDelete },
   ];
   return <Menu title={beat.title} items={items} onClose={onClose} />;
 }

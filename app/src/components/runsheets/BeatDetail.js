@@ -5,10 +5,12 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Layers from 'lucide-react-native/icons/layers';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
+import Radio from 'lucide-react-native/icons/radio';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { useCueFlags } from '../../hooks/cueSheets/useCueFlags.js';
+import { useIsLiveBeat, useIsRunning } from '../../hooks/show/useLivePlace.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useDepartments, useEditor } from '../../hooks/useProduction.js';
@@ -17,6 +19,7 @@ import { dotted } from '../../utils/wording.js';
 import BeatTrigger from '../book/BeatTrigger.js';
 import {
   Button,
+  Chip,
   DragHandle,
   EmptyState,
   IconButton,
@@ -24,11 +27,14 @@ import {
   Stack,
   Text,
 } from '../kit/index.js';
+import LivePlaceChip from '../show/LivePlaceChip.js';
 import BeatActions from './BeatActions.js';
 import BeatSheet from './BeatSheet.js';
 import CardActions from './CardActions.js';
 import CardRow from './CardRow.js';
 import CardSheet from './CardSheet.js';
+
+const LONG_TITLE_CHARS = 30;
 
 /** A beat's details and its cards, in the order that they are called. Other props go to its menu. */
 export default function BeatDetail({ beat, ...beatEvents }) {
@@ -36,6 +42,8 @@ export default function BeatDetail({ beat, ...beatEvents }) {
   const { canEdit } = useAbilities();
   const departments = useDepartments();
   const flags = useCueFlags(beat.runsheetId);
+  const isRunning = useIsRunning(beat.runsheetId);
+  const isLive = useIsLiveBeat(beat);
   const { isShort } = useLayout();
   const { fail } = useFeedback();
   const { cards, section } = useOutline(beat.runsheetId).stepByBeatId.get(beat.id);
@@ -85,8 +93,7 @@ export default function BeatDetail({ beat, ...beatEvents }) {
           <Text
             role="heading"
             aria-level={2}
-            variant={isShort ? 'heading' : 'title'}
-            numberOfLines={3}
+            variant={isShort || beat.title.length > LONG_TITLE_CHARS ? 'heading' : 'title'}
           >
             {beat.title}
           </Text>
@@ -98,6 +105,11 @@ export default function BeatDetail({ beat, ...beatEvents }) {
         )}
       </Stack>
       <BeatTrigger beat={beat} opensBook />
+      {isRunning && (
+        <Stack row>
+          {isLive ? <LivePlaceChip beatId={beat.id} /> : <Chip icon={Radio} title="Show running" />}
+        </Stack>
+      )}
     </Stack>
   );
 

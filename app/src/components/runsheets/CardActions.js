@@ -17,6 +17,7 @@ import { BOOK_ROUTES } from '../../constants/routes/book.js';
 import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
 import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import {
   useAbilities,
@@ -35,7 +36,8 @@ export default function CardActions({ card, beat, isOnCueSheet, onClose }) {
   const navigator = useNavigator();
   const editor = useEditor();
   const { canEdit, canWrite } = useAbilities();
-  const { confirm, say } = useFeedback();
+  const { say } = useFeedback();
+  const ask = useConfirmedAction();
   const label = cueLabel(card, useDepartments());
   const siblings = useRowsWhere('cards', 'beatId', beat.id);
   const ownLink = useRowsWhere('anchors', 'cardId', card.id).find(({ kind }) => kind === 'cue');
@@ -58,15 +60,15 @@ export default function CardActions({ card, beat, isOnCueSheet, onClose }) {
     say(card.isCut ? `${label} is back in the show` : `${label} is cut`);
   });
 
-  const [remove] = useAction(async () => {
+  function handleDelete() {
     const question = {
       title: `Delete ${label}?`,
       message: 'It can be restored from the beat’s history.',
       confirmLabel: 'Delete',
       isDestructive: true,
     };
-    if (await confirm(question)) await editor.remove('cards', card);
-  });
+    ask(question, () => editor.remove('cards', card));
+  }
 
   if (sheet === 'note') return <NoteSheet beatId={beat.id} cardId={card.id} onClose={onClose} />;
   if (sheet === 'edit') return <CardSheet beat={beat} card={card} onClose={onClose} />;
@@ -119,7 +121,7 @@ export default function CardActions({ card, beat, isOnCueSheet, onClose }) {
     canEdit && { label: 'Move to another beat…', icon: ArrowRightLeft, ...opens('move') },
     canEdit && { ...cutting, onPress: toggleCut },
     { label: 'History', icon: RotateCcw, ...goesTo(SYNC_ROUTES.history, { rowId: card.id }) },
-    canEdit && { label: 'Delete card', icon: Trash, isDestructive: true, onPress: remove },
+    canEdit && { label: 'Delete card', icon: Trash, isDestructive: true, onPress: handleDelete },
   ];
   return <Menu title={label} subtitle={card.text} items={items} onClose={onClose} />;
 }

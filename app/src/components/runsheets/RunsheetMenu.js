@@ -9,7 +9,9 @@ import { useState } from 'react';
 import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
 import { SHOW_ROUTES } from '../../constants/routes/show.js';
 import { SYNC_ROUTES } from '../../constants/routes/sync.js';
+import { useIsRunning } from '../../hooks/show/useLivePlace.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useEditor, useProductionApi } from '../../hooks/useProduction.js';
@@ -29,8 +31,10 @@ export default function RunsheetMenu({ runsheet, asked, onDeleted, children }) {
   const api = useProductionApi();
   const isOffline = useIsOffline();
   const { canEdit } = useAbilities();
-  const { confirm, say } = useFeedback();
+  const { say } = useFeedback();
+  const ask = useConfirmedAction();
   const { steps, cueCount } = useOutline(runsheet.id);
+  const isRunning = useIsRunning(runsheet.id);
   const [sheet, setSheet] = useState(null);
 
   const [duplicate] = useAction(async () => {
@@ -38,21 +42,15 @@ export default function RunsheetMenu({ runsheet, asked, onDeleted, children }) {
     say(`Made “${copy.title}”`);
   });
 
-  const [remove] = useAction(async () => {
+  function handleDelete() {
     const message = `Its ${countOf(steps.length, 'beat')} and ${countOf(cueCount, 'cue')} go with it, for everyone.`;
-    if (
-      !(await confirm({
-        title: `Delete “${runsheet.title}”?`,
-        message,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      }))
-    )
-      return;
-    await editor.remove('runsheets', runsheet);
-    onDeleted?.();
-  });
+    ask({ title: `Delete “${runsheet.title}”?`, message, confirmLabel: 'Delete' }, async () => {
+      await editor.remove('runsheets', runsheet);
+      onDeleted?.();
+    });
+  }
 
+  const unlessLive = { disabled: isRunning, hint: isRunning && 'End its live show first.' };
   const whenOnline = { disabled: isOffline, hint: isOffline && NEEDS_CONNECTION };
   const items = [
     canEdit && {
@@ -74,7 +72,13 @@ export default function RunsheetMenu({ runsheet, asked, onDeleted, children }) {
       icon: RotateCcw,
       onPress: () => navigator.open(SYNC_ROUTES.history, { rowId: runsheet.id }),
     },
-    canEdit && { label: 'Delete runsheet', icon: Trash, isDestructive: true, onPress: remove },
+    canEdit && {
+      label: 'Delete runsheet',
+      icon: Trash,
+      isDestructive: true,
+      ...unlessLive,
+      onPress: handleDelete,
+    },
   ];
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { use } from 'react';
@@ -35,6 +36,7 @@ export default function DeskFrame({
 }) {
   const styles = useStyles();
   const { isShort } = useLayout();
+  const isFocused = useIsFocused();
   const width = useDeskWidth();
   const isOnItsSide = Boolean(width) && isShort;
   const hasSidePane = Boolean(width) && !isShort;
@@ -94,7 +96,7 @@ export default function DeskFrame({
         {controls}
       </View>
       <OverlayContext value={overlay}>
-        <FeedbackHost />
+        {isFocused && <FeedbackHost />}
         {children}
       </OverlayContext>
     </View>

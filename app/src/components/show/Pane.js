@@ -20,6 +20,7 @@ export default function Pane({ kind = 'vital', topic, children }) {
     <ScrollView
       ref={scroller}
       tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       onScroll={() => (isScrolled.current = true)}
       scrollEventThrottle={250}
       style={styles[kind]}

@@ -9,7 +9,7 @@ import { useLiveSessions } from '../../hooks/show/useLivePlace.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useProductionId } from '../../hooks/useProduction.js';
-import { useActions } from '../../hooks/useStore.js';
+import { useActions, useIsOffline } from '../../hooks/useStore.js';
 import { outlineSummary } from '../../utils/wording.js';
 import { HeroCard, Icon, IconDisc, Stack, Text, Touch } from '../kit/index.js';
 
@@ -20,6 +20,7 @@ export default function StartShowCard({ runsheetId }) {
   const productionId = useProductionId();
   const { begin } = useActions('runs');
   const { canEdit } = useAbilities();
+  const isOffline = useIsOffline();
   const summary = outlineSummary(useOutline(runsheetId));
   const live = useLiveSessions().find((session) => session.runsheetId === runsheetId);
 
@@ -34,7 +35,8 @@ export default function StartShowCard({ runsheetId }) {
     navigator.open(SHOW_ROUTES.performance, {
       sessionId: live?.id ?? begin({ productionId, runsheetId, kind }),
     });
-  const whileLive = canEdit ? 'Edits here reach every screen at once' : 'Tap to follow the caller';
+  const reach = isOffline ? 'once you are online' : 'at once';
+  const whileLive = canEdit ? `Edits here reach every screen ${reach}` : 'Tap to follow the caller';
 
   return (
     <HeroCard style={styles.card}>

@@ -1,3 +1,4 @@
+import { isOvertaken } from '@wingcall/rules/show/resources.js';
 import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
 import { usePreference } from '../useKept.js';
 import { useStore } from '../useStore.js';
@@ -14,6 +15,14 @@ export function useCompanyCall() {
   const userId = useStore('auth', (state) => state.user?.id);
   const [seenId, setSeenId] = usePreference('seenCompanyCall');
   const isRecent = useIsWithin(call && Date.parse(call.createdAt), SHOW_TIMING.companyCallMs);
-  const isNews = isRecent && call.id !== seenId && call.authorId !== userId;
+  const sessions = useStore('views', (views) => views[call?.productionId]?.tables.sessions);
+  const hasGoneUp = useStore('runs', ({ runs }) =>
+    Object.values(runs).some(
+      ({ session, show }) =>
+        show && session.productionId === call?.productionId && isOvertaken(call, show)
+    )
+  );
+  const isSpent = () => hasGoneUp || [...sessions.values()].some((show) => isOvertaken(call, show));
+  const isNews = isRecent && !isSpent() && call.id !== seenId && call.authorId !== userId;
   return [isNews ? call : null, () => setSeenId(call.id)];
 }

@@ -31,7 +31,7 @@ export function useLiveSessions() {
   ];
 }
 
-function useIsRunning(runsheetId) {
+export function useIsRunning(runsheetId) {
   return useLiveSessions().some((session) => session.runsheetId === runsheetId);
 }
 

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useEffect, useEffectEvent } from 'react';
 import { Button, EmptyState, Skeleton } from '../../components/kit/index.js';
@@ -48,8 +49,10 @@ export default function PerformanceScreen({ route }) {
   const session = useStore('runs', ({ runs }) => runs[sessionId]?.session) ?? row;
   const [departments, setDepartments] = useDraft('followed-departments', useViewer().departments);
 
-  const takeSeat = useEffectEvent(() => session && wish(session, { departments }));
-  const seatKey = `${session?.id} ${departments}`;
+  // Under another screen no standby is seen, so the caller must not count this person.
+  const seat = useIsFocused() ? { departments } : { background: true };
+  const takeSeat = useEffectEvent(() => session && wish(session, seat));
+  const seatKey = `${session?.id} ${seat.departments}`;
   useEffect(() => takeSeat(), [seatKey]);
 
   if (!session) return <MissingScreen noun="show" />;

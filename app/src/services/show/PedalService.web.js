@@ -9,11 +9,12 @@ export const pedal = {
       const action = KEYS[event.key];
       if (!action || event.ctrlKey || event.metaKey || event.altKey) return;
       // With a field on screen, a space is typing, wherever the focus has strayed.
-      if (event.key === ' ' && document.querySelector(OPEN_FIELD)) return;
+      const isTyping = event.key === ' ' && document.querySelector(OPEN_FIELD);
+      if (isTyping && event.target.matches('input, textarea')) return;
       // Otherwise Space would also press whichever button has the focus.
       event.preventDefault();
       event.stopPropagation();
-      if (event.type === 'keydown' && !event.repeat) onPress(action);
+      if (event.type === 'keydown' && !event.repeat && !isTyping) onPress(action);
     }
 
     const listening = new AbortController();

@@ -5,6 +5,9 @@ import { usePalette } from '../../../contexts/PaletteContext.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { Text, Touch } from '../../kit/index.js';
 
+// In a browser, an Enter meant for the note being typed would otherwise press Next again.
+const leaveFocusAlone = (event) => event.preventDefault();
+
 /** Next. Its size never depends on the show. */
 export default function NextButton({ place: { next, isUnknown }, isArmed, onPress }) {
   const { go, goDeep } = usePalette();
@@ -13,7 +16,12 @@ export default function NextButton({ place: { next, isUnknown }, isArmed, onPres
   const whyNot = isUnknown ? 'Waiting for the runsheet' : 'No more beats';
 
   return (
-    <Touch label="Next" disabled={!next || !isArmed} onPress={onPress}>
+    <Touch
+      label="Next"
+      disabled={!next || !isArmed}
+      onPress={onPress}
+      onMouseDown={leaveFocusAlone}
+    >
       <LinearGradient colors={[go, goDeep]} style={[styles.face, isShort && styles.short]}>
         <Text variant="display" {...words}>
           Next

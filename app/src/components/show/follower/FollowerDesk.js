@@ -19,6 +19,7 @@ import Pane from '../Pane.js';
 import RestoreTo from '../RestoreTo.js';
 import ShowMenu from '../ShowMenu.js';
 import StatusStrip from '../StatusStrip.js';
+import BeforeTheShow from './BeforeTheShow.js';
 import CueLight from './CueLight.js';
 import LinkNotices from './LinkNotices.js';
 import OwnNextCues from './OwnNextCues.js';
@@ -63,6 +64,7 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
     <Pane kind="main" topic={view.shown.index}>
       <CurrentBeat live={live} place={view.shown} label={labelOf(view, hearsCaller)} own={own}>
         {!view.isAway && <RestoreTo live={live} own={own} />}
+        {!view.isAway && !show.currentBeatId && <BeforeTheShow show={show} />}
       </CurrentBeat>
     </Pane>
   );

@@ -33,7 +33,7 @@ export default function StandbyCard({ live, cards, isBrief }) {
     .map((card) => card.department)
     .filter((key) => mayAnswerFor(viewer, key));
   const owed = answerable.filter((key) => !standby.ready.includes(key));
-  const [answer] = useAction(() => answerStandby(standby, owed));
+  const [answer, isAnswering] = useAction(() => answerStandby(standby, owed));
   const away = index - place.index;
   const answerStyle = [styles.answer, isBrief && styles.briefAnswer];
 
@@ -69,7 +69,7 @@ export default function StandbyCard({ live, cards, isBrief }) {
         <Touch onPress={() => answer()} style={[answerStyle, signal.face]}>
           <Icon icon={Check} tone={signal.tone} size={24} />
           <Text variant="heading" tone={signal.tone}>
-            Standing by
+            {isAnswering ? 'Answering…' : 'Standing by'}
           </Text>
         </Touch>
       )}
