@@ -29,6 +29,11 @@ export const sql = `
     PRIMARY KEY ("sessionId", version)
   );
 
+  CREATE UNLOGGED TABLE last_joins (
+    "deviceId" uuid PRIMARY KEY REFERENCES devices ON DELETE CASCADE,
+    "sessionId" uuid NOT NULL
+  );
+
   CREATE TABLE caller_heartbeats (
     "sessionId" uuid PRIMARY KEY REFERENCES sessions ON DELETE CASCADE,
     "heardAt" timestamptz NOT NULL

@@ -37,6 +37,8 @@ describe('sync', () => {
     assert.equal(await orderOf(runsheetId), '0C 1D 2B');
     await admin.post(`${at}/beats/${b.id}/move`, { afterId: a.id });
     assert.equal(await orderOf(runsheetId), '0C 1B 2D', 'a deleted neighbour keeps its place');
+    await admin.patch(`${at}/beats/${c.id}`, { order: 1 });
+    assert.equal(await orderOf(runsheetId), '0B 1C 2D');
   });
 
   it('moves a card to another beat, closing the gap', async () => {

@@ -85,6 +85,15 @@ for (const [name, open] of Object.entries(SUBJECTS)) {
       assert.deepEqual(gist(await caller.next('beat')), [null, 0, 'ready']);
     });
 
+    it('gives the current state to a follower who reconnects and sends only sync', async () => {
+      const { caller, follower, beatIds } = await begin();
+      follower.close();
+      await caller.ask({ type: 'next', beatId: beatIds[1] });
+      const returned = await subject.sound.connect();
+      returned.send({ type: 'sync' });
+      assert.deepEqual(gist(await returned.next('beat')), [beatIds[1], 1, 'running']);
+    });
+
     it('lets no follower move the show', async () => {
       const { follower, beatIds } = await begin();
       follower.send({ type: 'next', beatId: beatIds[0] });

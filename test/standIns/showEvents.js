@@ -9,6 +9,7 @@ import { SHOW_TIMING } from '../../rules/show/timing.js';
 /** Performance sessions for the realtime stand-in. */
 export function showEvents({ clock, connections }) {
   const sessions = new Map();
+  const lastJoined = new Map();
   const now = () => new Date(clock.now()).toISOString();
   const seatedIn = (session) =>
     [...connections].filter((connection) => connection.session === session);
@@ -20,8 +21,7 @@ export function showEvents({ clock, connections }) {
     for (const { send } of seatedIn(session)) send(beatFrame(session.id, show, before));
   }
 
-  function sync(frame, { session, send }) {
-    if (!session) throw new Refusal('not_joined');
+  function sendState({ session, send }) {
     send(beatFrame(session.id, session.show));
   }
 
@@ -29,7 +29,14 @@ export function showEvents({ clock, connections }) {
     const session = sessions.get(sessionId);
     if (!session) throw new Refusal('not_found');
     save(session, applyEvents(session.show, arrivalEvents(session.show, connection.viewer, now())));
-    sync({}, Object.assign(connection, { session }));
+    lastJoined.set(connection.viewer.deviceId, sessionId);
+    sendState(Object.assign(connection, { session }));
+  }
+
+  function sync(frame, connection) {
+    const sessionId = lastJoined.get(connection.viewer.deviceId);
+    if (!sessionId) throw new Refusal('not_joined');
+    join({ sessionId }, connection);
   }
 
   const calling = (type) => (frame, connection) => {
@@ -42,7 +49,7 @@ export function showEvents({ clock, connections }) {
         judgeCalls(session, { actor: viewer, calls: [{ type, ...frame }], now: now() })
       );
     } catch (refusal) {
-      sync({}, connection);
+      sendState(connection);
       throw refusal;
     }
   };

@@ -89,9 +89,9 @@ export async function createBus({ database, logger }) {
     isListening: () => client !== null,
     subscribe: (topic, subscriber) =>
       subscribers.set(topic, [...(subscribers.get(topic) ?? []), subscriber]),
-    /** With a transaction, nobody hears unless it commits. Only this process gets `localExtras`. */
-    async publish(topic, payload, transaction, localExtras) {
-      const deliverHere = () => deliver(topic, { ...payload, ...localExtras });
+    /** With a transaction, nobody hears unless it commits. */
+    async publish(topic, payload, transaction) {
+      const deliverHere = () => deliver(topic, payload);
       if (transaction) database.afterCommit(transaction, deliverHere);
       else deliverHere();
       await database.sql(`SELECT ${notifySql('$1')}`, [pack(topic, payload)], transaction);

@@ -4,7 +4,7 @@ import { RESOURCES } from '@wingcall/rules/resources.js';
 import { formatCursor, parseCursor } from '@wingcall/rules/sync/cursor.js';
 import { Op, Transaction } from 'sequelize';
 
-/** Restoring a dump makes the table anew, so its id in the epoch outdates every cursor. */
+/** An operator renews `epoch` after a restore. The table's id catches most that they forget. */
 export const EPOCH_SQL = 'epoch || production_counters.tableoid::text AS epoch';
 
 /** The one visibility rule: the rows that this viewer may see, as they may see them. */

@@ -73,6 +73,12 @@ export function createChange({ database, tables, hooksOf }, scope) {
       );
   }
 
+  async function moveTo(resource, row, { afterId, order }) {
+    if (afterId !== undefined) await ordering.moveAfter(resource, row, afterId);
+    else if (order !== undefined)
+      await ordering.moveAfter(resource, row, await ordering.neighbourAt(resource, row, order));
+  }
+
   const change = {
     ...scope,
 
@@ -107,9 +113,9 @@ export function createChange({ database, tables, hooksOf }, scope) {
       );
     },
 
-    async insert(kind, values, { afterId } = {}) {
+    async insert(kind, values, place = {}) {
       const [row] = await change.insertMany(kind, [values]);
-      if (afterId !== undefined) await ordering.moveAfter(RESOURCES[kind], row, afterId);
+      await moveTo(RESOURCES[kind], row, place);
       return row;
     },
 
@@ -155,10 +161,10 @@ export function createChange({ database, tables, hooksOf }, scope) {
       );
     },
 
-    /** With `afterId` the row also moves; null is the top. A new parent otherwise puts it last. */
-    async update(kind, before, patch, { afterId } = {}) {
+    /** A `place` is an `order`, or an `afterId` (null is the top). A new parent alone puts it last. */
+    async update(kind, before, patch, place = {}) {
       const [row] = await change.updateMany(kind, [[before, patch]]);
-      if (afterId !== undefined) await ordering.moveAfter(RESOURCES[kind], row, afterId);
+      await moveTo(RESOURCES[kind], row, place);
       return row;
     },
 

@@ -52,17 +52,17 @@ export function createEdits({ database, tables, hooksOf }) {
   }
 
   return {
-    async create(change, kind, { afterId, ...input }) {
+    async create(change, kind, { afterId, order, ...input }) {
       const resource = RESOURCES[kind];
       const draft = resource.build(input, change.viewer);
       authorise(resource.canCreate(change.viewer, draft));
       if (resource.parent) await change.load(resource.parent.kind, resource.parentIdOf(draft));
       const values = await prepared(change, kind, null, draft);
       checkWholeRow(resource, values);
-      return change.insert(kind, values, { afterId });
+      return change.insert(kind, values, { afterId, order });
     },
 
-    async update(change, kind, id, { afterId, ...input }) {
+    async update(change, kind, id, { afterId, order, ...input }) {
       const resource = RESOURCES[kind];
       const { productionId, transaction, viewer } = change;
       const [found] = await tables[kind].select({ id, productionId }, transaction, {
@@ -96,7 +96,7 @@ export function createEdits({ database, tables, hooksOf }) {
         'conflicts',
         [...losers].map((userId) => ({ userId, rowKind: kind, rowId: id }))
       );
-      return change.update(kind, row, accepted, { afterId });
+      return change.update(kind, row, accepted, { afterId, order });
     },
 
     async remove(change, kind, id) {

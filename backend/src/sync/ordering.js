@@ -118,6 +118,14 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
       }
     },
 
+    /** The `afterId` that puts a row at this index among its siblings. */
+    async neighbourAt(resource, row, order) {
+      const others = (await idsInOrder(resource, resource.parentIdOf(row))).filter(
+        (id) => id !== row.id
+      );
+      return others.slice(0, order).at(-1) ?? null;
+    },
+
     async moveAfter(resource, row, afterId) {
       const parentId = resource.parentIdOf(row);
       const before = await idsInOrder(resource, parentId);

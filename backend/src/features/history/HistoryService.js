@@ -1,4 +1,4 @@
-import { groupBy, omit } from '@wingcall/rules/collections.js';
+import { groupBy } from '@wingcall/rules/collections.js';
 import { parseOrRefuse, Refusal } from '@wingcall/rules/errors.js';
 import { childResourcesOf, RESOURCES } from '@wingcall/rules/resources.js';
 import { byOrder } from '@wingcall/rules/sync/order.js';
@@ -72,12 +72,9 @@ export function createHistoryService({ database, sync }) {
   }
 
   async function undelete(change, { kind, values, seq }) {
-    const { parent, parentIdOf, ordered } = RESOURCES[kind];
+    const { parent, parentIdOf } = RESOURCES[kind];
     if (parent) await change.load(parent.kind, parentIdOf(values));
-    const siblings =
-      ordered && (await change.list(kind, parent && { [parent.field]: parentIdOf(values) }));
-    const afterId = ordered ? (siblings.slice(0, values.order).at(-1)?.id ?? null) : undefined;
-    await change.insert(kind, omit(values, ['order']), { afterId });
+    await change.insert(kind, values, { order: values.order });
     await restoreChildren(change, kind, [values.id], seq);
   }
 

@@ -6,7 +6,9 @@ import { ACCESS } from '../../http/access.js';
 export function resourceRoutes(sync, resource) {
   const { kind, ordered, canCreate, canUpdate, canDelete } = resource;
   const { edits } = sync;
-  const place = ordered ? { afterId: id.nullable().optional() } : {};
+  const place = ordered
+    ? { afterId: id.nullable().optional(), order: z.int().min(0).optional() }
+    : {};
   const references = sync.tables[kind].columns.filter((column) => column.endsWith('Id'));
 
   const writing = (work) => (call) => sync.writeFor(call, { kind }, (change) => work(change, call));

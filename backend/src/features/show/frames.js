@@ -10,7 +10,7 @@ import { ACCESS } from '../../http/access.js';
 
 const departments = setOf(departmentKey, LIMITS.departments);
 
-export function showFrames({ rooms, shows, presence }) {
+export function showFrames({ rooms, records, shows, presence }) {
   function joinedRoom(connection) {
     const room = rooms.of(connection);
     if (!room) throw new Refusal('not_joined');
@@ -41,6 +41,29 @@ export function showFrames({ rooms, shows, presence }) {
     },
   });
 
+  async function join({ frame, connection, viewer }) {
+    const { show } = (await rooms.open(frame.sessionId)).record;
+    const mayClaim = isEditor(viewer) && (show.callerDeviceId || !frame.background);
+    if (mayClaim && arrivalEvents(show, viewer).length > 0)
+      await shows.arrive(viewer, frame.sessionId);
+    const room = await rooms.open(frame.sessionId);
+    rooms.seat(connection, room, {
+      viewer,
+      departments: frame.departments,
+      isBackground: frame.background,
+    });
+    sendState(connection, room);
+    presence.greet(connection, room);
+    await records.rememberJoin(connection, room.id);
+  }
+
+  /** A socket that has just reconnected is in no room yet, so it gets its device's last. */
+  async function roomToSync(connection) {
+    const sessionId = rooms.of(connection)?.id ?? (await records.lastJoinedBy(connection));
+    if (!sessionId) throw new Refusal('not_joined');
+    return rooms.open(sessionId);
+  }
+
   return [
     {
       type: 'join',
@@ -51,26 +74,17 @@ export function showFrames({ rooms, shows, presence }) {
         background: z.boolean().optional(),
       }),
       productionOf: async ({ sessionId }) => (await rooms.open(sessionId)).record.productionId,
-      async handle({ frame, connection, viewer }) {
-        const { show } = (await rooms.open(frame.sessionId)).record;
-        const mayClaim = isEditor(viewer) && (show.callerDeviceId || !frame.background);
-        if (mayClaim && arrivalEvents(show, viewer).length > 0)
-          await shows.arrive(viewer, frame.sessionId);
-        const room = await rooms.open(frame.sessionId);
-        rooms.seat(connection, room, {
-          viewer,
-          departments: frame.departments,
-          isBackground: frame.background,
-        });
-        sendState(connection, room);
-        presence.greet(connection, room);
-      },
+      handle: join,
     },
     {
       type: 'sync',
       access: ACCESS.member,
-      productionOf,
-      handle: ({ connection }) => sendState(connection, joinedRoom(connection)),
+      productionOf: async (frame, connection) => (await roomToSync(connection)).record.productionId,
+      async handle({ connection, viewer }) {
+        const room = await roomToSync(connection);
+        if (room === rooms.of(connection)) sendState(connection, room);
+        else await join({ frame: { sessionId: room.id }, connection, viewer });
+      },
     },
     { type: 'leave', access: ACCESS.signedIn, handle: ({ connection }) => rooms.leave(connection) },
     {

@@ -39,7 +39,7 @@ export default function createShowFeature(context) {
 
   return {
     routes: showRoutes({ sync, shows, presence, runs: createRunService(context, records) }),
-    frames: showFrames({ rooms, shows, presence }),
+    frames: showFrames({ rooms, records, shows, presence }),
     stop: presence.stop,
   };
 }

@@ -55,6 +55,16 @@ export const createSessionRecords = ({ database, bus }) => ({
       transaction
     ),
 
+  rememberJoin: ({ deviceId }, id) =>
+    database.sql(
+      'INSERT INTO last_joins VALUES ($1, $2) ON CONFLICT ("deviceId") DO UPDATE SET "sessionId" = $2',
+      [deviceId, id]
+    ),
+
+  lastJoinedBy: async ({ deviceId }) =>
+    (await database.sql('SELECT * FROM last_joins WHERE "deviceId" = $1', [deviceId]))[0]
+      ?.sessionId,
+
   hearCallers: (ids, heardAt, transaction) =>
     database.sql(
       `INSERT INTO caller_heartbeats SELECT id, $2 FROM sessions WHERE id = ANY($1) ORDER BY id
