@@ -35,7 +35,7 @@ export default function MarkCard({ mark, onOpenCard, children }) {
           onPress={onOpenCard && (() => onOpenCard(card))}
           style={[styles.cue, onOpenCard && styles.target]}
         >
-          <Stack row wrap grow style={styles.cueWords}>
+          <Stack row wrap grow gap="xs">
             <CueLabel card={card} variant="body" />
             <Text variant="small" style={styles.words}>
               {card.text}
@@ -63,6 +63,5 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   words: { flexGrow: 1, flexShrink: 1 },
   cue: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
-  cueWords: { rowGap: 0 },
   target: { minHeight: SIZE.target },
 });
