@@ -68,6 +68,30 @@ test('Acceptance 9, offline track: a downloaded track plays after a restart with
   await expectAccessible(page);
 });
 
+test('offline, the whole show plays the numbers that are downloaded', async ({
+  server,
+  openApp,
+}) => {
+  const show = await createShow(server, { seconds: 1 });
+  for (const [title, seconds, isWanted] of [
+    ['Duet', 1, true],
+    ['Ballet', 1, false],
+    ['Finale', 30, true],
+  ]) {
+    const number = await addNumber(show, title);
+    await addTrack(show, number, { seconds });
+    await show.cast.post(`${show.at}/download-choices`, { numberId: number.id, isWanted });
+  }
+  const page = await openApp(show.cast, `${show.link}/music`, { faulty: true });
+  await expect(page.getByText('Downloaded', { exact: true })).toHaveCount(2);
+
+  page.link.cut();
+  await page.context().setOffline(true);
+  await expect(button(page, 'Play Opening')).toBeDisabled();
+  await button(page, 'Play the whole show').click();
+  await expect(page.getByRole('region', { name: 'Now playing' })).toContainText('Finale');
+});
+
 test('a choice reaches a second device, whose copies follow replacement, roles and revocation', async ({
   server,
   openApp,

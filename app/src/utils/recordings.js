@@ -14,15 +14,13 @@ export function findRecording(tables, id) {
   };
 }
 
-export const findNeighbour = (tables, id, step) =>
-  tables.tracks.has(id)
-    ? neighbouringTrack(
-        sortedRows(tables.numbers),
-        tables.tracks.values(),
-        tables.tracks.get(id),
-        step
-      )
-    : undefined;
+/** The track after or before this one. Numbers that fail `isAtHand` give way to one that passes. */
+export function findNeighbour({ numbers, tracks }, id, step, isAtHand = () => true) {
+  if (!tracks.has(id)) return undefined;
+  const among = (some) => neighbouringTrack(sortedRows(numbers), some, tracks.get(id), step);
+  const all = [...tracks.values()];
+  return among(all.filter((track) => track.id === id || isAtHand(track))) ?? among(all);
+}
 
 /** The key in `drafts` under which a recording's A–B is remembered. */
 export const stretchKey = (productionId, id) => `${productionId}:stretch:${id}`;

@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useOpenTrack } from '../../hooks/music/usePlayback.js';
-import { useProductionId, useRows, useRowsBy } from '../../hooks/useProduction.js';
-import { useActions } from '../../hooks/useStore.js';
+import { useProductionId, useRows, useRowsBy, useTable } from '../../hooks/useProduction.js';
+import { useActions, useIsOffline, useStore } from '../../hooks/useStore.js';
 import { countOf, dotted, runningTime } from '../../utils/wording.js';
 import { HeroCard, Stack, Text } from '../kit/index.js';
 import DownloadSwitch from './DownloadSwitch.js';
@@ -23,12 +23,17 @@ export default function WholeShowCard() {
     () => numbers.flatMap(({ id }) => closestTrack(tracksOf.get(id) ?? [], like) ?? []),
     [numbers, tracksOf, like]
   );
+  const files = useTable('files');
+  const isOffline = useIsOffline();
+  const first = useStore('copies', ({ isWhole }) =>
+    programme.find(({ fileId }) => !isOffline || isWhole(files.get(fileId)))
+  );
   if (programme.length === 0) return null;
   const seconds = programme.reduce((total, track) => total + track.durationSec, 0);
 
   function handlePlay() {
     player.setMode('through');
-    player.open(productionId, programme[0].id, { fromTop: true });
+    player.open(productionId, first.id, { fromTop: true });
   }
 
   return (
@@ -40,7 +45,7 @@ export default function WholeShowCard() {
             {dotted(countOf(programme.length, 'number'), runningTime(seconds))}
           </Text>
         </Stack>
-        <PlayButton isActive size={56} of="the whole show" onPress={handlePlay} />
+        <PlayButton isActive size={56} of="the whole show" disabled={!first} onPress={handlePlay} />
       </Stack>
       <View style={styles.rule} />
       <DownloadSwitch />

@@ -181,7 +181,11 @@ export function createPlayerStore({ services: { audio }, stores }) {
       /** Goes to the next number, or with -1 to the one before. Returns whether there was one. */
       skip(step, { isPlaying = get().isPlaying } = {}) {
         const { productionId, id, open } = get();
-        const track = findNeighbour(tablesOf(productionId), id, step);
+        const tables = tablesOf(productionId);
+        const isAtHand = ({ fileId }) =>
+          !stores.link.getState().isOffline ||
+          stores.copies.getState().isWhole(tables.files.get(fileId));
+        const track = findNeighbour(tables, id, step, isAtHand);
         if (track) open(productionId, track.id, { isPlaying, fromTop: true });
         return Boolean(track);
       },
