@@ -71,13 +71,15 @@ export const addressedMembers = ({ recipientIds, toDepartments }, members) =>
         member.departments.some((key) => toDepartments.includes(key)))
   );
 
-/** Who the last report of this template went to, or else the last of any. */
-export function lastRecipients(template, reports) {
+/** Who the last report of this template went to, or the last of any. The first goes to its `sections`. */
+export function lastRecipients(template, reports, sections = []) {
   const published = reports
     .filter((report) => report.publishedAt)
     .sort((a, b) => (a.publishedAt < b.publishedAt ? 1 : -1));
   const last = published.find((report) => report.template === template) ?? published[0];
-  return { recipientIds: last?.recipientIds ?? [], toDepartments: last?.toDepartments ?? [] };
+  if (last) return { recipientIds: last.recipientIds, toDepartments: last.toDepartments };
+  const written = sections.filter(({ text }) => text.trim());
+  return { recipientIds: [], toDepartments: written.map(({ department }) => department) };
 }
 
 /** Recipients without the people and departments that have gone since they were chosen. */

@@ -24,13 +24,14 @@ export default function PublishSheet({ report, onPublished, onClose }) {
   const departments = useDepartments();
   const reports = useRows('reports');
   const incidents = useRowsWhere('incidents', 'reportId', report.id);
+  const sections = useRowsWhere('report-sections', 'reportId', report.id);
   const publish = usePublish();
   const { say } = useFeedback();
   const [chosen, setChosen] = useDraft(`report-recipients:${report.id}`);
 
   const isAddressed = report.recipientIds.length + report.toDepartments.length > 0;
   const { recipientIds, toDepartments } = stillPresent(
-    chosen ?? (isAddressed ? report : lastRecipients(report.template, reports)),
+    chosen ?? (isAddressed ? report : lastRecipients(report.template, reports, sections)),
     { members, departments }
   );
   const readers = addressedMembers({ recipientIds, toDepartments }, members);
