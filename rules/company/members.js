@@ -5,6 +5,17 @@ export const MOST_INVITATIONS = 500;
 export const isActive = (member) => member?.status === 'active';
 export const isInvited = (member) => member?.status === 'invited';
 
+const USUAL_DEPARTMENTS = { stageManager: 'stage', cast: 'cast', musician: 'band' };
+
+export const usualDepartments = (role, departments) =>
+  departments.map(({ key }) => key).filter((key) => key === USUAL_DEPARTMENTS[role]);
+
+/** The departments to offer with a new role. Ones chosen by hand stay, as do a new admin's. */
+export function departmentsAs(role, member, departments) {
+  const isUnchosen = member.departments.every((key) => key === USUAL_DEPARTMENTS[member.role]);
+  return isUnchosen && role !== 'admin' ? usualDepartments(role, departments) : member.departments;
+}
+
 /** The members whose name or title holds every word typed, whatever its case and accents. */
 export function searchMembers(members, query) {
   const words = searchWords(query);

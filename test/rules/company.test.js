@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
-import { membersByDepartment, searchMembers } from '../../rules/company/members.js';
+import { departmentsAs, membersByDepartment, searchMembers } from '../../rules/company/members.js';
 import { newDepartmentKey, STARTING_DEPARTMENTS } from '../../rules/departments.js';
 import { searchZones } from '../../rules/productions/zoneChoices.js';
 import { departmentKey } from '../../rules/schemas.js';
@@ -57,4 +57,13 @@ describe('time zones on offer', () => {
     assert.deepEqual(searchZones('US/Eastern', []), ['US/Eastern']);
     assert.deepEqual(searchZones('Europe/Illyria', []), []);
   });
+});
+
+it('a new role brings its usual department, unless others were chosen', () => {
+  const offered = (role, ...departments) =>
+    departmentsAs(role, { role: 'cast', departments }, STARTING_DEPARTMENTS);
+  assert.deepEqual(offered('musician', 'cast'), ['band']);
+  assert.deepEqual(offered('crew', 'cast'), []);
+  assert.deepEqual(offered('admin', 'cast'), ['cast']);
+  assert.deepEqual(offered('musician', 'sound'), ['sound']);
 });

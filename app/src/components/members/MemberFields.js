@@ -1,3 +1,4 @@
+import { departmentsAs } from '@wingcall/rules/company/members.js';
 import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import { useWatch } from 'react-hook-form';
 import { useDepartments } from '../../hooks/useProduction.js';
@@ -17,6 +18,12 @@ const ROLE_HINTS = {
 export default function MemberFields({ form }) {
   const departments = useDepartments();
   const role = useWatch({ control: form.control, name: 'role' });
+
+  function handleRole(chosen) {
+    form.setValue('departments', departmentsAs(chosen, form.getValues(), departments));
+    form.setValue('role', chosen);
+  }
+
   return (
     <>
       <FormField
@@ -26,6 +33,7 @@ export default function MemberFields({ form }) {
         label="Role"
         hint={ROLE_HINTS[role]}
         options={optionsFrom(ROLE_NAMES)}
+        onChange={handleRole}
       />
       <FormField
         multiple

@@ -1,5 +1,5 @@
+import { usualDepartments } from '@wingcall/rules/company/members.js';
 import { randomUUID } from 'node:crypto';
-import { findDepartment } from '@wingcall/rules/departments.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { productions } from '@wingcall/rules/productions/resources.js';
 import { checkWholeRow } from '../../sync/edits.js';
@@ -68,7 +68,7 @@ export function createProductionService(context) {
         const production = await change.load('productions', found.id);
         if (production.inviteCode !== inviteCode) throw new Refusal('unknown_invite');
         if (production.archived) throw new Refusal('archived');
-        const departments = findDepartment(production.departments, 'cast') ? ['cast'] : [];
+        const departments = usualDepartments('cast', production.departments);
         await members.admit(change, actor.userId, { role: 'cast', departments });
       });
       return findFor(actor, found.id);
