@@ -16,7 +16,9 @@ export const chatRoutes = ({ sync }, { rooms, messages, reading, blocks }, pace)
     path: '/productions/:productionId/rooms',
     access: ACCESS.member,
     status: 201,
-    body: z.object({ userId: id }),
+    body: z.object({
+      userId: z.string('Only a direct room can be made. Say who it is with.').pipe(id),
+    }),
     handle: (call) =>
       sync.writeFor(call, { kind: 'rooms' }, (change) =>
         rooms.openDirect(change, call.body.userId)
