@@ -40,7 +40,8 @@ const styles = StyleSheet.create({
   strip: {
     flexDirection: 'row',
     alignItems: 'center',
-    margin: SPACE.sm,
+    marginHorizontal: SPACE.md,
+    marginVertical: SPACE.xs,
     paddingVertical: SPACE.sm,
     paddingRight: 0,
   },
