@@ -11,14 +11,13 @@ import { Button, List, Row, SectionLabel, Stack } from '../kit/index.js';
 import ModerationNotices from './ModerationNotices.js';
 import RoomRow from './RoomRow.js';
 
+const { compare } = new Intl.Collator();
 const isCompany = ({ room }) => room.kind === 'company';
 const isDirect = ({ room }) => room.kind === 'direct';
 const lastTime = ({ last }) => (last ? Date.parse(last.createdAt) : 0);
 
 const inListOrder = (a, b) =>
-  isCompany(b) - isCompany(a) ||
-  lastTime(b) - lastTime(a) ||
-  a.room.name.localeCompare(b.room.name);
+  isCompany(b) - isCompany(a) || lastTime(b) - lastTime(a) || compare(a.room.name, b.room.name);
 
 const QUIET_LABEL = { id: 'quiet', label: 'Quiet so far' };
 
