@@ -17,6 +17,10 @@ export function readAnswer(status, text) {
   throw code ? new Refusal(code, { ...details, status }) : new Refusal('unreachable');
 }
 
+/** Callers know their own abort by its name, which a phone's `fetch` does not give it. */
+export const whyNoAnswer = (signal) =>
+  signal?.aborted ? new DOMException('Aborted', 'AbortError') : new Refusal('unreachable');
+
 /** The REST API. Every failure is a `Refusal`, except an abort that the caller asked for. */
 export function createApiService({ apiUrl }) {
   const baseUrl = apiUrl.replace(/\/$/, '');
@@ -30,11 +34,12 @@ export function createApiService({ apiUrl }) {
     const abort = () => controller.abort();
     const timer = setTimeout(abort, timeoutMs);
     signal?.addEventListener('abort', abort);
+    if (signal?.aborted) abort();
     try {
       const response = await fetch(baseUrl + path, { ...init, signal: controller.signal });
       return { response, text: await response.text() };
-    } catch (error) {
-      throw signal?.aborted ? error : new Refusal('unreachable');
+    } catch {
+      throw whyNoAnswer(signal);
     } finally {
       clearTimeout(timer);
       signal?.removeEventListener('abort', abort);

@@ -3,9 +3,9 @@ import { AppState } from 'react-native';
 import { together } from '../utils/emitter.js';
 
 /** Hints that the server may be reachable again. Nothing is ever held back because of them. */
-export function createNetworkService({ apiUrl }) {
-  // Left alone, NetInfo probes a Google address. A venue's Wi-Fi may reach our server only.
-  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, reachabilityMethod: 'HEAD' });
+export function createNetworkService() {
+  // Left alone, NetInfo keeps probing a Google address.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
   return {
     onMaybeBack(listener) {
       const foreground = AppState.addEventListener(

@@ -11,6 +11,11 @@ import { createEmitter } from '../utils/emitter.js';
 
 const LONGEST_RETRY_MS = 3_000;
 
+/** Android ignores `close` while a socket is connecting, so one that opens late is closed again. */
+function discard(socket) {
+  Object.assign(socket, { onopen: () => socket.close(), onmessage: null, onclose: null }).close();
+}
+
 /**
  * The socket, kept open. Besides the server's frame types, `on` takes `open` (join things again),
  * `link` (`live`, `stale` or `down`), `refused` (an attempt failed) and `signedOut`.
@@ -69,7 +74,7 @@ export function createSocketService({ apiUrl, clock, Socket = globalThis.WebSock
 
   function abandon() {
     Object.values(timers).forEach(clearTimeout);
-    if (socket) Object.assign(socket, { onopen: null, onmessage: null, onclose: null }).close();
+    if (socket) discard(socket);
     socket = null;
     setLink('down');
     for (const { reject } of unanswered.values()) reject(new Refusal('unreachable'));

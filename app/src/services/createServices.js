@@ -29,7 +29,7 @@ export function createServices({ apiUrl }) {
     copyText: setStringAsync,
     socket: createSocketService({ apiUrl, clock }),
     storage: createStorageService(keyValueStore),
-    network: createNetworkService({ apiUrl: api.baseUrl }),
+    network: createNetworkService(),
     links: createLinkService({ apiUrl: api.baseUrl }),
     haptics: createTouchFeedbackService(),
     pushGateway: null,

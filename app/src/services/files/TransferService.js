@@ -1,7 +1,6 @@
-import { Refusal } from '@wingcall/rules/errors.js';
 import { uploadTooLarge } from '@wingcall/rules/files/media.js';
 import { LIMITS } from '@wingcall/rules/limits.js';
-import { readAnswer } from '../ApiService.js';
+import { readAnswer, whyNoAnswer } from '../ApiService.js';
 
 const asFormValue = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
 
@@ -26,8 +25,8 @@ export function createTransferService({ api, transport }) {
           onProgress: (sent, total) => total > 0 && onProgress?.(Math.min(1, sent / total)),
           signal,
         })
-        .catch((error) => {
-          throw signal?.aborted ? error : new Refusal('unreachable');
+        .catch(() => {
+          throw whyNoAnswer(signal);
         });
       return readAnswer(status, body);
     },

@@ -46,6 +46,8 @@ export const transport = {
   upload: async ({ url, headers }, picked, { fields, onProgress, signal }) =>
     new File(picked.uri).upload(url, {
       uploadType: UploadType.MULTIPART,
+      // An iPhone's background session would wait days for an unreachable server, and never fail.
+      sessionType: 'foreground',
       fieldName: 'file',
       mimeType: picked.mime,
       parameters: fields,
