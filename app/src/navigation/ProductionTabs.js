@@ -9,7 +9,6 @@ import TabBar from './TabBar.js';
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
 const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
-const renderTabBar = (props) => <TabBar {...props} />;
 
 /** A production's home. */
 export default function ProductionTabs() {
@@ -23,7 +22,7 @@ export default function ProductionTabs() {
         initialRouteName={landing.name}
         backBehavior="fullHistory"
         screenOptions={SCREEN_OPTIONS}
-        tabBar={renderTabBar}
+        tabBar={(props) => <TabBar {...props} landingTab={landing.name} />}
       >
         {TAB_ROUTES.map(({ name, component }) => (
           <Tabs.Screen key={name} name={name} component={component} />

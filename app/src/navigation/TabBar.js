@@ -1,8 +1,11 @@
 import { View } from 'react-native';
 import { Badge, Icon, Text, Touch } from '../components/kit/index.js';
+import { PRODUCTION_ROUTES } from '../constants/routes/productions.js';
 import { SIZE, SPACE } from '../constants/tokens.js';
 import { createStyles } from '../contexts/PaletteContext.js';
+import { useBackButton } from '../hooks/useBackButton.js';
 import { useLayout } from '../hooks/useLayout.js';
+import { useNavigator } from '../hooks/useNavigator.js';
 import { useServices } from '../hooks/useStore.js';
 import { ABOVE_TABS, routeNamed, TAB_ROUTES } from './routeTable.js';
 
@@ -40,10 +43,16 @@ function TabButton({ label, icon, useBadge = useNoBadge, isActive, onPress }) {
 }
 
 /** The tabs, under whatever features keep in sight above them. */
-export default function TabBar({ state, navigation, insets }) {
+export default function TabBar({ state, navigation, insets, landingTab }) {
   const styles = useStyles();
   const { haptics } = useServices();
-  const activeTab = tabOf(state.routes[state.index].name);
+  const navigator = useNavigator();
+  const current = state.routes[state.index].name;
+  const activeTab = tabOf(current);
+
+  const handleBack = () =>
+    navigator.open(current === landingTab ? PRODUCTION_ROUTES.list : landingTab);
+  useBackButton(current === activeTab && handleBack);
 
   /** Another tab opens where it was left. The active one goes back to its start. */
   function handlePress(name) {

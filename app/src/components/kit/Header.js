@@ -3,6 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
 import { fade, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
@@ -20,6 +21,7 @@ export default function Header({ title, subtitle, eyebrow, onBack, children }) {
   const styles = useStyles();
   const { isShort, isWide } = useLayout();
   const isLong = !isWide && title.length > LONG_TITLE_CHARS;
+  useBackButton(onBack);
 
   return (
     <View style={[styles.header, isShort && styles.short]}>
