@@ -41,7 +41,13 @@ export default function Button({
       ) : (
         icon && <Icon icon={icon} tone={tone} size={18} />
       )}
-      <Text bold centred tone={tone} style={styles.title}>
+      <Text
+        bold
+        centred
+        tone={tone}
+        maxFontSizeMultiplier={compact ? 1.4 : undefined}
+        style={styles.title}
+      >
         {title}
       </Text>
     </Touch>

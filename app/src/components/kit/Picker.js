@@ -34,9 +34,12 @@ export default function Picker({
   const reveal = ({ nativeEvent }) =>
     line.current?.scrollTo({ x: nativeEvent.layout.x - 3 * SPACE.xxl, animated: false });
 
+  // A kept draft may name a choice that has since gone, and so cannot be unticked.
+  const isOffered = (chosen) => options.some((option) => option.value === chosen);
+
   function handlePress(choice) {
     haptics.tick();
-    onChange(multiple ? toggled(value, choice) : choice);
+    onChange(multiple ? toggled(value.filter(isOffered), choice) : choice);
   }
 
   const choices = (
@@ -84,6 +87,7 @@ export default function Picker({
     );
   return (
     <ScrollView
+      ref={line}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

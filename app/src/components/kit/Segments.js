@@ -33,6 +33,7 @@ export default function Segments({ options, value, onChange, style }) {
               bold
               centred
               tone={isChosen ? 'onAction' : 'muted'}
+              maxFontSizeMultiplier={1.3}
               style={styles.label}
             >
               {option.label}
@@ -51,9 +52,11 @@ const useStyles = createStyles((palette) => ({
     flex: 1,
     minHeight: SIZE.target,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: SPACE.xs,
+    columnGap: SPACE.xs,
     padding: SPACE.xs,
     borderRadius: RADIUS.md,
     borderWidth: 1,

@@ -2,6 +2,9 @@ import { Text as NativeText, StyleSheet } from 'react-native';
 import { TYPE } from '../../constants/tokens.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 
+// These are large already, and any larger would break inside words.
+const LARGEST_SCALE = { display: 1.5, title: 1.5 };
+
 /** Text in a `variant` from the type scale and a `tone` from the palette. */
 export default function Text({
   variant = 'body',
@@ -15,7 +18,11 @@ export default function Text({
   const color = usePalette()[tone];
   const modifiers = [bold && styles.bold, centred && styles.centred, grow && styles.grow];
   return (
-    <NativeText {...props} style={[styles.base, styles[variant], modifiers, { color }, style]} />
+    <NativeText
+      maxFontSizeMultiplier={LARGEST_SCALE[variant]}
+      {...props}
+      style={[styles.base, styles[variant], modifiers, { color }, style]}
+    />
   );
 }
 

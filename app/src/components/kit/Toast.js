@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
 import { useFeedback } from '../../hooks/useStore.js';
@@ -26,6 +26,11 @@ export default function Toast({ toast }) {
     const timer = setTimeout(dismiss, isPassing ? GOOD_NEWS_MS : NEEDS_READING_MS, toast);
     return () => clearTimeout(timer);
   }, [dismiss, toast, isPassing]);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast]);
 
   function handleAction() {
     dismiss(toast);
