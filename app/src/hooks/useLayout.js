@@ -1,10 +1,15 @@
 import { useWindowDimensions } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SIZE } from '../constants/tokens.js';
 
 const SHORT_HEIGHT = 500;
 
+// A browser's window shrinks for the keyboard. A phone's is covered by it.
+const heightCovered = (keyboard) => (keyboard.isVisible ? keyboard.height : 0);
+
 /** `isWide` has room for two panes; `isShort` is a phone on its side or under a keyboard. */
 export function useLayout() {
   const { width, height } = useWindowDimensions();
-  return { width, height, isWide: width >= SIZE.wide, isShort: height < SHORT_HEIGHT };
+  const covered = useKeyboardState(heightCovered);
+  return { width, height, isWide: width >= SIZE.wide, isShort: height - covered < SHORT_HEIGHT };
 }

@@ -13,6 +13,7 @@ export default function Dialog({
   confirmLabel,
   cancelLabel = 'Cancel',
   isDestructive,
+  isOverSheet,
   answer,
 }) {
   const buttons = (
@@ -27,8 +28,14 @@ export default function Dialog({
     </Stack>
   );
   return (
-    <Overlay centred label={title} onClose={() => answer(false)} panelStyle={styles.panel}>
-      <Scroll gap="sm" footer={buttons}>
+    <Overlay
+      centred
+      isOverSheet={isOverSheet}
+      label={title}
+      onClose={() => answer(false)}
+      panelStyle={styles.panel}
+    >
+      <Scroll hugs gap="sm" footer={buttons}>
         <Text role="heading" aria-level={2} variant="heading">
           {title}
         </Text>

@@ -7,7 +7,7 @@ import Dialog from './Dialog.js';
 import Toast from './Toast.js';
 
 /** Draws the toast and dialog. Each sheet has one, since a phone shows nothing above a modal. */
-export default function FeedbackHost({ isRoot }) {
+export default function FeedbackHost({ isRoot, isInSheet }) {
   const id = useId();
   const { top } = useSafeAreaInsets();
   const { toast, question, hosts, isPerforming, addHost } = useStore('feedback');
@@ -22,7 +22,7 @@ export default function FeedbackHost({ isRoot }) {
           <Toast toast={toast} />
         </View>
       )}
-      {question && <Dialog {...question} />}
+      {question && <Dialog {...question} isOverSheet={isInSheet} />}
     </>
   );
 }

@@ -1,5 +1,6 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
+import { MayFocusContext } from '../../contexts/OverlayContext.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import Labelled from './Labelled.js';
 import { useInputStyles } from './useInputStyles.js';
@@ -23,7 +24,7 @@ export default function Field({
   const palette = usePalette();
   const [isFocused, setIsFocused] = useState(false);
   const input = useRef(null);
-  const { autoFocus } = props;
+  const autoFocus = use(MayFocusContext) && props.autoFocus;
 
   useImperativeHandle(ref, () => input.current);
   // In a browser, a menu that closes as a sheet opens takes the focus back from `autoFocus`.
@@ -57,6 +58,7 @@ export default function Field({
         onBlur={() => handleFocusChange(false)}
         {...submitting}
         {...props}
+        autoFocus={autoFocus}
         style={[
           styles.box,
           styles.text,

@@ -1,36 +1,42 @@
 import { use, useEffect, useState } from 'react';
-import { Animated, Modal, Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { OverlayContext } from '../../contexts/OverlayContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
+import ModalLayer from './ModalLayer';
 
-const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 const RISE = { toValue: 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' };
 
 /** The panel under sheets and dialogs: `centred`, or rising from the bottom. It avoids the keyboard. */
-export default function Overlay({ label, centred, onClose, panelStyle, beside, children }) {
+export default function Overlay({
+  label,
+  centred,
+  isOverSheet,
+  onClose,
+  panelStyle,
+  beside,
+  children,
+}) {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { dock, cover } = use(OverlayContext);
   const isStill = useReducedMotion();
   const [translateY] = useState(() => new Animated.Value(isStill ? 0 : SPACE.xl));
+  const clear = { paddingTop: top + SPACE.gap, marginBottom: centred && !dock ? bottom : 0 };
 
   useEffect(() => Animated.timing(translateY, RISE).start(), [translateY]);
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      supportedOrientations={ORIENTATIONS}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <View style={[styles.stage, centred && styles.centred, { paddingTop: top + SPACE.gap }]}>
+    <ModalLayer label={label} isOverSheet={isOverSheet} cover={cover} onClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={styles.scrim}
+      >
+        <View style={[styles.stage, centred && styles.centred, clear]}>
           <Animated.View
             style={[
               styles.panel,
@@ -50,8 +56,7 @@ export default function Overlay({ label, centred, onClose, panelStyle, beside, c
         )}
       </KeyboardAvoidingView>
       {beside}
-      {cover}
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -24,7 +24,11 @@ export default function Screen({ fullWidth, children }) {
       {groundGlow !== ground && (
         <LinearGradient colors={[ground, groundGlow, ground]} style={StyleSheet.absoluteFill} />
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-clear.paddingBottom}
+        style={styles.fill}
+      >
         <View role="main" style={[styles.fill, clear, !fullWidth && styles.column]}>
           {children}
         </View>

@@ -5,9 +5,17 @@ import { revealFocusedField } from './revealFocusedField';
 
 /**
  * A screen's or sheet's scrolling body. Its `footer` stays in sight, and when the keyboard shrinks
- * the body, so does the focused field.
+ * the body, so does the focused field. It takes all the room that it can, unless it `hugs`.
  */
-export default function Scroll({ footer, gap = 'gap', contentStyle, style, children, ...props }) {
+export default function Scroll({
+  footer,
+  hugs,
+  gap = 'gap',
+  contentStyle,
+  style,
+  children,
+  ...props
+}) {
   const scroller = useRef(null);
   const offset = useRef(0);
 
@@ -27,7 +35,7 @@ export default function Scroll({ footer, gap = 'gap', contentStyle, style, child
         scrollEventThrottle={64}
         onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
         onLayout={handleLayout}
-        style={style}
+        style={[hugs && styles.hugging, style]}
         contentContainerStyle={[styles.content, { gap: SPACE[gap] }, contentStyle]}
         {...props}
       >
@@ -39,6 +47,7 @@ export default function Scroll({ footer, gap = 'gap', contentStyle, style, child
 }
 
 const styles = StyleSheet.create({
+  hugging: { flexGrow: 0 },
   content: { padding: SPACE.md, paddingTop: SPACE.gap },
   footer: {
     paddingHorizontal: SPACE.md,

@@ -18,7 +18,7 @@ export default function Sheet({ title, subtitle, onClose, footer, tall, gap, chi
       centred={isWide}
       onClose={onClose}
       panelStyle={tall && styles.tall}
-      beside={<FeedbackHost />}
+      beside={<FeedbackHost isInSheet />}
     >
       <Stack row style={styles.head}>
         <Stack grow gap="none">
@@ -36,7 +36,7 @@ export default function Sheet({ title, subtitle, onClose, footer, tall, gap, chi
       {tall ? (
         children
       ) : (
-        <Scroll footer={footer} gap={gap}>
+        <Scroll hugs footer={footer} gap={gap}>
           {children}
         </Scroll>
       )}

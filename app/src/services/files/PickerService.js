@@ -7,7 +7,8 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
+import { SYSTEM_DELAYS_MS } from '../../constants/systemDelays.js';
 
 /** A phone's picked file is read from its `uri`, and a browser's from its `blob`. */
 const toPicked = ({ assets }) =>
@@ -19,6 +20,13 @@ const toPicked = ({ assets }) =>
     blob: asset.file,
   }));
 
+/** An iPhone's photo picker answers as it starts to slide away. Till then no sheet can open or close. */
+async function oncePickerHasGone(answer) {
+  if (Platform.OS === 'ios')
+    await new Promise((resolve) => setTimeout(resolve, SYSTEM_DELAYS_MS.iosPickerGone));
+  return toPicked(answer);
+}
+
 /** Each resolves to the picked files, or to none if cancelled. A refused permission is a `Refusal`. */
 export const createPickerService = () => ({
   openSettings: () => Linking.openSettings(),
@@ -28,7 +36,7 @@ export const createPickerService = () => ({
 
   async photos({ multiple = false, imagesOnly = false } = {}) {
     if (!(await requestMediaLibraryPermissionsAsync()).granted) throw new Refusal('photos_refused');
-    return toPicked(
+    return oncePickerHasGone(
       await launchImageLibraryAsync({
         mediaTypes: imagesOnly ? ['images'] : ['images', 'videos'],
         allowsMultipleSelection: multiple,
@@ -41,6 +49,8 @@ export const createPickerService = () => ({
   /** Android's camera opens for a photo or for a video, never for either. */
   async camera({ video = false } = {}) {
     if (!(await requestCameraPermissionsAsync()).granted) throw new Refusal('camera_refused');
-    return toPicked(await launchCameraAsync({ mediaTypes: [video ? 'videos' : 'images'] }));
+    return oncePickerHasGone(
+      await launchCameraAsync({ mediaTypes: [video ? 'videos' : 'images'] })
+    );
   },
 });
