@@ -1,6 +1,8 @@
 // Stand-ins for native code: each library's own, where it ships one.
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import 'react-native-worklets';
+import { act, configure } from '@testing-library/react-native';
+import { NativeModules, Platform, ReactNativeVersion } from 'react-native';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock')
@@ -33,5 +35,31 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: sized(72),
   };
 });
+
+// No window or picker is really on its way.
+jest.mock('../../../app/src/constants/systemDelays.js', () => ({
+  SYSTEM_DELAYS_MS: { iosModalGone: 0, iosPickerGone: 0, androidWindowFocus: 0 },
+}));
+
+// The scripted socket never answers, and a slow test must not find the app turned offline.
+jest.mock('@wingcall/rules/link.js', () => {
+  const link = jest.requireActual('@wingcall/rules/link.js');
+  return { ...link, HEARTBEAT: { ...link.HEARTBEAT, staleAfterMs: 3_600_000 } };
+});
+
+// The preset reports version 1000, which sends libraries down paths that no phone takes.
+const { major, minor, patch } = ReactNativeVersion;
+Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
+
+// Frames and the ends of animations come from the phone and draw again, so they run inside `act`.
+// Worklets sets its own frame timer as it loads, which is why it is imported above.
+const fromThePhone = (callback) => setTimeout(() => act(() => void callback()));
+globalThis.requestAnimationFrame = (onFrame) => fromThePhone(() => onFrame(performance.now()));
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(
+  (id, node, config, onEnd) => fromThePhone(() => onEnd({ finished: true }))
+);
+
+// React records a stack for every element, and Jest asks for 100 frames of each.
+Error.stackTraceLimit = 12;
 
 configure({ asyncUtilTimeout: 20_000 });
