@@ -47,6 +47,12 @@ jest.mock('@wingcall/rules/link.js', () => {
   return { ...link, HEARTBEAT: { ...link.HEARTBEAT, staleAfterMs: 3_600_000 } };
 });
 
+// A test's first call may come sooner than a finger's could.
+jest.mock('@wingcall/rules/show/timing.js', () => {
+  const timing = jest.requireActual('@wingcall/rules/show/timing.js');
+  return { ...timing, SHOW_TIMING: { ...timing.SHOW_TIMING, armingMs: 0 } };
+});
+
 // The preset reports version 1000, which sends libraries down paths that no phone takes.
 const { major, minor, patch } = ReactNativeVersion;
 Object.assign(Platform.constants.reactNativeVersion, { major, minor, patch });
