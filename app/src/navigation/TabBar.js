@@ -67,7 +67,7 @@ export default function TabBar({ state, navigation, insets, landingTab }) {
     <View style={[styles.footer, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={styles.column}>
         {ABOVE_TABS.map((Strip, index) => (
-          <Strip key={index} />
+          <Strip key={index} activeTab={activeTab} />
         ))}
       </View>
       <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>

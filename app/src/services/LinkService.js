@@ -8,6 +8,7 @@ export function createLinkService({ apiUrl }) {
     /** Where links for other people point. */
     origin: apiUrl,
     linking: { prefixes: ['wingcall://', apiUrl], getInitialURL: () => latest },
+    waiting: async () => latest,
     forget: () => void (latest = null),
     openOutside: (url) => Linking.openURL(url),
   };

@@ -40,7 +40,7 @@ export default function Header({ title, subtitle, eyebrow, onBack, children }) {
           variant={onBack || isShort || isLong ? 'heading' : 'title'}
           tone="title"
           numberOfLines={isLong && !isShort ? 2 : 1}
-          maxFontSizeMultiplier={1.5}
+          maxFontSizeMultiplier={1.3}
         >
           {title}
         </Text>
