@@ -7,6 +7,7 @@ import { SPACE } from '../../constants/tokens.js';
 import { OverlayContext } from '../../contexts/OverlayContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useDeskWidth } from '../../hooks/show/useDeskWidth.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { usePreference } from '../../hooks/useKept.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useView } from '../../hooks/useProduction.js';
@@ -47,6 +48,8 @@ export default function DeskFrame({
   );
   const { session, show, place } = live;
   const overlay = { ...use(OverlayContext), dock: docked && <Dock>{docked}</Dock> };
+  // Android's back gesture is too easily made to take anyone out of a show.
+  useBackButton(onMenu);
 
   const book = hasBook && wantsBook && (
     <View style={styles.book}>
