@@ -30,6 +30,7 @@ test('a new admin invites by email, and the newcomer joins, is promoted and is r
 
   const mail = await eventually(() => server.mail.to(email)[0]);
   const guest = await openApp(null, /\/invitation\/\S+/.exec(mail.text)[0]);
+  await expect(words(guest, 'Sign in to join your production.')).toBeVisible();
   await signInOnScreen(guest, server, email);
   await field(guest, 'Your name').fill('Nia New');
   await expectAccessible(guest);

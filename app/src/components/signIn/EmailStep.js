@@ -2,6 +2,7 @@ import { codeRequest } from '@wingcall/rules/signIn.js';
 import Mail from 'lucide-react-native/icons/mail';
 import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useState } from 'react';
+import { useCameToJoin } from '../../hooks/account/useCameToJoin.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { Button, FormField } from '../kit/index.js';
 import LegalLinks from './LegalLinks.js';
@@ -9,6 +10,7 @@ import SignInFrame from './SignInFrame.js';
 
 /** Asks who is signing in, and whether by code or by approval. */
 export default function EmailStep({ email, onAskCode, onAskApproval }) {
+  const cameToJoin = useCameToJoin();
   const [chosenWay, setChosenWay] = useState(null);
   const form = useDraftForm({
     schema: codeRequest,
@@ -26,7 +28,11 @@ export default function EmailStep({ email, onAskCode, onAskApproval }) {
   return (
     <SignInFrame
       title="Wingcall"
-      message="Run the show, from first rehearsal to closing night."
+      message={
+        cameToJoin
+          ? 'Sign in to join your production.'
+          : 'Run the show, from first rehearsal to closing night.'
+      }
       footer={
         <>
           <Button icon={Mail} title="Email me a code" {...choosing('code')} />

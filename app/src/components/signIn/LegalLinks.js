@@ -1,5 +1,4 @@
 import { StyleSheet } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { SIZE, SPACE } from '../../constants/tokens.js';
 import { useLegalLinks } from '../../hooks/account/useLegalLinks.js';
 import { useLayout } from '../../hooks/useLayout.js';
@@ -9,8 +8,7 @@ import { Stack, Text, Touch } from '../kit/index.js';
 export default function LegalLinks() {
   const links = useLegalLinks();
   const { isShort } = useLayout();
-  const isTyping = useKeyboardState((keyboard) => keyboard.isVisible);
-  if (isShort || isTyping) return null;
+  if (isShort) return null;
   return (
     <Stack row wrap gap="none" style={styles.links}>
       {Object.values(links).map(({ title, ...link }) => (

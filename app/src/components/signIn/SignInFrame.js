@@ -1,6 +1,7 @@
 import { Image, StyleSheet } from 'react-native';
 import logo from '../../../assets/logo.png';
 import { SPACE } from '../../constants/tokens.js';
+import { useBackButton } from '../../hooks/useBackButton.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { Button, IconDisc, Scroll, Stack, Text } from '../kit/index.js';
 
@@ -9,6 +10,7 @@ const MARK_SIZE = 104;
 /** A step of signing in, centred under its `icon` or the logo, with its main button in `footer`. */
 export default function SignInFrame({ icon, title, message, footer, onLeave, children }) {
   const { isShort } = useLayout();
+  useBackButton(onLeave);
   const mark = icon ? (
     <IconDisc icon={icon} size={MARK_SIZE} />
   ) : (
@@ -17,7 +19,7 @@ export default function SignInFrame({ icon, title, message, footer, onLeave, chi
   const roomyVariant = icon ? 'title' : 'display';
 
   return (
-    <Scroll footer={footer} style={styles.hugging}>
+    <Scroll hugs footer={footer}>
       <Stack style={styles.welcome}>
         {!isShort && mark}
         <Text
@@ -40,7 +42,6 @@ export default function SignInFrame({ icon, title, message, footer, onLeave, chi
 }
 
 const styles = StyleSheet.create({
-  hugging: { flexGrow: 0 },
   welcome: { alignItems: 'center', marginBottom: SPACE.gap },
   logo: { width: MARK_SIZE, height: MARK_SIZE },
   message: { alignSelf: 'stretch' },
