@@ -87,7 +87,9 @@ describe('calling a show', () => {
     move('jump', 5);
     await eventually(() => caller.run(session.id).isStalled);
     await caller.reconnect();
-    await assert.rejects(caller.services.socket.request({ type: 'sync' }), { code: 'not_joined' });
+    // A socket's frames are answered in order, so any join has been by now.
+    await caller.services.socket.request({ type: 'watch', productionId: session.productionId });
+    assert.equal(caller.state('seat').sessionId, null);
     await eventually(() => !follower.state('seat').callerHere);
 
     stuck.mock.restore();
