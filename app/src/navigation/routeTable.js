@@ -38,7 +38,7 @@ const FEATURES = [
 
 const fromAll = (part) => FEATURES.flatMap((feature) => feature[part] ?? []);
 
-export const ROUTES = fromAll('routes');
+const ROUTES = fromAll('routes');
 export const ABOVE_TABS = fromAll('aboveTabs');
 export const OVERLAYS = fromAll('overlays');
 

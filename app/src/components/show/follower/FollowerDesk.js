@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useCueLight } from '../../../hooks/show/useCueLight.js';
 import { useOwnPlace } from '../../../hooks/show/useOwnPlace.js';
 import { useDepartments } from '../../../hooks/useProduction.js';
@@ -34,6 +34,8 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   const { show, outline, place, hearsCaller } = live;
   const allDepartments = useDepartments();
   const view = useOwnPlace(live);
+  // The GO is drawn first, and what comes later after it.
+  const settledPlace = useDeferredValue(view.shown);
   const light = useCueLight(live, departments);
   const [sheet, setSheet] = useState(null);
   // Someone whose departments have no cues, such as an actor, sees every cue alike.
@@ -71,7 +73,7 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   const next = (
     <Pane kind="later" topic={view.shown.index}>
       {own.length > 0 ? (
-        <OwnNextCues outline={outline} place={view.shown} own={own} />
+        <OwnNextCues outline={outline} place={settledPlace} own={own} />
       ) : (
         <NextBeat outline={outline} step={view.shown.next} />
       )}

@@ -1,4 +1,5 @@
 import { comingCues } from '@wingcall/rules/show/place.js';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
 import { Card, SectionLabel, Text } from '../../kit/index.js';
@@ -8,7 +9,7 @@ import { beatsAway } from './beatsAway.js';
 const CUES_SHOWN = 4;
 
 /** A follower's coming cues, and how far off each is. */
-export default function OwnNextCues({ outline, place, own }) {
+function OwnNextCues({ outline, place, own }) {
   const cues = comingCues(outline, place, own, CUES_SHOWN);
   if (place.isUnknown) return null;
   return (
@@ -28,6 +29,8 @@ export default function OwnNextCues({ outline, place, own }) {
     </>
   );
 }
+
+export default memo(OwnNextCues);
 
 const styles = StyleSheet.create({
   cue: {
