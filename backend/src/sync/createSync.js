@@ -9,6 +9,8 @@ import { createChange } from './createChange.js';
 import { createEdits } from './edits.js';
 import { createTables } from './tables.js';
 
+const THIS_RECEIPT = '"userId" = $1 AND key = $2';
+
 const editHeaders = z.object({
   'idempotency-key': z.string().min(1).max(200).optional(),
   'base-seq': z.coerce.number().int().min(0).optional(),
@@ -62,17 +64,27 @@ export function createSync({ database, identity, bus, clock }) {
       ? writeIn(transaction, scope, work)
       : inTurn(scope.productionId, () => database.transaction((own) => writeIn(own, scope, work)));
 
-  async function once(change, key, kind, work) {
+  /** A receipt names the row in the request's path, unless the work gives another. */
+  async function once(change, { key, kind, pathId = null }, work) {
     if (!key) return work(change);
     const { transaction, viewer, now } = change;
     const sql = (statement, ...values) =>
       database.sql(statement, [viewer.userId, key, ...values], transaction);
-    const [receipt] = await sql('SELECT "rowId" FROM receipts WHERE "userId" = $1 AND key = $2');
-    if (receipt) return kind && receipt.rowId ? change.find(kind, receipt.rowId) : undefined;
+    const [isNew] = await sql(
+      'INSERT INTO receipts VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING RETURNING 1',
+      pathId,
+      now
+    );
+    if (!isNew) {
+      const [{ rowId }] = await sql(`SELECT "rowId" FROM receipts WHERE ${THIS_RECEIPT}`);
+      return kind && rowId ? change.find(kind, rowId) : undefined;
+    }
+
     const result = await work(change);
-    const rowId = (kind && result?.id) ?? null;
-    if (!(result instanceof Refusal))
-      await sql('INSERT INTO receipts VALUES ($1, $2, $3, $4)', rowId, now);
+    const rowId = result?.id ?? null;
+    if (result instanceof Refusal) await sql(`DELETE FROM receipts WHERE ${THIS_RECEIPT}`);
+    else if (kind && rowId !== pathId)
+      await sql(`UPDATE receipts SET "rowId" = $3 WHERE ${THIS_RECEIPT}`, rowId);
     return result;
   }
 
@@ -102,7 +114,11 @@ export function createSync({ database, identity, bus, clock }) {
       };
       const scope = { productionId: viewer.productionId, actor: viewer, edit, evenIfArchived };
       const answer = await write(scope, async (change) => {
-        const result = await once(change, headers['idempotency-key'], kind, work);
+        const result = await once(
+          change,
+          { key: headers['idempotency-key'], kind, pathId: request.params.id },
+          work
+        );
         response.set('Change-Cursor', change.cursor);
         const isRow = kind && result && !(result instanceof Refusal);
         return isRow ? visibleRows(change.viewer, kind, [result])[0] : result;

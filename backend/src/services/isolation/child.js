@@ -1,7 +1,7 @@
 import { constants, setPriority } from 'node:os';
 import { Refusal } from '@wingcall/rules/errors.js';
 
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+setPriority(constants.priority.PRIORITY_LOW);
 
 process.on('message', async ({ moduleUrl, input }) => {
   try {
