@@ -8,7 +8,7 @@ import { reportErrors } from './reports/errors.js';
 import { showErrors } from './show/errors.js';
 
 /** Every refusal, as `code: [HTTP status, default message]`. */
-export const ERRORS = {
+const ERRORS = {
   invalid: [400, 'Some of that needs correcting.'],
   wrong_code: [400, 'That code is wrong or has expired.'],
   signed_out: [401, 'Sign in to continue.'],

@@ -13,7 +13,7 @@ import { databaseNamed, dropDatabase, ensureDatabase } from '../../dev/postgres.
 import { eventually } from './eventually.js';
 import { createTestClock } from './testClock.js';
 
-export const WEB_ROOT = path.join(import.meta.dirname, '../../app/dist');
+const WEB_ROOT = path.join(import.meta.dirname, '../../app/dist');
 
 /** What server processes share: a new database, a real SMTP server and a folder. */
 export async function prepareSite() {
