@@ -11,6 +11,8 @@ export function createAuthStore({ services }) {
     async load() {
       // iOS keeps the keychain after an uninstall, so a token alone is not a session.
       const [token, identity] = await Promise.all([vault.read(), storage.get('identity')]);
+      // A sign-out that was cut short leaves nothing behind for long.
+      if (!identity) await storage.within('people').clear();
       if (!token || !identity) return;
       api.setToken(token);
       set({ token, ...identity });
