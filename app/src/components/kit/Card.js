@@ -3,14 +3,17 @@ import { fade, RADIUS, SPACE } from '../../constants/tokens.js';
 import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
 import Touch from './Touch.js';
 
-/** A glass card. `edge` colours its left side, and `tint` its whole face and border. */
-export default function Card({ edge, tint, style, ...props }) {
+/**
+ * A glass card. `edge` colours its left side, and `tint` its whole face and border. A `split` one
+ * is a row of parts that bring their own padding.
+ */
+export default function Card({ edge, tint, split, style, ...props }) {
   const styles = useStyles();
   const palette = usePalette();
   const Surface = props.onPress ? Touch : View;
   const tinted = tint && { borderColor: palette[tint], backgroundColor: fade(palette[tint], 0.1) };
   const edged = edge && { borderLeftWidth: 4, borderLeftColor: palette[edge] };
-  return <Surface {...props} style={[styles.card, tinted, edged, style]} />;
+  return <Surface {...props} style={[styles.card, split && styles.split, tinted, edged, style]} />;
 }
 
 const useStyles = createStyles((palette) => ({
@@ -23,4 +26,5 @@ const useStyles = createStyles((palette) => ({
     paddingVertical: SPACE.gap,
     gap: SPACE.xs,
   },
+  split: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
 }));

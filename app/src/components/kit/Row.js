@@ -27,7 +27,7 @@ export default function Row({
 }) {
   const Main = props.onPress ? Touch : View;
   return (
-    <Card tint={isSelected && 'accent'} style={[styles.card, style]}>
+    <Card tint={isSelected && 'accent'} split style={style}>
       <Main {...props} style={[styles.main, actions && styles.beforeActions]}>
         {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
         <Stack grow gap="none">
@@ -50,7 +50,6 @@ export default function Row({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
   main: {
     flex: 1,
     minHeight: 56,

@@ -14,7 +14,7 @@ export default function BeatRow({ step, isSelected, onPress, trailing }) {
   const isLive = useIsLiveBeat(beat);
   const called = shownCards(step);
   return (
-    <Card tint={(isLive && 'live') || (isSelected && 'accent')} style={styles.card}>
+    <Card tint={(isLive && 'live') || (isSelected && 'accent')} split>
       <Touch onPress={onPress} style={[styles.main, !trailing && styles.alone]}>
         <Text variant="small" bold centred tone="muted" style={styles.number}>
           {index + 1}
@@ -47,7 +47,6 @@ export default function BeatRow({ step, isSelected, onPress, trailing }) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
   main: {
     flex: 1,
     minHeight: 56,
