@@ -85,6 +85,17 @@ export function createChange({ database, tables, hooksOf }, scope) {
     list: (kind, where) => tables[kind].select({ ...where, productionId }, transaction),
     find: async (kind, id) => (await change.list(kind, { id }))[0] ?? null,
 
+    /** The row as it was when last deleted, if history has it. */
+    async findDeleted(kind, rowId) {
+      const deletion = await database.models.HistoryEntry.findOne({
+        where: { productionId, kind, rowId, reason: ['deleted', 'cascade'] },
+        order: [['seq', 'DESC']],
+        transaction,
+        raw: true,
+      });
+      return deletion?.values ?? null;
+    },
+
     /** The row, or a 404 if it is missing or hidden from the viewer. */
     async load(kind, id) {
       const row = await change.find(kind, id);

@@ -12,7 +12,7 @@ export function checkWholeRow(resource, row) {
 }
 
 /** A person's create, update and delete: authorised by the resource's policy, and merged. */
-export function createEdits({ database, tables, hooksOf }) {
+export function createEdits({ tables, hooksOf }) {
   async function prepared(change, kind, row, values) {
     let result = values;
     for (const hook of hooksOf(kind, 'prepare'))
@@ -34,13 +34,8 @@ export function createEdits({ database, tables, hooksOf }) {
 
   /** Delete wins, but the late edit is kept. The refusal is returned, so that its history commits. */
   async function loseToDelete(change, { kind, canSee, canUpdate }, rowId, patch) {
-    const { productionId, transaction, viewer } = change;
-    const deletion = await database.models.HistoryEntry.findOne({
-      where: { productionId, kind, rowId, reason: ['deleted', 'cascade'] },
-      order: [['seq', 'DESC']],
-      transaction,
-    });
-    const row = deletion?.get('values');
+    const { viewer } = change;
+    const row = await change.findDeleted(kind, rowId);
     if (!row || !canSee(viewer, row) || !canUpdate(viewer, row, patch))
       throw new Refusal('not_found');
     if (Object.keys(patch).length > 0) {

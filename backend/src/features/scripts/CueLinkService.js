@@ -15,16 +15,10 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 const beatCalledBy = (anchor) => (anchor?.visibility === 'company' ? anchor.beatId : null);
 
 /** Keeps cue anchors pointing at their beats and cards, and each beat at the line it is called on. */
-export function createCueLinkService({ database }) {
+export function createCueLinkService() {
   /** A link made offline is kept even if its cue was deleted meanwhile. */
   async function presentOrDeleted(change, kind, rowId) {
-    const { productionId, transaction } = change;
-    const lastDeletion = () =>
-      database.models.HistoryEntry.findOne({
-        where: { productionId, kind, rowId, reason: ['deleted', 'cascade'] },
-        ...{ order: [['seq', 'DESC']], raw: true, transaction },
-      });
-    const row = (await change.find(kind, rowId)) ?? (await lastDeletion())?.values;
+    const row = (await change.find(kind, rowId)) ?? (await change.findDeleted(kind, rowId));
     if (!row)
       throw new Refusal('not_found', { message: `There is no such ${RESOURCES[kind].noun}.` });
     return row;

@@ -14,7 +14,7 @@ export default function createScriptsFeature(context) {
   const parts = { versions: createVersionService(context), comparisons: createComparisonService() };
   const placements = createPlacementService(context, parts);
   const drafts = createDraftService(context, parts);
-  const links = createCueLinkService(context);
+  const links = createCueLinkService();
 
   sync.hook('pages', createPageHooks(context, { ...parts, placements, drafts }));
   sync.hook('anchors', { prepare: prepareAudience });
