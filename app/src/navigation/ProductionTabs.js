@@ -3,12 +3,11 @@ import { Platform } from 'react-native';
 import { InTabsContext } from '../contexts/NavigatorContext.js';
 import { useViewer } from '../hooks/useProduction.js';
 import { TAB_ROUTES } from './routeTable.js';
-import ScreenFrame from './ScreenFrame.js';
+import { framed } from './ScreenFrame.js';
 import TabBar from './TabBar.js';
 
 const Tabs = createBottomTabNavigator();
 const SCREEN_OPTIONS = { headerShown: false };
-const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 
 /** A production's home. */
 export default function ProductionTabs() {

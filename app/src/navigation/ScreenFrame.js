@@ -12,6 +12,9 @@ export default function ScreenFrame({ children }) {
   );
 }
 
+/** The frame as a navigator's `layout`. */
+export const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
+
 const styles = StyleSheet.create({
   frame: { flex: 1 },
   covered: Platform.select({ web: { visibility: 'hidden' }, default: {} }),

@@ -10,7 +10,7 @@ import { useServices } from '../hooks/useStore.js';
 import { createNavigator, LINKS } from './navigator.js';
 import ProductionTabs from './ProductionTabs.js';
 import { OVERLAYS, routeNamed, STACK_ROUTES } from './routeTable.js';
-import ScreenFrame from './ScreenFrame.js';
+import ScreenFrame, { framed } from './ScreenFrame.js';
 
 const Stack = createStackNavigator();
 
@@ -30,8 +30,6 @@ const DOCUMENT_TITLE = {
     return [route?.title ?? route?.tab?.label, 'Wingcall'].filter(Boolean).join(' · ');
   },
 };
-
-const framed = ({ children }) => <ScreenFrame>{children}</ScreenFrame>;
 
 const withinProduction = ({ route, children }) => (
   <ScreenFrame>
