@@ -7,8 +7,8 @@ import {
   expectAccessible,
   field,
   heading,
+  question,
   restart,
-  sheet,
   test,
   words,
 } from './fixtures.js';
@@ -116,7 +116,7 @@ test('a person changes their name and settings, and revokes a lost phone', async
   await button(page, /^Lost phone/).click();
   await expectAccessible(page);
   await button(page, 'Revoke this device').click();
-  await button(sheet(page), 'Revoke').click();
+  await button(question(page), 'Revoke').click();
   await expect(words(page, /^None yet/)).toBeVisible();
   await expect(field(lostPage, 'Email address')).toBeVisible();
   const stored = async () =>
@@ -134,10 +134,10 @@ test('an owner hands over, asks for deletion by code, and cancels', async ({ ser
   await expect(button(page, 'Email me a code to confirm')).toBeDisabled();
   await expectAccessible(page);
   await button(page, /^Solo Sketches/).click();
-  await button(sheet(page), 'Delete').click();
+  await button(question(page), 'Delete').click();
   await button(page, /^The Test Piece/).click();
   await page.getByRole('radio', { name: 'Sam Stage' }).click();
-  await button(sheet(page), 'Transfer').click();
+  await button(question(page), 'Transfer').click();
   await button(page, 'Email me a code to confirm').click();
   await expect(field(page, '6-digit code')).toBeVisible();
   await field(page, '6-digit code').fill(codeIn(server.mail.to(admin.email).findLast(codeIn)));

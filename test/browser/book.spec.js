@@ -9,6 +9,7 @@ import {
   field,
   heading,
   installedOffline,
+  question,
   sheet,
   test,
   words,
@@ -219,7 +220,7 @@ test('marks show their author, and are filtered, edited, moved and deleted', asy
 
   await button(page, 'Annotation on “shed”').tap();
   await button(page, 'Delete').tap();
-  await button(sheet(page), 'Delete').tap();
+  await button(question(page), 'Delete').tap();
   await expect.poll(stored).toEqual(['ladder: Check the rungs']);
   await button(page, /Show all/).tap();
   await expect(button(page, 'Note on “ladder”')).toBeVisible();

@@ -8,6 +8,7 @@ import {
   expectAccessible,
   field,
   heading,
+  question,
   restart,
   sheet,
   test,
@@ -123,7 +124,7 @@ test('an editor adds a point cue, edits in the table, cuts, moves and merges', a
   await button(page, 'Move or change Rumble').click();
   await button(page, 'Merge with…').click();
   await button(sheet(page), /Storm/).click();
-  await button(sheet(page), 'Merge').click();
+  await button(question(page), 'Merge').click();
   await expect(sheet(page)).toBeHidden();
   await expect(button(page, /Storm LX 3 SQ 1 PRE 1/)).toBeVisible();
   await expect(button(page, 'Move or change Rumble')).toBeHidden();

@@ -12,8 +12,8 @@ import {
   field,
   heading,
   installedOffline,
+  question,
   restart,
-  sheet,
   test,
   words,
 } from './fixtures.js';
@@ -143,7 +143,7 @@ test('files are renamed, moved and deleted, and so are folders', async ({ server
   await expect(heading(page, 'Scenery & 100%')).toBeVisible();
   await button(page, 'Folder options').click();
   await button(page, 'Delete folder').click();
-  await button(sheet(page), 'Delete').click();
+  await button(question(page), 'Delete').click();
   await expect.poll(stored).toEqual(['/b.txt']);
 });
 

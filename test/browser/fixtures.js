@@ -67,7 +67,10 @@ export const button = (scope, name) => scope.getByRole('button', exactly(name));
 export const heading = (scope, name) => scope.getByRole('heading', exactly(name));
 export const field = (scope, name) => scope.getByRole('textbox', exactly(name));
 export const words = (scope, text) => scope.getByText(text).filter({ visible: true });
-export const sheet = (page) => page.getByRole('dialog').last();
+export const sheet = (page) => page.getByRole('dialog').filter({ has: button(page, 'Close') });
+// A question opens a moment after its tap, so its "Delete" must not match the one on the sheet below.
+export const question = (page) =>
+  page.getByRole('dialog').filter({ hasNot: button(page, 'Close') });
 
 /** Asks for a code on the sign-in screen, and reads it from the mail. */
 export async function requestCode(page, server, email) {

@@ -6,7 +6,7 @@ import {
   expectAccessible,
   field,
   heading,
-  sheet,
+  question,
   signInOnScreen,
   test,
   words,
@@ -91,7 +91,7 @@ test('an owner changes the settings, hands over and leaves, and the heir deletes
 
   await page.goBack();
   await button(page, /^Archive production/).click();
-  await button(sheet(page), 'Archive').click();
+  await button(question(page), 'Archive').click();
   await expect(button(heir, /^Reopen production/)).toBeVisible();
   await expect(button(heir, /^Details/)).toHaveCount(0);
   await button(page, /^Transfer ownership/).click();

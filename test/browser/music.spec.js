@@ -9,8 +9,8 @@ import {
   field,
   heading,
   installedOffline,
+  question,
   restart,
-  sheet,
   test,
   words,
 } from './fixtures.js';
@@ -240,6 +240,6 @@ test('an editor adds and orders numbers, and adds, replaces and deletes a track'
   await expect(button(page, /^Backing 0:06/)).toBeVisible();
   await button(page, 'Options for Backing').click();
   await button(page, 'Delete track').click();
-  await button(sheet(page), 'Delete').click();
+  await button(question(page), 'Delete').click();
   await expect.poll(() => admin.get(`${at}/files`)).toEqual([]);
 });

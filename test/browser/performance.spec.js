@@ -9,6 +9,7 @@ import {
   field,
   heading,
   installedOffline,
+  question,
   restart,
   sheet,
   test,
@@ -160,7 +161,7 @@ test('with no network the app opens from cold, and a whole show is called and ti
   await start();
   await callOn(caller, 'Preset');
   await choose(caller, 'End the show');
-  await button(sheet(caller), 'End').click();
+  await button(question(caller), 'End').click();
   await expect(words(caller, 'Running time')).toBeVisible();
 
   caller.link.restore();
@@ -211,7 +212,7 @@ test('a pedal gives one GO a press, and none while typing or on the last beat', 
   await expect(heading(caller, 'Interval')).toBeVisible();
 
   await button(caller, 'End the show').click();
-  await button(sheet(caller), 'End').click();
+  await button(question(caller), 'End').click();
   for (const text of ['Late on the tabs', 'Technical', 'Running time'])
     await expect(words(caller, text)).toBeVisible();
   await expectAccessible(caller);
@@ -262,7 +263,7 @@ test('a company call reaches every screen, and an admin hands over a paused show
   await expect(words(adminPage, 'Paused until Sam Stage is back.')).toBeVisible();
   await choose(adminPage, 'Hand over the call');
   await button(adminPage, /Dee Deputy/).click();
-  await button(sheet(adminPage), 'Hand over').click();
+  await button(question(adminPage), 'Hand over').click();
   await callOn(deputyPage, 'Preset');
   await expect(heading(adminPage, 'Preset')).toBeVisible();
   await expect(button(adminPage, 'Thank you')).toHaveCount(0);

@@ -6,6 +6,7 @@ import {
   expectAccessible,
   field,
   heading,
+  question,
   restart,
   sheet,
   test,
@@ -146,7 +147,7 @@ test('beats are added in place, moved, found and deleted', async ({ server, open
   await handle(page, 'Storm').click();
   await button(page, 'Delete beat').click();
   await expect(words(page, 'Its 1 card will be deleted too.')).toBeVisible();
-  await button(sheet(page), 'Delete').click();
+  await button(question(page), 'Delete').click();
   await expect.poll(stored).toEqual(['Preset', 'Dawn', 'Bows']);
 });
 
@@ -166,7 +167,7 @@ test('a runsheet is renamed, duplicated and deleted, and crew only read it', asy
   await button(page, 'Duplicate').click();
   await button(page, 'Options for Matinee').click();
   await button(page, 'Delete runsheet').click();
-  await button(sheet(page), 'Delete').click();
+  await button(question(page), 'Delete').click();
 
   await expect(button(crew, 'Options for Matinee (copy)')).toBeVisible();
   await expect(button(crew, 'Options for Matinee')).toBeHidden();

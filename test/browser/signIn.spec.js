@@ -5,9 +5,9 @@ import {
   expectAccessible,
   field,
   heading,
+  question,
   requestCode,
   restart,
-  sheet,
   signInOnScreen,
   test,
   words,
@@ -69,7 +69,7 @@ test('a newcomer gives their name, creates a production, and signs out', async (
 
   await button(page, 'Account').click();
   await button(page, 'Sign out').click();
-  await button(sheet(page), 'Sign out').click();
+  await button(question(page), 'Sign out').click();
   await expect(field(page, 'Email address')).toBeVisible();
   await restart(page);
   await expect(field(page, 'Email address')).toBeVisible();
