@@ -9,6 +9,7 @@ import {
   heading,
   question,
   restart,
+  sheet,
   test,
   words,
 } from './fixtures.js';
@@ -137,7 +138,7 @@ test('an owner hands over, asks for deletion by code, and cancels', async ({ ser
   await button(question(page), 'Delete').click();
   await button(page, /^The Test Piece/).click();
   await page.getByRole('radio', { name: 'Sam Stage' }).click();
-  await button(question(page), 'Transfer').click();
+  await button(sheet(page), 'Transfer').click();
   await button(page, 'Email me a code to confirm').click();
   await expect(field(page, '6-digit code')).toBeVisible();
   await field(page, '6-digit code').fill(codeIn(server.mail.to(admin.email).findLast(codeIn)));
