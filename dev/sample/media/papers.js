@@ -1,4 +1,4 @@
-import { renderPdf } from '@wingcall/backend/src/services/pdfDocument.js';
+import { renderPdf } from '@wingcall/backend/src/services/pdf/renderPdf.js';
 
 export const PAPERS = [
   {

@@ -3,8 +3,9 @@ import { cutRuns } from '@wingcall/rules/book/runs.js';
 import { isVerseAt, setScene } from '@wingcall/rules/book/setScene.js';
 import { quoted } from '@wingcall/rules/book/trigger.js';
 import { groupBy } from '@wingcall/rules/collections.js';
-import { renderPdf } from '../../services/pdfDocument.js';
-import { createColumn, heightOf, wrap } from './column.js';
+import { drawOneLine, heightOf, wrap } from '../../services/pdf/lines.js';
+import { renderPdf } from '../../services/pdf/renderPdf.js';
+import { createColumn } from './column.js';
 
 const TOP = 66;
 const MARGIN_WIDTH = 178;
@@ -59,12 +60,8 @@ function createPrinter(doc, departments) {
     doc.lineWidth(weight).moveTo(x1, y1).lineTo(x2, y2).stroke('black');
 
   function frame() {
-    doc.font('bold', 12).fillColor('black');
-    doc.text(heading, margins.left, margins.top - 4, {
-      width: right - margins.left,
-      height: 16,
-      ellipsis: true,
-    });
+    const setting = { font: 'bold', size: 12, width: right - margins.left };
+    drawOneLine(doc, heading, margins.left, margins.top - 4, setting);
     stroke(1, [margins.left, TOP - 12], [right, TOP - 12]);
     stroke(0.3, [rule, TOP - 12], [rule, doc.page.maxY()]);
   }

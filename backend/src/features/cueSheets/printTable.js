@@ -1,38 +1,14 @@
-import { renderPdf } from '../../services/pdfDocument.js';
+import { drawLine, drawOneLine, wrapText } from '../../services/pdf/lines.js';
+import { renderPdf } from '../../services/pdf/renderPdf.js';
 
 const SIZE = 10;
 const LEADING = 12.5;
 const PAD = 4;
 const BAND = LEADING + 2 * PAD;
 
-/** Wraps here and not in pdfkit, so that a row's height is known and a long one can cross pages. */
-function createWrapper(doc) {
-  const widths = new Map();
-  function widthOf(font, text) {
-    const key = `${font} ${text}`;
-    if (!widths.has(key)) widths.set(key, doc.font(font, SIZE).widthOfString(text));
-    return widths.get(key);
-  }
-
-  // Measuring a word with its space, as pdfkit will draw it, lays each word out only once.
-  const inkOf = (font, word) => widthOf(font, word) - (word.endsWith(' ') ? widthOf(font, ' ') : 0);
-
-  return function wrap({ text, font = 'sans', isStruck }, room) {
-    const lines = [];
-    for (const paragraph of text ? text.trim().split('\n') : []) {
-      const pieces = (paragraph.replaceAll('\t', ' ').match(/\S+\s?/g) ?? []).flatMap((word) =>
-        inkOf(font, word) > room ? [...word] : word
-      );
-      const startLine = () => lines.push({ text: '', width: 0, font, isStruck });
-      startLine();
-      for (const piece of pieces) {
-        if (lines.at(-1).width + inkOf(font, piece) > room) startLine();
-        lines.at(-1).text += piece;
-        lines.at(-1).width += widthOf(font, piece);
-      }
-    }
-    return lines;
-  };
+function wrapRun(doc, { text, font = 'sans', isStruck }, width) {
+  const lines = text ? wrapText(doc, text.trim(), { font, size: SIZE, width }) : [];
+  return lines.map((line) => ({ ...line, isStruck }));
 }
 
 function drawTable(doc, { title, subtitle, columns, blocks, whenEmpty }) {
@@ -41,19 +17,17 @@ function drawTable(doc, { title, subtitle, columns, blocks, whenEmpty }) {
   const bottom = pageHeight - margins.bottom;
   const widths = columns.map(({ share }) => share * span);
   const lefts = widths.map((_, at) => widths.slice(0, at).reduce((a, b) => a + b, margins.left));
-  const wrap = createWrapper(doc);
   let y;
   let section;
 
-  const write = (text, font, x, top) =>
-    doc.font(font, SIZE).text(text, x, top, { lineBreak: false });
+  const write = (text, font, x, top, size = SIZE) =>
+    drawOneLine(doc, text, x, top, { font, size, width: span - 2 * PAD });
   const rule = (weight, from = margins.left, to = margins.left + span, at = y) =>
-    doc.lineWidth(weight).moveTo(from, at).lineTo(to, at).stroke();
-  const oneLine = (height) => ({ width: span - 2 * PAD, height, ellipsis: true });
+    doc.lineWidth(weight).moveTo(from, at).lineTo(to, at).stroke('black');
 
   function drawHeader() {
-    doc.font('bold', 15).text(title, margins.left + PAD, margins.top, oneLine(20));
-    doc.font('sans', SIZE).text(subtitle, margins.left + PAD, margins.top + 20, oneLine(14));
+    write(title, 'bold', margins.left + PAD, margins.top, 15);
+    write(subtitle, 'sans', margins.left + PAD, margins.top + 20);
     y = margins.top + 40;
     columns.forEach(({ heading }, at) => write(heading, 'bold', lefts[at] + PAD, y + PAD));
     y += BAND;
@@ -61,11 +35,8 @@ function drawTable(doc, { title, subtitle, columns, blocks, whenEmpty }) {
   }
 
   function drawSection(heading) {
-    doc
-      .rect(margins.left, y + 0.75, span, BAND - 0.75)
-      .fill('#e4e4e4')
-      .fillColor('black');
-    doc.font('bold', SIZE).text(heading, margins.left + PAD, y + PAD + 1, oneLine(14));
+    doc.rect(margins.left, y + 0.75, span, BAND - 0.75).fill('#e4e4e4');
+    write(heading, 'bold', margins.left + PAD, y + PAD + 1);
     y += BAND;
   }
 
@@ -77,10 +48,11 @@ function drawTable(doc, { title, subtitle, columns, blocks, whenEmpty }) {
 
   function drawLines(cells, from, count) {
     cells.forEach((lines, at) =>
-      lines.slice(from, from + count).forEach(({ text, font, width, isStruck }, line) => {
-        const [x, top] = [lefts[at] + PAD, y + PAD + line * LEADING];
-        write(text, font, x, top);
-        if (isStruck) rule(0.7, x, x + width, top + SIZE * 0.6);
+      lines.slice(from, from + count).forEach((line, index) => {
+        const [left, top] = [lefts[at] + PAD, y + PAD + index * LEADING];
+        drawLine(doc, line, left, top);
+        for (const { x, width } of line.isStruck ? line.parts : [])
+          rule(0.7, left + x, left + x + width, top + SIZE * 0.6);
       })
     );
     y += count * LEADING + 2 * PAD;
@@ -91,7 +63,7 @@ function drawTable(doc, { title, subtitle, columns, blocks, whenEmpty }) {
 
   function drawBlock({ heading, rows }) {
     const wrapped = rows.map((cells) =>
-      cells.map((runs, at) => runs.flatMap((run) => wrap(run, widths[at] - 2 * PAD)))
+      cells.map((runs, at) => runs.flatMap((run) => wrapRun(doc, run, widths[at] - 2 * PAD)))
     );
     const height = wrapped.reduce((sum, cells) => sum + lineCount(cells) * LEADING + 2 * PAD, 0);
     const startsSection = Boolean(heading) && heading !== section;

@@ -1,25 +1,36 @@
 import { incidentCaption } from '@wingcall/rules/reports/layout.js';
 import { paragraphsOf, parseRichText } from '@wingcall/rules/reports/richText.js';
-import { renderPdf } from '../../services/pdfDocument.js';
+import { drawLine, drawOneLine, heightOf, wrap, wrapText } from '../../services/pdf/lines.js';
+import { renderPdf } from '../../services/pdf/renderPdf.js';
 
 const INK = '#141d33';
 const MUTED = '#526078';
 const ACCENT = '#6200ee';
 const RULE = '#d5dae6';
-const BODY_SIZE = 10.5;
+const BODY = { font: 'sans', size: 10.5, colour: INK };
 const INDENT = 18;
 const SPAN_WIDTH = 100;
 const LENGTH_WIDTH = 70;
 
 const leftOf = (doc) => doc.page.margins.left;
 const widthOf = (doc) => doc.page.width - doc.page.margins.left - doc.page.margins.right;
-const pen = (doc, font, size, colour = INK) => doc.font(font).fontSize(size).fillColor(colour);
-const write = (doc, text, options) =>
-  doc.text(text, leftOf(doc), doc.y, { width: widthOf(doc), lineGap: 2, ...options });
 
 function makeRoom(doc, height) {
   if (doc.y + height > doc.page.maxY()) doc.addPage();
 }
+
+/** Draws lines down from `doc.y`, over as many pages as they take. */
+function flow(doc, lines, { left = leftOf(doc), colour = INK } = {}) {
+  for (const line of lines) {
+    makeRoom(doc, line.height);
+    const top = doc.y;
+    drawLine(doc, line, left, top, colour);
+    doc.y = top + line.height;
+  }
+}
+
+const write = (doc, text, setting) =>
+  flow(doc, wrapText(doc, text, { ...BODY, width: widthOf(doc), ...setting }), setting);
 
 function rule(doc, colour, weight) {
   doc.moveTo(leftOf(doc), doc.y).lineTo(leftOf(doc) + widthOf(doc), doc.y);
@@ -29,7 +40,7 @@ function rule(doc, colour, weight) {
 function drawHeading(doc, title) {
   doc.y += 14;
   makeRoom(doc, 64);
-  write(pen(doc, 'bold', 9.5, ACCENT), title.toUpperCase());
+  write(doc, title.toUpperCase(), { font: 'bold', size: 9.5, colour: ACCENT });
   doc.y += 3;
 }
 
@@ -38,32 +49,25 @@ function fontOf({ bold, italic }) {
   return italic ? 'italic' : 'sans';
 }
 
-/** pdfkit loses its place at a line break inside continued text, so each line goes by itself. */
-function linesOf(spans) {
+function piecesByLine(spans) {
   const lines = [[]];
   for (const span of spans) {
     if (span.text === '\n') lines.push([]);
-    else lines.at(-1).push(span);
+    else lines.at(-1).push({ text: span.text, font: fontOf(span) });
   }
   return lines;
 }
 
 function drawParagraph(doc, { depth, marker, spans }) {
-  makeRoom(doc, 2 * BODY_SIZE);
-  pen(doc, 'sans', BODY_SIZE);
-  const markerX = leftOf(doc) + (depth - 1) * INDENT;
-  const x = markerX + Math.max(INDENT, doc.widthOfString(`${marker} `));
-  if (marker) doc.text(marker, markerX, doc.y, { lineBreak: false });
-  const width = leftOf(doc) + widthOf(doc) - x;
+  makeRoom(doc, 2 * BODY.size);
+  const [markerLeft, top] = [leftOf(doc) + (depth - 1) * INDENT, doc.y];
+  const [markerLine] = wrapText(doc, marker ? `${marker} ` : '', { ...BODY, width: widthOf(doc) });
+  drawLine(doc, markerLine, markerLeft, top, INK);
+  doc.y = top;
 
-  for (const line of linesOf(spans)) {
-    doc.x = x;
-    if (line.length === 0) doc.moveDown();
-    line.forEach((span, index) => {
-      const continued = index < line.length - 1;
-      doc.font(fontOf(span)).text(span.text, { width, lineGap: 2, continued });
-    });
-  }
+  const left = markerLeft + Math.max(INDENT, markerLine.width);
+  const setting = { ...BODY, width: leftOf(doc) + widthOf(doc) - left };
+  for (const pieces of piecesByLine(spans)) flow(doc, wrap(doc, pieces, setting), { left });
   doc.y += depth > 0 ? 2 : 4;
 }
 
@@ -73,9 +77,10 @@ function drawSection(doc, { name, text }) {
 }
 
 function drawTitle(doc, { productionName, title, kind, day, authorName }, stamp) {
-  write(pen(doc, 'bold', 10, ACCENT), [productionName, kind, ...stamp].join(' · ').toUpperCase());
-  write(pen(doc, 'bold', 22), title);
-  write(pen(doc, 'sans', BODY_SIZE, MUTED), [day, authorName].filter(Boolean).join(' · '));
+  const overline = [productionName, kind, ...stamp].join(' · ').toUpperCase();
+  write(doc, overline, { font: 'bold', size: 10, colour: ACCENT });
+  write(doc, title, { font: 'bold', size: 22 });
+  write(doc, [day, authorName].filter(Boolean).join(' · '), { colour: MUTED });
   doc.y += 6;
   rule(doc, INK, 1.5);
 }
@@ -84,29 +89,36 @@ function drawTotals(doc, totals) {
   const top = doc.y + 14;
   const width = widthOf(doc) / 4;
   totals.forEach(({ label, value }, index) => {
-    pen(doc, 'sans', 9, MUTED).text(label, leftOf(doc) + index * width, top, { width });
-    pen(doc, 'bold', 16).text(value, { width });
+    const cell = { left: leftOf(doc) + index * width, width };
+    doc.y = top;
+    write(doc, label, { ...cell, size: 9, colour: MUTED });
+    write(doc, value, { ...cell, font: 'bold', size: 16 });
   });
 }
 
 function drawTiming(doc, { label, span, length }) {
   const width = widthOf(doc) - SPAN_WIDTH - LENGTH_WIDTH;
-  const height = pen(doc, 'sans', BODY_SIZE).heightOfString(label, { width }) + 10;
-  makeRoom(doc, height);
+  const lines = wrapText(doc, label, { ...BODY, width });
+  makeRoom(doc, heightOf(lines) + 8);
   rule(doc, RULE, 0.5);
-  const [x, top] = [leftOf(doc), doc.y];
-  doc.text(label, x, top + 5, { width });
-  doc.fillColor(MUTED).text(span, x + width, top + 5, { width: SPAN_WIDTH, align: 'right' });
-  const lengthCell = { width: LENGTH_WIDTH, align: 'right' };
-  pen(doc, 'bold', BODY_SIZE).text(length, x + width + SPAN_WIDTH, top + 5, lengthCell);
-  doc.y = top + height;
+  const [left, top] = [leftOf(doc) + width, doc.y + 5];
+  const figure = { ...BODY, align: 'right' };
+  drawOneLine(doc, span, left, top, { ...figure, width: SPAN_WIDTH, colour: MUTED });
+  drawOneLine(doc, length, left + SPAN_WIDTH, top, {
+    ...figure,
+    width: LENGTH_WIDTH,
+    font: 'bold',
+  });
+  doc.y = top;
+  flow(doc, lines);
+  doc.y += 3;
 }
 
 function drawIncident(doc, incident) {
-  makeRoom(doc, 4 * BODY_SIZE);
+  makeRoom(doc, 4 * BODY.size);
   const caption = incidentCaption(incident) + (incident.isConfidential ? ' · CONFIDENTIAL' : '');
-  write(pen(doc, 'bold', 9, MUTED), caption);
-  write(pen(doc, 'sans', BODY_SIZE), incident.text);
+  write(doc, caption, { font: 'bold', size: 9, colour: MUTED });
+  write(doc, incident.text);
   doc.y += 6;
 }
 
