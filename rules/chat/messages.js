@@ -20,9 +20,11 @@ export function assertVisible(message) {
   if (!isVisible(message)) throw new Refusal('message_withdrawn');
 }
 
+/** Only a picture that the server could read has a thumbnail, and has lost its location. */
 export function assertIsPhoto(file) {
   if (mediaKindOf(file) !== 'image')
     throw refuseField('fileId', 'Only photos can be sent in chat. Put other things in Files.');
+  if (!file.hasThumbnail) throw new Refusal('photo_not_cleaned');
 }
 
 const OUTLINE = [

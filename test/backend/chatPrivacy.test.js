@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, beforeEach, describe, it } from 'node:test';
+import sharp from 'sharp';
 import { createApiClient } from '../support/apiClient.js';
 import { createChatCompany } from '../support/chat.js';
 import { personOn, signIn } from '../support/company.js';
+import { pictureOf } from '../support/media.js';
 import { startServerOn, startTestServer } from '../support/testServer.js';
+import { upload } from '../support/uploads.js';
 
 const EVERY_ROUTE = ['socket', 'page', 'catchUp', 'search', 'push', 'photo', 'address'];
 
@@ -182,5 +185,35 @@ describe('what chat keeps from people', () => {
     const [left, ...others] = await admin.get(`${at}/content-reports`);
     assert.deepEqual([left.messageId, left.reporterId, others], [reply.id, null, []]);
     assert.equal((await company.decide(admin, left, 'dismissed')).status, 200);
+  });
+
+  it('refuses a photo that it cannot clean, such as a HEIC', async () => {
+    const bytes = Buffer.from(`\0\0\0\x18ftypheic\0\0\0\0mif1heic${secret}`);
+    const file = await upload(cast, company, { bytes, purpose: 'chat' });
+    assert.equal(file.mime, 'image/heic');
+    const sent = await cast.call('POST', company.messagesPath(), { fileId: file.id });
+    assert.equal(sent.body.code, 'photo_not_cleaned');
+    assert.equal((await admin.call('GET', `/files/${file.id}/content`)).status, 404);
+  });
+
+  it('passes on nothing of a photo but its pixels, and keeps it moving', async () => {
+    const frames = [pictureOf(8, 6), pictureOf(8, 6).negate()].map((one) => one.png().toBuffer());
+    const moving = sharp(await Promise.all(frames), { join: { animated: true } }).gif();
+    const cases = [
+      [pictureOf(8, 6).tiff(), 'jpeg', 1],
+      [pictureOf(8, 6).png(), 'png', 1],
+      [moving, 'gif', 2],
+    ];
+    for (const [picture, ...expected] of cases) {
+      const bytes = Buffer.concat([await picture.toBuffer(), Buffer.from(secret)]);
+      const file = await upload(cast, company, { bytes, purpose: 'chat' });
+      await say(cast, '', { fileId: file.id });
+      const served = await sound.get(`/files/${file.id}/content`);
+      const { format, pages = 1 } = await sharp(served).metadata();
+      assert.deepEqual(
+        [format, pages, file.height, served.includes(secret)],
+        [...expected, 6, false]
+      );
+    }
   });
 });

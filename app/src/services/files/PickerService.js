@@ -42,6 +42,8 @@ export const createPickerService = () => ({
         allowsMultipleSelection: multiple,
         // JPEG instead of an iPhone's HEIC, which most browsers cannot show.
         preferredAssetRepresentationMode: 'compatible',
+        // Android turns HEIC into JPEG only below full quality, and chat cannot take HEIC.
+        quality: imagesOnly ? 0.9 : 1,
       })
     );
   },
