@@ -125,6 +125,23 @@ describe('finding scenes', () => {
     ]);
   });
 
+  it('moves a stage direction from a heading into the text', () => {
+    const headings = [
+      ['SCENE I. An open Place', '. ', 'Thunder and Lightning.'],
+      ['SCENE II. A quay', '. ', 'Enter WREN, running.'],
+      ['Scene 3', ' – ', 'Lights up on the hut.'],
+      ['ACT I', ' ', '[The quay at dusk. WREN waits.]'],
+      ['Scene 4: The hut', ' ', '(Wren is asleep by the stove)'],
+      ['Scene 5', ' ', '(Wren is asleep,\nand the stove is out.)'],
+    ];
+    for (const [scene, gap, direction] of headings)
+      assert.deepEqual(scenesOf(`${scene}${gap}${direction} / WREN. Hello.`), [
+        { scene, text: `${direction}\n\nWREN. Hello.` },
+      ]);
+    for (const title of ['Scene 6 (Reprise)', 'Scene 7: Thunder Bay', 'Scene 8. Entertainment'])
+      assert.equal(titlesOf(`${title} / …`), title);
+  });
+
   it('divides a scene that is over the limit, and says so', () => {
     const { scenes, warnings } = findScenes(['ACT I', ...Array(1_000).fill(`${HARBOUR.text}\n`)]);
     assert.deepEqual(
@@ -145,6 +162,7 @@ describe('finding scenes', () => {
         'Act 2. At sea',
         'Scene 1',
         'SCENE II. A hut',
+        'SCENE III. A hut. Enter WREN',
         'PROLOGUE',
         'Epilogue',
       ],

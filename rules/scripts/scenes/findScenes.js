@@ -4,6 +4,7 @@ import { continuedTitle, fitTitle, FRONT_MATTER, trimBlankLines } from '../draft
 import { findHeadings, isBlank } from './findHeadings.js';
 import { wordsFor } from './languages.js';
 import { lineOf, undecorated } from './readHeading.js';
+import { splitDirection } from './splitDirection.js';
 
 const NO_OUTLINE = { acts: [], scenes: [] };
 const LONGEST_HEADING = 140;
@@ -65,13 +66,18 @@ function sectionAt(lines, { from, at, written, label, namesAct, actLabel, actHea
     !isBlank(lines[at + 1]) &&
     isBlank(lines[at + 2]);
   const whole = isWrapped ? `${written} ${undecorated(lines[at + 1])}` : written;
+  const { title, direction } = splitDirection(whole, label);
   const prefix = !namesAct && actLabel ? `${actLabel} · ` : '';
-  const fits = prefix.length + whole.length <= LONGEST_HEADING;
+  const fits = prefix.length + title.length <= LONGEST_HEADING;
   const actIsInTitle = fits && actHeading?.written.length <= actLabel?.length + 1;
   return {
     from,
-    scene: prefix + (fits ? whole : label).replace(/(?<!\.) ?[.:]$/, ''),
-    titleLines: [fits && at, fits && isWrapped && at + 1, actIsInTitle && actHeading.at],
+    scene: prefix + (fits ? title : label).replace(/(?<!\.) ?[.:]$/, ''),
+    leftOfLines: new Map([
+      [fits && at, direction || []],
+      [fits && isWrapped && at + 1, []],
+      [actIsInTitle && actHeading.at, []],
+    ]),
   };
 }
 
@@ -144,9 +150,9 @@ export function findScenes(lines, outline = NO_OUTLINE) {
     lengthBetween(backFrom) > 0 && { from: backFrom, scene: 'Back matter' },
   ].filter(Boolean);
 
-  const scenes = sections.flatMap(({ from, scene, titleLines = [] }, index) => {
+  const scenes = sections.flatMap(({ from, scene, leftOfLines }, index) => {
     const own = lines.slice(from, sections[index + 1]?.from);
-    const text = own.filter((line, at) => !titleLines.includes(from + at)).join('\n');
+    const text = own.flatMap((line, at) => leftOfLines?.get(from + at) ?? line).join('\n');
     return inParts({ scene, text: trimBlankLines(text) });
   });
   if (scenes.length > sections.length) {
