@@ -12,6 +12,21 @@ export const STARTING_DEPARTMENTS = [
 export const findDepartment = (departments, key) =>
   departments.find((department) => department.key === key);
 
+/** The key meant by a key or a name in any case. Other words stay, as cues outlive a department. */
+export function departmentKeyFor(departments, written) {
+  const isWritten = (word) => word.toLowerCase() === written.toLowerCase();
+  const meant =
+    findDepartment(departments, written) ??
+    departments.find(({ name }) => isWritten(name)) ??
+    departments.find(({ key }) => isWritten(key));
+  return meant?.key ?? written;
+}
+
+export const withDepartmentKey = (departments, values) =>
+  values.department
+    ? { ...values, department: departmentKeyFor(departments, values.department) }
+    : values;
+
 export const departmentName = (departments, key) => findDepartment(departments, key)?.name ?? key;
 
 /** The names for those keys that are still departments, in the production's order. */

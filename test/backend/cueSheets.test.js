@@ -132,6 +132,44 @@ test('sound, then light, then a preset keep that order on paper, and filters app
   );
 });
 
+test('a cue reaches a department that is given by its name', async () => {
+  const { admin, at } = company;
+  const { path } = await deskWith([
+    { title: 'Dawn', cards: [light('1', '', { department: 'LIGHTING' })] },
+  ]);
+  const [beat] = await admin.get(`${at}/beats?runsheetId=${path.split('/').at(-1)}`);
+  const add = (number, department) =>
+    admin.post(`${at}/cards`, light(number, '', { beatId: beat.id, department }));
+  await add('2', 'Lighting');
+  await admin.patch(`${at}/cards/${(await add('3', 'sound')).id}`, { department: 'Wardrobe' });
+  await add('4', 'Puppets');
+
+  assert.deepEqual(
+    (await admin.get(`${at}/cards?beatId=${beat.id}`)).map(({ department }) => department),
+    ['lighting', 'lighting', 'wardrobe', 'Puppets']
+  );
+  const sheet = await admin.get(`${path}/cue-sheet.csv?department=Lighting`);
+  assert.deepEqual(String(sheet).match(/^\d/gm), ['1', '2']);
+});
+
+test('whatever is addressed to a department refuses anything but its key', async () => {
+  const { admin, at, cast } = company;
+  const attempts = [
+    ['POST', 'notes', 'toDepartments', { text: 'Refocus.' }],
+    ['POST', 'reports', 'toDepartments', { template: 'rehearsal' }],
+    ['POST', 'call-times', 'departments', { at: '2030-01-01T10:00:00Z', place: 'Stage' }],
+    ['POST', 'members', 'departments', { email: 'new@example.com' }],
+    ['PATCH', `members/${cast.userId}`, 'departments', {}],
+  ];
+  for (const [method, path, field, values] of attempts) {
+    const { body } = await admin.call(method, `${at}/${path}`, {
+      ...values,
+      [field]: ['Lighting'],
+    });
+    assert.match(body.fields[field], /departments that this production has/, path);
+  }
+});
+
 test('every printed page has the header, its number and the time, and no text is lost', async () => {
   const long = Array.from({ length: 500 }, (_, word) => `w${word}`);
   const { path } = await deskWith([

@@ -1,3 +1,4 @@
+import { departmentKeyFor } from '@wingcall/rules/departments.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { formatInZone } from '@wingcall/rules/zones.js';
 import { runIsolated } from '../../services/isolation/runIsolated.js';
@@ -28,6 +29,9 @@ export function createPromptBookService({ sync, clock, limits }) {
       if (pages.length === 0)
         throw new Refusal('not_found', { message: 'The Book has no scenes to print yet.' });
 
+      const departments = filter.departments.map((one) =>
+        departmentKeyFor(production.departments, one)
+      );
       const reader = members.find(({ id }) => id === viewer.userId);
       const printedAt = formatInZone(clock.now(), production.timeZone, 'D MMM YYYY HH:mm');
       const credits = [production.name, runsheet?.title, reader.displayName];
@@ -39,7 +43,7 @@ export function createPromptBookService({ sync, clock, limits }) {
           footer: [...credits, printedAt].filter(Boolean).join(' · '),
           paper,
           pages,
-          ...marksToPrint(rows, { runsheetId: runsheet?.id, filter }),
+          ...marksToPrint(rows, { runsheetId: runsheet?.id, filter: { ...filter, departments } }),
           departments: production.departments,
         },
         { timeoutMs: 60_000 }

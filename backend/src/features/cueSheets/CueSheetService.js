@@ -2,6 +2,7 @@ import { triggerOf } from '@wingcall/rules/book/trigger.js';
 import { groupBy } from '@wingcall/rules/collections.js';
 import { cueSheetName, exportName } from '@wingcall/rules/cues/cueSheet.js';
 import { exportTable, FORMULA } from '@wingcall/rules/cues/exportTable.js';
+import { withDepartmentKey } from '@wingcall/rules/departments.js';
 import { outlineRunsheet } from '@wingcall/rules/runsheets/outline.js';
 import { formatInZone } from '@wingcall/rules/zones.js';
 import Papa from 'papaparse';
@@ -53,8 +54,9 @@ export function createCueSheetService({ sync, clock }) {
       return runIsolated(READER, { bytes, given, departments, fileName });
     },
 
-    async cueSheetCsv(viewer, runsheetId, filter) {
+    async cueSheetCsv(viewer, runsheetId, asked) {
       const { runsheet, steps, departments } = await load(viewer, runsheetId);
+      const filter = withDepartmentKey(departments, asked);
       const table = exportTable(steps, filter, departments);
       return {
         name: exportName(runsheet, cueSheetName(filter, departments), 'csv'),
@@ -63,8 +65,9 @@ export function createCueSheetService({ sync, clock }) {
       };
     },
 
-    async cueSheetPdf(viewer, runsheetId, { paper, ...filter }) {
+    async cueSheetPdf(viewer, runsheetId, { paper, ...asked }) {
       const show = await load(viewer, runsheetId);
+      const filter = withDepartmentKey(show.departments, asked);
       const layout = cueSheetLayout(show.steps, filter, show.departments);
       return print(show, cueSheetName(filter, show.departments), layout, paper);
     },

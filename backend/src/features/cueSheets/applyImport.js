@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { groupBy } from '@wingcall/rules/collections.js';
 import { versionOf } from '@wingcall/rules/cues/schemas.js';
+import { withDepartmentKey } from '@wingcall/rules/departments.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { beats, cards } from '@wingcall/rules/runsheets/resources.js';
 
@@ -55,6 +56,8 @@ export async function applyImport(change, runsheetId, plan) {
   if (plan.baseVersion && plan.baseVersion !== versionOf([...oldBeats, ...oldCards]))
     throw new Refusal('runsheet_changed');
 
+  const { departments } = await change.find('productions', change.productionId);
+  const keyed = (card) => withDepartmentKey(departments, card);
   const newBeats = plan.beats.map((beat) => beats.build({ ...beat, runsheetId, id: randomUUID() }));
   const joining = plan.cards.map((card) => cards.build({ ...card, id: randomUUID() }));
   const newCards = newBeats
@@ -73,7 +76,7 @@ export async function applyImport(change, runsheetId, plan) {
     interleave(cards, cardsByBeat.get(id) ?? [], added)
   );
   const removed = [...new Set(plan.removedCardIds)].map(finderOf(cards, oldCards));
-  const changedCards = patchPairs(cards, oldCards, plan.changedCards);
+  const changedCards = patchPairs(cards, oldCards, plan.changedCards.map(keyed));
 
   await change.updateMany('beats', patchPairs(beats, oldBeats, plan.changedBeats));
   await change.updateMany('cards', changedCards);
@@ -84,7 +87,7 @@ export async function applyImport(change, runsheetId, plan) {
     newBeats.map((beat) => ({ ...beat, cards: undefined }))
   );
   await change.reorder('beats', runsheetId, beatOrder);
-  await change.insertMany('cards', newCards);
+  await change.insertMany('cards', newCards.map(keyed));
   await orderCards(change, families);
 
   return {

@@ -1,3 +1,4 @@
+import { withDepartmentKey } from '@wingcall/rules/departments.js';
 import { runsheets } from '@wingcall/rules/runsheets/resources.js';
 import { id } from '@wingcall/rules/schemas.js';
 import { z } from 'zod';
@@ -5,8 +6,15 @@ import { ACCESS } from '../../http/access.js';
 import { duplicateRunsheet } from './duplicateRunsheet.js';
 import { mergeBeats, passOnHeading } from './mergeBeats.js';
 
+async function prepareCard(change, { values }) {
+  if (!values.department) return values;
+  const { departments } = await change.find('productions', change.productionId);
+  return withDepartmentKey(departments, values);
+}
+
 export default function createRunsheetsFeature({ sync }) {
   sync.hook('beats', { removing: passOnHeading });
+  sync.hook('cards', { prepare: prepareCard });
 
   return {
     routes: [
