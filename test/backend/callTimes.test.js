@@ -276,7 +276,11 @@ describe('the calendar feed', () => {
   async function read(url) {
     const response = await fetch(url);
     assert.equal(response.headers.get('content-type'), 'text/calendar; charset=utf-8');
-    const calendar = new ICAL.Component(ICAL.parse(await response.text()));
+    const text = await response.text();
+    assert.match(text, /^(?:\P{Cc}+\r\n)+$/u);
+    assert.ok(text.split('\r\n').every((line) => Buffer.byteLength(line) <= 75));
+    const calendar = new ICAL.Component(ICAL.parse(text));
+    assert.notEqual(calendar.getAllSubcomponents().length, 0);
     return calendar.getAllSubcomponents('vevent').map((event) => new ICAL.Event(event));
   }
   const statusOf = async (url) => (await fetch(url)).status;
@@ -291,7 +295,7 @@ describe('the calendar feed', () => {
       place: 'Pier 2, end; upstairs',
       note: `${'Long é 🎭 '.repeat(40)}\nEND:VEVENT\nBEGIN:VEVENT\nSUMMARY:Forged`,
     });
-    const off = await add({ title: 'Photos', at: london('10:00', '12') });
+    const off = await add({ title: 'Photos', note: 'In\vcostume', at: london('10:00', '12') });
     await add({ title: 'Focus', at: london('09:00'), departments: ['lighting'] });
     await own.admin.patch(`${own.at}/call-times/${off.id}`, { isCancelled: true });
 
@@ -309,6 +313,12 @@ describe('the calendar feed', () => {
       [cancelled.component.getFirstPropertyValue('status'), cancelled.sequence],
       ['CANCELLED', 2]
     );
+    assert.deepEqual([cancelled.description, cancelled.duration.toSeconds()], ['In costume', 0]);
+  });
+
+  it('is a whole calendar for someone with no calls', async () => {
+    const own = await createCompany(server, []);
+    assert.deepEqual(await read((await own.admin.post(`${own.at}/calendar-feed`)).url), []);
   });
 
   it('stops when revoked, and for good when its owner leaves', async () => {
