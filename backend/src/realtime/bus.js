@@ -36,6 +36,7 @@ export async function createBus({ database, logger }) {
     const parts = [];
     for (let at = 0; at < encoded.length; at += PART_CHARS) {
       const mark = at + PART_CHARS < encoded.length ? 'more' : 'end';
+      // PostgreSQL folds a transaction's identical payloads into one, so each has its own id.
       parts.push(`${origin} ${randomUUID()} ${mark} ${encoded.slice(at, at + PART_CHARS)}`);
     }
     return parts;
@@ -43,7 +44,8 @@ export async function createBus({ database, logger }) {
 
   function receive({ payload }) {
     const [sender, , mark, part] = payload.split(' ');
-    if (sender === origin) return;
+    // Anyone with a login to the database can notify this channel.
+    if (sender === origin || !['more', 'end'].includes(mark)) return;
     unfinished += part;
     if (mark === 'more') return;
     const whole = unfinished;
