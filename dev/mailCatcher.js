@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 export const codeIn = (mail) => /^\d{6}$/m.exec(mail.text)?.[0];
 
 /** A real SMTP server on loopback that keeps what it is sent. Each mail gains its `recipients`. */
-export async function startMailCatcher({ port = 0, onMail } = {}) {
+export async function startMailCatcher({ port = 0, onMail, ...serverOptions } = {}) {
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -20,6 +20,7 @@ export async function startMailCatcher({ port = 0, onMail } = {}) {
         done();
       }, done);
     },
+    ...serverOptions,
   });
   // A sender that is killed mid-mail resets its connection.
   server.on('error', () => {});

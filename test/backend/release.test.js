@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
 import https from 'node:https';
-import path from 'node:path';
 import { after, before, describe, it } from 'node:test';
 import { createSmtpMailSender } from '../../backend/src/services/SmtpMailSender.js';
 import { readSettings } from '../../backend/src/settings.js';
 import { codeIn } from '../../dev/mailCatcher.js';
+import { writeCertificate } from '../support/certificate.js';
 import { signIn } from '../support/company.js';
 import { RELEASE_ENTRY, releaseSettings, startReleaseServer } from '../support/releaseServer.js';
 import { prepareSite } from '../support/testServer.js';
@@ -65,20 +65,7 @@ describe('the release server', () => {
   });
 
   it('speaks TLS with its certificate', async () => {
-    const [TLS_CERT, TLS_KEY] = ['cert.pem', 'key.pem'].map((name) =>
-      path.join(site.storageDir, name)
-    );
-    execFileSync(
-      'openssl',
-      [
-        ...'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost'.split(' '),
-        '-out',
-        TLS_CERT,
-        '-keyout',
-        TLS_KEY,
-      ],
-      { stdio: 'ignore' }
-    );
+    const { cert: TLS_CERT, key: TLS_KEY } = writeCertificate(site.storageDir);
     const server = await startReleaseServer(site, { settings: { TLS_CERT, TLS_KEY } });
     try {
       const [response] = await once(

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { wantsNotification } from '@wingcall/rules/PushGateway.js';
+import { retryUnlessFinal } from './SmtpMailSender.js';
 
 // With the queue's backoff this is about half an hour, after which a push is no longer news.
 const PUSH_ATTEMPTS = 8;
@@ -36,7 +37,7 @@ export function createNotifier({ database, jobs, clock, settings, mailSender, pu
 
   jobs.define('send-mail', async ({ userId, kind, mail }) => {
     const [user] = await willing([userId], kind, 'email');
-    if (user) await mailSender.send({ ...mail, to: user.email });
+    if (user) await mailSender.send({ ...mail, to: user.email }).catch(retryUnlessFinal);
   });
 
   jobs.define('unregister-push', async ({ token, owner }) => {

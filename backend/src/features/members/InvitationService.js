@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isActive, isInvited, MOST_INVITATIONS } from '@wingcall/rules/company/members.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { members as resource } from '@wingcall/rules/productions/resources.js';
+import { retryUnlessFinal } from '../../services/SmtpMailSender.js';
 import { checkDepartments } from './checkRecipients.js';
 import { invitationMail } from './invitationMail.js';
 import { createMemberService } from './MemberService.js';
@@ -33,7 +34,7 @@ export function createInvitationService(context) {
     const inviterName = rows.find((row) => row.id === inviterId)?.displayName;
     const link = `${settings.appUrl}/invitation/${id}`;
     const mail = invitationMail({ production, invited, inviterName, link });
-    await mailSender.send({ to: invited.email, ...mail });
+    await mailSender.send({ to: invited.email, ...mail }).catch(retryUnlessFinal);
   }
   jobs.define('send-invitation', send);
 

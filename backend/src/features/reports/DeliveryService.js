@@ -2,6 +2,7 @@ import { sameValue } from '@wingcall/rules/collections.js';
 import { isActive } from '@wingcall/rules/company/members.js';
 import { wantsNotification } from '@wingcall/rules/PushGateway.js';
 import { DAY_MS, MINUTE_MS } from '@wingcall/rules/time.js';
+import { isFinalRefusal, isRefusal } from '../../services/SmtpMailSender.js';
 import { loadDocument } from './loadDocument.js';
 import { reportMail } from './reportMail.js';
 
@@ -10,7 +11,8 @@ const LONGEST_RETRY_MS = 5 * MINUTE_MS;
 const GIVE_UP_AFTER_MS = 2 * DAY_MS;
 
 /** Mails a published report to each reader once, and keeps the outcome in the report's `delivery`. */
-export function createDeliveryService({ database, sync, jobs, clock, settings, logger }) {
+export function createDeliveryService(context) {
+  const { database, sync, jobs, clock, settings, mailSender, logger } = context;
   const { ReportMail, User } = database.models;
 
   function queue({ productionId, transaction }, reportId, { delayMs, ...progress } = {}) {
@@ -34,14 +36,14 @@ export function createDeliveryService({ database, sync, jobs, clock, settings, l
   }
 
   /** Resolves to the copy's new state, or throws if the mail server takes no mail at all. */
-  async function sendCopy(report, content, userId) {
-    const messageId = `<${report.id}.${userId}@${new URL(settings.publicUrl).hostname}>`;
+  async function sendCopy(report, content, user) {
+    const messageId = `<${report.id}.${user.id}@${new URL(settings.publicUrl).hostname}>`;
     try {
-      await jobs.runNow('send-mail', { userId, kind: 'reports', mail: { ...content, messageId } });
+      await mailSender.send({ ...content, messageId, to: user.email });
       return 'sent';
     } catch (error) {
-      if (error.command !== 'RCPT TO') throw error;
-      return error.responseCode >= 500 ? 'failed' : 'waiting';
+      if (!isRefusal(error)) throw error;
+      return isFinalRefusal(error) ? 'failed' : 'waiting';
     }
   }
 
@@ -55,10 +57,11 @@ export function createDeliveryService({ database, sync, jobs, clock, settings, l
     const link = `${settings.appUrl}/p/${productionId}/reports/${reportId}`;
     const content = reportMail(await loadDocument(sync, report), link);
 
-    for (const { id, notificationSettings } of await User.findAll({ where, raw: true })) {
+    for (const user of await User.findAll({ where, raw: true })) {
+      const { id, notificationSettings } = user;
       const wantsIt =
         activeIds.has(id) && wantsNotification(notificationSettings, 'reports', 'email');
-      const state = wantsIt ? await sendCopy(report, content, id) : 'declined';
+      const state = wantsIt ? await sendCopy(report, content, user) : 'declined';
       await ReportMail.update({ state }, { where: { reportId, userId: id } });
     }
   }

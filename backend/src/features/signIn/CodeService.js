@@ -56,7 +56,10 @@ export function createCodeService(
       try {
         await mailSender.send({ to: email, ...codeMail(code, action) });
       } catch (error) {
-        logger.error({ code: error.code }, 'A code could not be mailed');
+        logger.error(
+          { code: error.code, responseCode: error.responseCode },
+          'A code could not be mailed'
+        );
         await withChallenge(email, (challenge) => ({ challenge: { ...challenge, sentAt: 0 } }));
         throw new Refusal('mail_failed');
       }
