@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import FeedbackHost from './src/components/kit/FeedbackHost.js';
+import FeedbackRoot from './src/components/kit/FeedbackRoot.js';
 import ErrorBoundary from './src/components/shell/ErrorBoundary.js';
 import StorageGate from './src/components/shell/StorageGate.js';
 import { PALETTES } from './src/constants/tokens.js';
@@ -22,8 +22,9 @@ export default function App({ services }) {
             <StorageGate>
               <ErrorBoundary>
                 <AppStoresProvider>
-                  <RootNavigator />
-                  <FeedbackHost isRoot />
+                  <FeedbackRoot>
+                    <RootNavigator />
+                  </FeedbackRoot>
                 </AppStoresProvider>
               </ErrorBoundary>
             </StorageGate>

@@ -74,6 +74,9 @@ export const RADIUS = { sm: 8, md: 12, lg: 16, xl: 24, round: 999 };
 export const SIZE = { target: 44, column: 720, form: 440, sheet: 560, wide: 768, pane: 400 };
 export const MOTION_MS = 220;
 
+/** The most that text grows in a part that does not scroll, so that the content keeps its room. */
+export const BAR_TEXT_SCALE = 1.3;
+
 export const TYPE = {
   display: { fontSize: 34, lineHeight: 40, fontWeight: '900' },
   title: { fontSize: 28, lineHeight: 34, fontWeight: '800' },

@@ -4,6 +4,7 @@ import { zoneNameIfForeign } from '@wingcall/rules/zones.js';
 import { StyleSheet } from 'react-native';
 import { COMPANY_ROUTES } from '../../constants/routes/company.js';
 import { SIZE, SPACE } from '../../constants/tokens.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useProduction, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
@@ -16,6 +17,7 @@ export default function NextCallCard({ call, now }) {
   const { timeZone } = useProduction();
   const viewer = useViewer();
   const { canEdit } = useAbilities();
+  const isCramped = useIsCramped();
   const label = (
     <Text variant="label" tone="soft">
       Your next call
@@ -53,7 +55,7 @@ export default function NextCallCard({ call, now }) {
         </Text>
       </Touch>
       <Stack row wrap style={styles.foot}>
-        <Text tone="soft" numberOfLines={4} style={styles.what}>
+        <Text tone="soft" numberOfLines={4} style={isCramped ? styles.wholeLine : styles.what}>
           {dotted(call.title, call.place)}
         </Text>
         <ConfirmButton compact call={call} now={now} />
@@ -66,5 +68,6 @@ const styles = StyleSheet.create({
   when: { gap: SPACE.xs },
   apart: { justifyContent: 'space-between' },
   foot: { minHeight: SIZE.target },
+  wholeLine: { width: '100%' },
   what: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
 });

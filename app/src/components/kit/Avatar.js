@@ -12,7 +12,7 @@ export default function Avatar({ name, size = SIZE.target, tone = toneOfName(nam
       <Text
         bold
         tone={tone}
-        allowFontScaling={false}
+        maxFontSizeMultiplier={1}
         style={{ fontSize: size * 0.36, lineHeight: size * 0.5 }}
       >
         {initials(name)}

@@ -21,6 +21,7 @@ export default function Button({
   compact,
   grow,
   isBusy,
+  largestScale = compact || grow ? 1.4 : undefined,
   onPress,
   style,
   ...props
@@ -41,13 +42,7 @@ export default function Button({
       ) : (
         icon && <Icon icon={icon} tone={tone} size={18} />
       )}
-      <Text
-        bold
-        centred
-        tone={tone}
-        maxFontSizeMultiplier={compact ? 1.4 : undefined}
-        style={styles.title}
-      >
+      <Text bold centred tone={tone} maxFontSizeMultiplier={largestScale} style={styles.title}>
         {title}
       </Text>
     </Touch>

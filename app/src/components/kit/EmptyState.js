@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import { fade, SIZE, SPACE } from '../../constants/tokens.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import IconDisc from './IconDisc.js';
 import Stack from './Stack.js';
 import Text from './Text.js';
@@ -8,9 +9,13 @@ import Text from './Text.js';
 /** Says why there is nothing here. Its children are the buttons that change that. */
 export default function EmptyState({ icon, tone = 'title', title, message, children }) {
   const borderColor = fade(usePalette()[tone], 0.35);
+  const { isShort } = useLayout();
+  const hasDisc = !useIsCramped() && !isShort;
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <IconDisc icon={icon} tone={tone} size={104} style={[styles.disc, { borderColor }]} />
+      {hasDisc && (
+        <IconDisc icon={icon} tone={tone} size={104} style={[styles.disc, { borderColor }]} />
+      )}
       <Text role="heading" aria-level={2} variant="heading" centred>
         {title}
       </Text>

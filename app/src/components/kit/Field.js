@@ -1,6 +1,6 @@
 import { use, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { TextInput } from 'react-native';
-import { MayFocusContext } from '../../contexts/OverlayContext.js';
+import { MayFocusContext, RevealFieldContext } from '../../contexts/OverlayContext.js';
 import { usePalette } from '../../contexts/PaletteContext.js';
 import Labelled from './Labelled.js';
 import { useInputStyles } from './useInputStyles.js';
@@ -25,12 +25,16 @@ export default function Field({
   const [isFocused, setIsFocused] = useState(false);
   const input = useRef(null);
   const autoFocus = use(MayFocusContext) && props.autoFocus;
+  const reveal = use(RevealFieldContext);
 
   useImperativeHandle(ref, () => input.current);
   // In a browser, a menu that closes as a sheet opens takes the focus back from `autoFocus`.
   useEffect(() => {
     if (autoFocus) input.current.focus();
   }, [autoFocus]);
+  useEffect(() => {
+    if (error && input.current.isFocused()) reveal?.();
+  }, [error, reveal]);
 
   // React Native for Web submits a multiline field only if it also blurs.
   const submitting = onSubmit && {

@@ -1,15 +1,16 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { View } from 'react-native';
-import { fade, SIZE, SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, fade, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 import Stack from './Stack.js';
 import Text from './Text.js';
 import Touch from './Touch.js';
+import { useHeaderEdge } from './useHeaderEdge.js';
 
 const LONG_TITLE_CHARS = 14;
 
@@ -20,16 +21,24 @@ const LONG_TITLE_CHARS = 14;
 export default function Header({ title, subtitle, eyebrow, onBack, children }) {
   const styles = useStyles();
   const { isShort, isWide } = useLayout();
-  const isLong = !isWide && title.length > LONG_TITLE_CHARS;
+  const mostChars = LONG_TITLE_CHARS / (useIsCramped() ? BAR_TEXT_SCALE : 1);
+  const isLong = !isWide && title.length > mostChars;
+  const handleLayout = useHeaderEdge();
   useBackButton(onBack);
 
   return (
-    <View style={[styles.header, isShort && styles.short]}>
+    <View onLayout={handleLayout} style={[styles.header, isShort && styles.short]}>
       {onBack && <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />}
       <View style={styles.titles}>
         {eyebrow && (
           <Stack row gap="xs" aria-hidden>
-            <Text variant="small" tone="muted" numberOfLines={1} style={styles.eyebrow}>
+            <Text
+              variant="small"
+              tone="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
+              style={styles.eyebrow}
+            >
               {eyebrow.title}
             </Text>
             <Icon icon={ChevronDown} tone="muted" size={14} />
@@ -40,12 +49,17 @@ export default function Header({ title, subtitle, eyebrow, onBack, children }) {
           variant={onBack || isShort || isLong ? 'heading' : 'title'}
           tone="title"
           numberOfLines={isLong && !isShort ? 2 : 1}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
         >
           {title}
         </Text>
         {Boolean(subtitle) && (
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {subtitle}
           </Text>
         )}

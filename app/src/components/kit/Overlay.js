@@ -10,13 +10,18 @@ import ModalLayer from './ModalLayer';
 
 const RISE = { toValue: 0, duration: MOTION_MS, useNativeDriver: Platform.OS !== 'web' };
 
-/** The panel under sheets and dialogs: `centred`, or rising from the bottom. It avoids the keyboard. */
+/**
+ * The panel under sheets and dialogs: `centred`, or rising from the bottom. It avoids the keyboard.
+ * `above` sits on its top edge, and `onRoomAbove` is told the height that is free there.
+ */
 export default function Overlay({
   label,
   centred,
   isOverSheet,
   onClose,
   panelStyle,
+  above,
+  onRoomAbove,
   beside,
   children,
 }) {
@@ -37,6 +42,12 @@ export default function Overlay({
         style={styles.scrim}
       >
         <View style={[styles.stage, centred && styles.centred, clear]}>
+          <View
+            onLayout={({ nativeEvent }) => onRoomAbove?.(nativeEvent.layout.height)}
+            style={styles.room}
+          >
+            {above && <View style={styles.above}>{above}</View>}
+          </View>
           <Animated.View
             style={[
               styles.panel,
@@ -47,6 +58,7 @@ export default function Overlay({
           >
             {children}
           </Animated.View>
+          {centred && <View style={styles.room} />}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         </View>
         {dock && (
@@ -62,8 +74,10 @@ export default function Overlay({
 
 const useStyles = createStyles((palette) => ({
   scrim: { flex: 1, backgroundColor: palette.scrim },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  centred: { justifyContent: 'center', padding: SPACE.md },
+  stage: { flex: 1, alignItems: 'center' },
+  centred: { padding: SPACE.md },
+  room: { zIndex: 1, flex: 1, alignSelf: 'stretch', pointerEvents: 'box-none' },
+  above: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   panel: {
     zIndex: 1,
     flexShrink: 1,

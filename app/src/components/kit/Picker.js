@@ -1,11 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import { useRef } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { fade, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
 import { useServices } from '../../hooks/useStore.js';
 import Icon from './Icon.js';
 import Labelled from './Labelled.js';
+import ScrollingLine from './ScrollingLine.js';
 import Text from './Text.js';
 import Touch from './Touch.js';
 
@@ -62,7 +63,7 @@ export default function Picker({
             aria-checked={isChosen}
             onLayout={asFilter && isChosen && !multiple ? reveal : undefined}
             onPress={() => handlePress(option.value)}
-            style={[styles.choice, chosen]}
+            style={[styles.choice, !asFilter && styles.withinLine, chosen]}
           >
             {icon && <Icon icon={icon} tone={tone} size={16} />}
             <Text
@@ -85,21 +86,10 @@ export default function Picker({
         {choices}
       </Labelled>
     );
-  return (
-    <ScrollView
-      ref={line}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.line}
-    >
-      {choices}
-    </ScrollView>
-  );
+  return <ScrollingLine ref={line}>{choices}</ScrollingLine>;
 }
 
 const useStyles = createStyles((palette) => ({
-  line: { flexGrow: 0, flexShrink: 0 },
   choices: { flexDirection: 'row', gap: SPACE.sm },
   wrapped: { flexWrap: 'wrap' },
   choice: {
@@ -116,5 +106,6 @@ const useStyles = createStyles((palette) => ({
     borderColor: palette.border,
     backgroundColor: palette.card,
   },
+  withinLine: { maxWidth: '100%' },
   label: { flexShrink: 1 },
 }));

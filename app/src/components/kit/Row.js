@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
 import IconDisc from './IconDisc.js';
@@ -10,7 +11,7 @@ import Touch from './Touch.js';
 
 /**
  * A list row. `icon` or `leading` starts it, `children` go under the subtitle, `trailing` is pressed
- * with the row, and `actions` are buttons of their own.
+ * with the row, and `actions` are buttons of their own. Large text takes the icon's room.
  */
 export default function Row({
   icon,
@@ -25,17 +26,18 @@ export default function Row({
   children,
   ...props
 }) {
+  const isCramped = useIsCramped();
   const Main = props.onPress ? Touch : View;
   return (
     <Card tint={isSelected && 'accent'} split style={style}>
       <Main {...props} style={[styles.main, actions && styles.beforeActions]}>
-        {icon ? <IconDisc icon={icon} tone={tone} /> : leading}
+        {icon ? !isCramped && <IconDisc icon={icon} tone={tone} /> : leading}
         <Stack grow gap="none">
-          <Text bold numberOfLines={2}>
+          <Text bold numberOfLines={isCramped ? 4 : 2}>
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="small" tone="muted" numberOfLines={3}>
+            <Text variant="small" tone="muted" numberOfLines={isCramped ? 6 : 3}>
               {subtitle}
             </Text>
           )}

@@ -1,13 +1,16 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { RevealFieldContext } from '../../contexts/OverlayContext.js';
 import { revealFocusedField } from './revealFocusedField';
 
 /**
  * A screen's or sheet's scrolling body. Its `footer` stays in sight, and when the keyboard shrinks
  * the body, so does the focused field. It takes all the room that it can, unless it `hugs`.
+ * A `notice` goes between the two.
  */
 export default function Scroll({
+  notice,
   footer,
   hugs,
   gap = 'gap',
@@ -17,13 +20,12 @@ export default function Scroll({
   ...props
 }) {
   const scroller = useRef(null);
-  const offset = useRef(0);
+  const view = useRef({ offset: 0, height: Infinity });
+  const reveal = useCallback(() => revealFocusedField(scroller.current, view.current), []);
 
   function handleLayout({ nativeEvent }) {
-    revealFocusedField(scroller.current, {
-      offset: offset.current,
-      height: nativeEvent.layout.height,
-    });
+    view.current.height = nativeEvent.layout.height;
+    reveal();
   }
 
   return (
@@ -33,14 +35,15 @@ export default function Scroll({
         tabIndex={0}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={64}
-        onScroll={({ nativeEvent }) => (offset.current = nativeEvent.contentOffset.y)}
+        onScroll={({ nativeEvent }) => (view.current.offset = nativeEvent.contentOffset.y)}
         onLayout={handleLayout}
         style={[hugs && styles.hugging, style]}
         contentContainerStyle={[styles.content, { gap: SPACE[gap] }, contentStyle]}
         {...props}
       >
-        {children}
+        <RevealFieldContext value={reveal}>{children}</RevealFieldContext>
       </ScrollView>
+      {notice}
       {footer && <View style={styles.footer}>{footer}</View>}
     </>
   );

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useServices } from '../../hooks/useStore.js';
 import Badge from './Badge.js';
@@ -33,7 +33,7 @@ export default function Segments({ options, value, onChange, style }) {
               bold
               centred
               tone={isChosen ? 'onAction' : 'muted'}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={BAR_TEXT_SCALE}
               style={styles.label}
             >
               {option.label}

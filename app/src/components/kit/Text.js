@@ -28,7 +28,8 @@ export default function Text({
 
 const styles = StyleSheet.create({
   ...TYPE,
-  base: { fontVariant: ['tabular-nums'] },
+  // Without a least width, a browser lets a long word push its neighbours off the screen.
+  base: { fontVariant: ['tabular-nums'], minWidth: 0 },
   bold: { fontWeight: '700' },
   centred: { textAlign: 'center' },
   grow: { flex: 1 },

@@ -3,7 +3,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform, View } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
 import { useFeedback } from '../../hooks/useStore.js';
 import Button from './Button.js';
@@ -15,7 +15,7 @@ const GOOD_NEWS_MS = 3_000;
 const NEEDS_READING_MS = 8_000;
 
 /** A passing message. Show one with `useFeedback().say` or `fail`. */
-export default function Toast({ toast }) {
+export default function Toast({ toast, floats }) {
   const styles = useStyles();
   const { dismiss } = useFeedback();
   const { message, tone, action } = toast;
@@ -37,14 +37,19 @@ export default function Toast({ toast }) {
     action.run();
   }
 
-  return (
+  const card = (
     <View
       role="alert"
       aria-live="polite"
-      style={[styles.toast, isPassing && styles.passing, { borderColor }]}
+      style={[
+        styles.toast,
+        floats && styles.floating,
+        isPassing && styles.passing,
+        { borderColor },
+      ]}
     >
       <Icon icon={tone === 'live' ? CircleCheck : CircleAlert} tone={tone} />
-      <Text variant="small" grow style={styles.message}>
+      <Text variant="small" maxFontSizeMultiplier={BAR_TEXT_SCALE} style={styles.message}>
         {message}
       </Text>
       {action && (
@@ -59,6 +64,7 @@ export default function Toast({ toast }) {
       {!isPassing && <IconButton bare icon={X} label="Dismiss" onPress={dismiss} />}
     </View>
   );
+  return floats ? <View style={styles.berth}>{card}</View> : card;
 }
 
 const useStyles = createStyles((palette) => ({
@@ -72,7 +78,14 @@ const useStyles = createStyles((palette) => ({
     borderWidth: 1,
     backgroundColor: palette.sheet,
   },
+  berth: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    padding: SPACE.sm,
+    pointerEvents: 'box-none',
+  },
+  floating: { width: 'auto', flexShrink: 1, boxShadow: `0 4px 16px ${palette.scrim}` },
   passing: { pointerEvents: 'none' },
-  message: { padding: SPACE.gap },
+  message: { flexGrow: 1, flexShrink: 1, padding: SPACE.gap },
   action: { paddingHorizontal: SPACE.xs },
 }));

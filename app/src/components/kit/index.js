@@ -1,3 +1,4 @@
+export { default as Abreast } from './Abreast.js';
 export { default as Avatar } from './Avatar.js';
 export { default as Badge } from './Badge.js';
 export { default as Banner } from './Banner.js';
@@ -10,6 +11,7 @@ export { default as EmptyState } from './EmptyState.js';
 export { default as Field } from './Field.js';
 export { default as FormField } from './FormField.js';
 export { default as Header } from './Header.js';
+export { default as HeaderButton } from './HeaderButton.js';
 export { default as HeroCard } from './HeroCard.js';
 export { default as Icon } from './Icon.js';
 export { default as IconButton } from './IconButton.js';

@@ -29,7 +29,7 @@ export default function Transport({ playback: { id, isPlaying, isLoading, take }
       onPress={() => take().seek(take().position() + seconds)}
     >
       <Icon icon={icon} size={32} strokeWidth={1.5} />
-      <Text variant="caption" bold allowFontScaling={false} style={styles.seconds}>
+      <Text variant="caption" bold maxFontSizeMultiplier={1} style={styles.seconds}>
         {SKIP_SEC}
       </Text>
     </IconButton>

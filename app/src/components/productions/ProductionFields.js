@@ -1,7 +1,6 @@
 import { GENRE_NAMES } from '@wingcall/rules/productions/resources.js';
-import { StyleSheet } from 'react-native';
 import { optionsFrom } from '../../utils/options.js';
-import { DateField, FormField, Picker, Stack } from '../kit/index.js';
+import { Abreast, DateField, FormField, Picker } from '../kit/index.js';
 
 /** A production's name, genre and dates. */
 export default function ProductionFields({ form }) {
@@ -15,14 +14,13 @@ export default function ProductionFields({ form }) {
         label="Genre"
         options={optionsFrom(GENRE_NAMES)}
       />
-      <Stack row wrap gap="gap" style={styles.dates}>
+      <Abreast leastWidth={150}>
         <FormField
           form={form}
           name="startDate"
           as={DateField}
           label="Start date"
           hint="First rehearsal"
-          style={styles.date}
         />
         <FormField
           form={form}
@@ -30,14 +28,8 @@ export default function ProductionFields({ form }) {
           as={DateField}
           label="End date"
           hint="Closing night"
-          style={styles.date}
         />
-      </Stack>
+      </Abreast>
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  dates: { alignItems: 'flex-start' },
-  date: { flexGrow: 1, flexBasis: 150 },
-});

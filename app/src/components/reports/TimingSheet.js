@@ -3,12 +3,11 @@ import { blankTiming, TIMING_KIND_NAMES } from '@wingcall/rules/reports/template
 import { withTiming } from '@wingcall/rules/reports/timings.js';
 import { formatDuration, parseDuration } from '@wingcall/rules/time.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useEditor } from '../../hooks/useProduction.js';
 import { optionsFrom } from '../../utils/options.js';
-import { DateField, FormField, Picker, Sheet, Stack } from '../kit/index.js';
+import { Abreast, DateField, FormField, Picker, Sheet } from '../kit/index.js';
 import SaveOrDelete from './SaveOrDelete.js';
 
 const KINDS = optionsFrom(TIMING_KIND_NAMES);
@@ -58,7 +57,7 @@ export default function TimingSheet({ report: current, index, onClose }) {
         <SaveOrDelete form={form} noun="timing" onDelete={existing && (() => replaceWith())} />
       }
     >
-      <Stack row style={styles.clocks}>
+      <Abreast>
         {Object.entries(CLOCKS).map(([name, label]) => (
           <FormField
             key={name}
@@ -68,10 +67,9 @@ export default function TimingSheet({ report: current, index, onClose }) {
             as={DateField}
             mode="time"
             onChange={(time) => handleClock(name, time)}
-            style={styles.clock}
           />
         ))}
-      </Stack>
+      </Abreast>
       <FormField form={form} name="label" label="Name" placeholder="Hold for the revolve" />
       <FormField form={form} name="kind" label="Kind" as={Picker} options={KINDS} />
       <FormField
@@ -84,5 +82,3 @@ export default function TimingSheet({ report: current, index, onClose }) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ clocks: { alignItems: 'flex-start' }, clock: { flex: 1 } });

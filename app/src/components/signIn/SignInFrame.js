@@ -2,7 +2,7 @@ import { Image, StyleSheet } from 'react-native';
 import logo from '../../../assets/logo.png';
 import { SPACE } from '../../constants/tokens.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import { Button, IconDisc, Scroll, Stack, Text } from '../kit/index.js';
 
 const MARK_SIZE = 104;
@@ -10,6 +10,7 @@ const MARK_SIZE = 104;
 /** A step of signing in, centred under its `icon` or the logo, with its main button in `footer`. */
 export default function SignInFrame({ icon, title, message, footer, onLeave, children }) {
   const { isShort } = useLayout();
+  const isCramped = useIsCramped();
   useBackButton(onLeave);
   const mark = icon ? (
     <IconDisc icon={icon} size={MARK_SIZE} />
@@ -21,7 +22,7 @@ export default function SignInFrame({ icon, title, message, footer, onLeave, chi
   return (
     <Scroll hugs footer={footer}>
       <Stack style={styles.welcome}>
-        {!isShort && mark}
+        {!isShort && !isCramped && mark}
         <Text
           role="heading"
           aria-live="polite"

@@ -10,8 +10,8 @@ import PermissionBanner from '../../components/account/PermissionBanner.js';
 import ProfileCard from '../../components/account/ProfileCard.js';
 import {
   Banner,
-  Button,
   Header,
+  HeaderButton,
   Row,
   Screen,
   Scroll,
@@ -41,8 +41,7 @@ export default function AccountScreen() {
   return (
     <Screen>
       <Header title="Account" onBack={navigator.back}>
-        <Button
-          compact
+        <HeaderButton
           kind="secondary"
           icon={LogOut}
           title="Sign out"

@@ -15,6 +15,7 @@ import {
   Button,
   EmptyState,
   Header,
+  HeaderButton,
   IconButton,
   Screen,
   Segments,
@@ -111,13 +112,7 @@ export default function CallTimesScreen({ route, navigation }) {
       <Header title="Call times" onBack={navigator.back}>
         <IconButton icon={CalendarSync} label="Calendar feed" onPress={() => setSheet('feed')} />
         {canEdit && (
-          <Button
-            compact
-            icon={Plus}
-            title="Call"
-            label="New call"
-            onPress={() => setSheet('new')}
-          />
+          <HeaderButton icon={Plus} title="Call" label="New call" onPress={() => setSheet('new')} />
         )}
       </Header>
       <TwoPane detail={chosen && <CallDetail key={chosen.id} call={chosen} />}>

@@ -5,9 +5,9 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import {
-  Button,
   EmptyState,
   Header,
+  HeaderButton,
   IconButton,
   List,
   Screen,
@@ -66,8 +66,7 @@ export default function MembersScreen() {
           />
         )}
         {canEdit && (
-          <Button
-            compact
+          <HeaderButton
             icon={UserPlus}
             title="Invite"
             onPress={() => navigator.open(MEMBER_ROUTES.invite)}

@@ -6,6 +6,7 @@ import {
   Button,
   DragHandle,
   EmptyState,
+  HeaderButton,
   Screen,
   SortableList,
   Text,
@@ -75,8 +76,7 @@ export default function MusicScreen({ route, navigation }) {
     <Screen fullWidth>
       <TabHeader title="Music">
         {canEdit && (
-          <Button
-            compact
+          <HeaderButton
             icon={Plus}
             title="Number"
             label="New number"

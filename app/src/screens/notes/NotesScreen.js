@@ -7,6 +7,7 @@ import {
   Button,
   EmptyState,
   Header,
+  HeaderButton,
   IconButton,
   Screen,
   SearchField,
@@ -76,7 +77,7 @@ export default function NotesScreen({ route, navigation }) {
           onPress={() => setQuery(query === null ? '' : null)}
         />
         {canWrite && (
-          <Button compact icon={Plus} title="Note" label="New note" onPress={handleWrite} />
+          <HeaderButton icon={Plus} title="Note" label="New note" onPress={handleWrite} />
         )}
       </Header>
       <TwoPane detail={notes.length > 0 && detail}>

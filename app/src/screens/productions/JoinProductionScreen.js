@@ -1,3 +1,4 @@
+import { refuseField } from '@wingcall/rules/errors.js';
 import { inviteCode } from '@wingcall/rules/productions/inviteCode.js';
 import { z } from 'zod';
 import { FormField } from '../../components/kit/index.js';
@@ -7,6 +8,10 @@ import { useServices } from '../../hooks/useStore.js';
 
 const schema = z.object({ inviteCode });
 
+function showByTheField(error) {
+  throw error.code === 'unknown_invite' ? refuseField('inviteCode', error.message) : error;
+}
+
 /** Joins by invite code, which an invite link fills in. */
 export default function JoinProductionScreen({ route }) {
   const { api } = useServices();
@@ -15,7 +20,7 @@ export default function JoinProductionScreen({ route }) {
     name: `join:${code}`,
     schema,
     defaultValues: { inviteCode: code },
-    enter: (values) => api.post('/productions/join', values),
+    enter: (values) => api.post('/productions/join', values).catch(showByTheField),
   });
   return (
     <EntryScreen title="Join a production" submitTitle="Join production" form={form}>

@@ -1,7 +1,14 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { Button, EmptyState, Header, Screen, TwoPane } from '../../components/kit/index.js';
+import {
+  Button,
+  EmptyState,
+  Header,
+  HeaderButton,
+  Screen,
+  TwoPane,
+} from '../../components/kit/index.js';
 import NewReportMenu from '../../components/reports/NewReportMenu.js';
 import ReportDetail from '../../components/reports/ReportDetail.js';
 import ReportList from '../../components/reports/ReportList.js';
@@ -33,7 +40,7 @@ export default function ReportsScreen({ route, navigation }) {
     <Screen fullWidth={Boolean(chosen)}>
       <Header title="Reports" subtitle={production.name} onBack={navigator.back}>
         {canEdit && chosen && (
-          <Button compact icon={Plus} title="Report" label="New report" onPress={handleStart} />
+          <HeaderButton icon={Plus} title="Report" label="New report" onPress={handleStart} />
         )}
       </Header>
       {chosen ? (

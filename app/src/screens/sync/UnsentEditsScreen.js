@@ -1,8 +1,9 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
+import Send from 'lucide-react-native/icons/send';
 import {
-  Button,
   EmptyState,
   Header,
+  HeaderButton,
   List,
   Screen,
   SectionLabel,
@@ -42,7 +43,7 @@ export default function UnsentEditsScreen() {
         subtitle={isOffline ? 'Offline' : 'Connected'}
         onBack={navigator.back}
       >
-        {waiting.length > 0 && <Button compact title="Send now" onPress={retryNow} />}
+        {waiting.length > 0 && <HeaderButton icon={Send} title="Send now" onPress={retryNow} />}
       </Header>
       <List
         data={[
