@@ -7,6 +7,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer } from 'expo-video';
 import { NativeModules } from 'react-native';
+import { backoffMs } from '../../app/src/utils/backoff.js';
 import {
   API_URL,
   press,
@@ -183,7 +184,14 @@ test('a download resumes after a failure, plays from the disk, and goes on signi
   download
     .mockImplementationOnce(serve)
     .mockRejectedValueOnce(new Error('The network connection was lost'));
-  const { services } = await renderApp({ path: 'music', role: 'cast', rows: music });
+  backoffMs.mockReturnValueOnce(0);
+  const unanswered = { 'POST …/download-choices': () => new Promise(() => {}) };
+  const { services } = await renderApp({
+    path: 'music',
+    role: 'cast',
+    rows: music,
+    api: unanswered,
+  });
   await press('Download all for offline', 'switch');
   await screen.findByText('Downloaded');
   expect(copies()).toEqual([1.5 * MB, 900]);

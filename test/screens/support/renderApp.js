@@ -54,13 +54,14 @@ export function row(kind, values) {
 /** Answers `fetch` from handlers keyed "METHOD /path". Anything else fails as if offline. */
 export function answerRequests(handlers) {
   const requests = [];
-  globalThis.fetch = async (url, { method, body, headers }) => {
+  globalThis.fetch = async (url, { method, body, headers, signal }) => {
     const route = `${method} ${url.slice(API_URL.length).split('?')[0].replace(`/productions/${PRODUCTION_ID}`, '…')}`;
     requests.push({ route, body: body && JSON.parse(body), headers });
     if (!handlers[route]) throw new TypeError('Network request failed');
-    const answer = await (async () => handlers[route](requests.at(-1)))().catch(
-      (refusal) => refusal
-    );
+    const answer = await new Promise((resolve, reject) => {
+      signal.addEventListener('abort', reject);
+      (async () => handlers[route](requests.at(-1)))().then(resolve, resolve);
+    });
     const status = answer instanceof Refusal ? answer.status : answer === undefined ? 204 : 200;
     return { status, headers: new Map(), text: async () => JSON.stringify(answer) };
   };

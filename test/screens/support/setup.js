@@ -47,6 +47,9 @@ jest.mock('@wingcall/rules/link.js', () => {
   return { ...link, HEARTBEAT: { ...link.HEARTBEAT, staleAfterMs: 3_600_000 } };
 });
 
+// A retry comes at a random moment, and would redraw the screen between a test's steps.
+jest.mock('../../../app/src/utils/backoff.js', () => ({ backoffMs: jest.fn(() => 3_600_000) }));
+
 // A test's first call may come sooner than a finger's could.
 jest.mock('@wingcall/rules/show/timing.js', () => {
   const timing = jest.requireActual('@wingcall/rules/show/timing.js');
