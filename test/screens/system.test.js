@@ -1,6 +1,14 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import * as SecureStore from 'expo-secure-store';
 import { BackHandler, Modal, Platform } from 'react-native';
 import { createApiService } from '../../app/src/services/ApiService.js';
+import { createAudioService } from '../../app/src/services/files/AudioService.js';
+import { createPickerService } from '../../app/src/services/files/PickerService.js';
+import { keyValueStore } from '../../app/src/services/KeyValueService.js';
+import { vault } from '../../app/src/services/VaultService.js';
 import { createTurns } from '../../app/src/utils/turns.js';
 import { API_URL, press, renderApp, settle } from './support/renderApp.js';
 
@@ -14,6 +22,43 @@ it('names an abort as one, which the phone’s fetch does not', async () => {
   };
   const asking = createApiService({ apiUrl: API_URL }).get('/me', { signal: stop.signal });
   await expect(asking).rejects.toHaveProperty('name', 'AbortError');
+});
+
+it('opens at sign-in when the keystore cannot decrypt the session', async () => {
+  jest.spyOn(SecureStore, 'getItemAsync').mockRejectedValueOnce(new Error('Could not decrypt'));
+  await renderApp({ services: { vault } });
+  expect(await screen.findByLabelText(/^Email/)).toBeOnTheScreen();
+  expect(SecureStore.getItemAsync).toHaveBeenCalled();
+});
+
+it('asks for chat photos in a way that gives JPEG for HEIC', async () => {
+  await createPickerService().photos({ imagesOnly: true });
+  const [{ quality, preferredAssetRepresentationMode }] = launchImageLibraryAsync.mock.lastCall;
+  expect([quality < 1, preferredAssetRepresentationMode]).toEqual([true, 'compatible']);
+});
+
+it('takes the audio session back when a track resumes', async () => {
+  const audio = createAudioService();
+  audio.load('file:///take.m4a', { startSec: 0 });
+  await settle(() => createAudioPlayer.mock.results[0].value.report({ isLoaded: true }));
+  setAudioModeAsync.mockClear();
+  audio.play();
+  expect(setAudioModeAsync.mock.lastCall[0].interruptionMode).toBe('doNotMix');
+});
+
+on('ios')('stores no head over a part that could not be written', async () => {
+  AsyncStorage.multiSet.mockImplementationOnce(async ([, ...others]) => {
+    await AsyncStorage.multiSet(others);
+    throw new Error('Failed to write value.');
+  });
+  await expect(keyValueStore.setMany(Object.entries({ part: '1', head: '2' }))).rejects.toThrow();
+  expect(await keyValueStore.getMany(['head'])).toEqual([null]);
+});
+
+on('android')('stores no value that it could not read back', async () => {
+  await keyValueStore.setMany([['long', 'a'.repeat(700_000)]]);
+  await expect(keyValueStore.setMany([['large', '暗'.repeat(700_000)]])).rejects.toThrow();
+  expect(await keyValueStore.keys()).toEqual(['long']);
 });
 
 on('ios')('presents a modal only once the one before it has gone', async () => {
@@ -34,6 +79,14 @@ on('ios')('asks a question inside the modal of the sheet beneath it', async () =
   await press(/^Wardrobe/);
   await press(/^Remove/);
   await screen.findByRole('button', { name: 'Cancel' });
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
+});
+
+on('ios')('opens a sheet within a sheet without a second modal', async () => {
+  await renderApp({ path: 'company/calls' });
+  await press('New call');
+  await press('Date');
+  await screen.findByRole('button', { name: 'Done' });
   expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(1);
 });
 

@@ -1,6 +1,6 @@
 import { Refusal } from '@wingcall/rules/errors.js';
 
-/** JSON on the device. Keep a value under 1 MB: Android cannot read much larger ones back. */
+/** JSON on the device. Keep a value under 2 MB, since Android takes no more. */
 export function createStorageService(keyValueStore, prefix = '', isOpen = () => true) {
   let closed = false;
   const mayWrite = () => !closed && isOpen();

@@ -23,6 +23,9 @@ export function createAudioService() {
   // Without tolerances of zero, an iPhone lands wherever is convenient.
   const seekExactly = (seconds) => player.seekTo(seconds, 0, 0);
 
+  // On an iPhone a video leaves the session mixing with others, which has no lock-screen controls.
+  const claimSession = () => setAudioModeAsync(LIKE_A_MUSIC_APP).catch(() => emit('failed'));
+
   async function begin(durationSec) {
     const own = Object.assign(opening, { isSeeking: true });
     const { startSec } = own;
@@ -52,7 +55,7 @@ export function createAudioService() {
 
     load(address, { startSec, title, artist, albumTitle }) {
       opening = { startSec };
-      setAudioModeAsync(LIKE_A_MUSIC_APP).catch(() => emit('failed'));
+      claimSession();
       if (player) {
         player.pause();
         player.replace({ uri: address });
@@ -67,7 +70,9 @@ export function createAudioService() {
 
     play() {
       wantsToPlay = true;
-      if (!opening) player.play();
+      if (opening) return;
+      claimSession();
+      player.play();
     },
 
     pause() {
