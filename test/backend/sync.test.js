@@ -25,6 +25,17 @@ describe('sync', () => {
       .map(({ order, title }) => order + title)
       .join(' ');
 
+  it('lists one runsheet’s cards, in show order', async () => {
+    const beat = (...numbers) => ({
+      title: 'Beat',
+      cards: numbers.map((cueNumber) => ({ type: 'light', cueNumber })),
+    });
+    const { runsheetId } = await createRunsheet(company, [beat('1', '2'), beat('3')]);
+    await createRunsheet(company, [beat('9')]);
+    const cards = await admin.get(`${at}/cards?runsheetId=${runsheetId}`);
+    assert.equal(cards.map(({ cueNumber }) => cueNumber).join(), '1,2,3');
+  });
+
   it('keeps order contiguous through inserts, moves and deletes', async () => {
     const {
       runsheetId,

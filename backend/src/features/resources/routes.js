@@ -1,6 +1,26 @@
+import { groupBy } from '@wingcall/rules/collections.js';
+import { RESOURCES } from '@wingcall/rules/resources.js';
 import { id } from '@wingcall/rules/schemas.js';
 import { z } from 'zod';
 import { ACCESS } from '../../http/access.js';
+
+/** A list is filtered by any of its kind's references, or by its parent's parent. */
+function listRoute(sync, { kind, parent }) {
+  const references = sync.tables[kind].columns.filter((column) => column.endsWith('Id'));
+  const above = RESOURCES[parent?.kind]?.parent?.field;
+  const filters = references.concat(above ?? []);
+  return {
+    method: 'GET',
+    query: z.object(Object.fromEntries(filters.map((field) => [field, id]))).partial(),
+    async handle({ viewer, query: { [above]: aboveId, ...where } }) {
+      const rows = await sync.list(viewer, kind, where);
+      if (!aboveId) return rows;
+      const parents = await sync.list(viewer, parent.kind, { [above]: aboveId });
+      const byParent = groupBy(rows, (row) => row[parent.field]);
+      return parents.flatMap((row) => byParent.get(row.id) ?? []);
+    },
+  };
+}
 
 /** The routes of one kind. Every member may ask; the resource's policy decides row by row. */
 export function resourceRoutes(sync, resource) {
@@ -9,17 +29,12 @@ export function resourceRoutes(sync, resource) {
   const place = ordered
     ? { afterId: id.nullable().optional(), order: z.int().min(0).optional() }
     : {};
-  const references = sync.tables[kind].columns.filter((column) => column.endsWith('Id'));
 
   const writing = (work) => (call) => sync.writeFor(call, { kind }, (change) => work(change, call));
   const update = writing((change, { params, body }) => edits.update(change, kind, params.id, body));
 
   const routes = [
-    {
-      method: 'GET',
-      query: z.object(Object.fromEntries(references.map((column) => [column, id]))).partial(),
-      handle: ({ viewer, query }) => sync.list(viewer, kind, query),
-    },
+    listRoute(sync, resource),
     {
       method: 'GET',
       path: '/:id',
