@@ -34,7 +34,7 @@ export const textOf = (runs) => runs.map(({ text }) => text).join('');
 
 export const overlaps = (a, b) => a.startOffset < b.endOffset && b.startOffset < a.endOffset;
 
-export const rangeOf = ({ start, text }) => ({
+const rangeOf = ({ start, text }) => ({
   startOffset: start,
   endOffset: start + text.length,
 });

@@ -41,7 +41,7 @@ export const tracks = defineResource({
  * A person's "Download for offline" switch for a number, or with no `numberId` for all of them.
  * A new choice replaces the ones that it covers, so two devices never conflict.
  */
-export const downloadChoices = defineResource({
+const downloadChoices = defineResource({
   kind: 'download-choices',
   noun: 'download choice',
   fields: { numberId: id.nullable(), isWanted: z.boolean() },

@@ -26,7 +26,7 @@ export function versionOf(text) {
 }
 
 /** The marked words. A very long mark quotes only its beginning. */
-export const quoteOf = (text, { startOffset, endOffset }) =>
+const quoteOf = (text, { startOffset, endOffset }) =>
   cleanText(text.slice(startOffset, Math.min(endOffset, startOffset + LIMITS.textChars)));
 
 export const holdsQuote = (text, place) =>
