@@ -6,44 +6,40 @@ import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
 import { useScriptFile } from '../../hooks/book/useScriptFile.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities } from '../../hooks/useProduction.js';
-import { useIsOffline } from '../../hooks/useStore.js';
-import { NEEDS_CONNECTION } from '../../utils/wording.js';
-import { Button, EmptyState, Text } from '../kit/index.js';
+import { Button, EmptyState } from '../kit/index.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import TabHeader from '../shell/TabHeader.js';
 
 /** The Book before it has a scene. A scanned script may be attached all the same. */
 export default function EmptyBook() {
   const navigator = useNavigator();
-  const { canEdit } = useAbilities();
-  const isOffline = useIsOffline();
+  const { canEdit, canWrite } = useAbilities();
   const file = useScriptFile();
   const advice = canEdit
     ? 'Bring in the script as text, Word, Fountain or PDF, then mark cues and notes on its words.'
     : 'Once a stage manager adds the scenes, you can read and mark them here, even offline.';
+  const wording = canWrite
+    ? { title: file ? 'Only a PDF so far' : 'No script yet', message: advice }
+    : {
+        title: file ? 'Only a PDF' : 'No script',
+        message: 'This production was archived with no scenes in its Book.',
+      };
 
   return (
     <>
       <TabHeader title="The Book" />
-      <EmptyState
-        icon={BookOpen}
-        title={file ? 'Only a PDF so far' : 'No script yet'}
-        message={advice}
-      >
+      <EmptyState icon={BookOpen} {...wording}>
         {file && <Button icon={FileText} title="Read the PDF" onPress={file.open} />}
         {canEdit && (
           <>
-            <Button
+            <OnlineButton
               kind={file ? 'secondary' : 'primary'}
               icon={FileUp}
               title="Import a script"
-              disabled={isOffline}
+
               onPress={() => navigator.open(SCRIPT_ROUTES.import)}
             />
-            {isOffline && (
-              <Text variant="caption" tone="muted" centred>
-                {NEEDS_CONNECTION}
-              </Text>
-            )}
+
             <Button
               kind="secondary"
               icon={Pencil}

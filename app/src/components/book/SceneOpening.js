@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/tokens.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { BAR_TEXT_SCALE, SPACE } from '../../constants/tokens.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import { useAbilities, useRowsBy, useViewer } from '../../hooks/useProduction.js';
 import { Text } from '../kit/index.js';
 
@@ -9,11 +9,12 @@ const HEADER_CHARS = 40;
 /** Above the text: a title that a phone's header cuts short, and a hint until the first mark. */
 export default function SceneOpening({ page }) {
   const { isWide } = useLayout();
+  const headerChars = HEADER_CHARS / (useIsCramped() ? BAR_TEXT_SCALE : 1);
   const { canWrite } = useAbilities();
   const hasMarked = useRowsBy('anchors', 'authorId').has(useViewer().userId);
   return (
     <>
-      {!isWide && page.scene.length > HEADER_CHARS && (
+      {!isWide && page.scene.length > headerChars && (
         <Text bold tone="soft" style={styles.line}>
           {page.scene}
         </Text>

@@ -35,7 +35,7 @@ export default function SceneText({
   const navigator = useNavigator();
   const { canEdit } = useAbilities();
   const { isWide } = useLayout();
-  const marginWidth = useMarginWidth(MARGIN_WIDTHS[isWide ? 'wide' : 'phone']);
+  const marginWidthOf = useMarginWidth(MARGIN_WIDTHS[isWide ? 'wide' : 'phone']);
   const [runsheetId] = useMarginRunsheet();
   const [filter] = useMarkFilter();
   const [textSize] = useTextSize();
@@ -81,7 +81,7 @@ export default function SceneText({
             row={item}
             highlight={highlight && overlaps(highlight, item.block) ? highlight : null}
             textSize={textSize}
-            marginWidth={marginWidth}
+            marginWidth={marginWidthOf(item)}
             presses={presses}
             renderMarks={renderMarks}
           />

@@ -33,9 +33,11 @@ export default memo(function ScriptBlock({ row, marginWidth, renderMarks, ...lin
           );
         })}
       </View>
-      <View style={[styles.margin, { width: marginWidth }]}>
-        <Margin marks={starting} levels={measuring.levels} renderMarks={renderMarks} />
-      </View>
+      {marginWidth > 0 && (
+        <View style={[styles.margin, { width: marginWidth }]}>
+          <Margin marks={starting} levels={measuring.levels} renderMarks={renderMarks} />
+        </View>
+      )}
     </View>
   );
 });
@@ -43,7 +45,7 @@ export default memo(function ScriptBlock({ row, marginWidth, renderMarks, ...lin
 const useStyles = createStyles((palette) => ({
   block: { flexDirection: 'row' },
   apart: { paddingTop: SPACE.gap },
-  words: { flex: 1, paddingRight: SPACE.sm },
+  words: { flex: 1, alignSelf: 'flex-start', paddingRight: SPACE.sm },
   mine: {
     position: 'absolute',
     top: 0,

@@ -5,6 +5,8 @@ import { List } from '../kit/index.js';
 
 const KEEP_PLACE = { disabled: false };
 const ANY_PART = { itemVisiblePercentThreshold: 1, minimumViewTime: 150 };
+// Marks on a row's last line hang up to this far below its words.
+const MARGIN_OVERHANG = 150;
 
 /**
  * Scene rows in a list that jumps, without animation, to each new `target`: `{ pageId, offset,
@@ -24,7 +26,8 @@ export default function ScriptList({ rows, target, ...props }) {
     const { startOffset, endOffset } = rows[index].block;
     if (index === 0 && offset <= startOffset) return list.scrollToTop({ animated: false });
     const share = Math.min(1, Math.max(0, offset - startOffset) / (endOffset - startOffset));
-    const viewOffset = (share - depth) * list.getWindowSize().height;
+    const { height } = list.getWindowSize();
+    const viewOffset = share * height - Math.max(depth * height, share * MARGIN_OVERHANG);
     list.scrollToIndex({ index, viewPosition: share, viewOffset, animated: false });
   });
 

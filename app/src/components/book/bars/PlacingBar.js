@@ -25,15 +25,12 @@ export default function PlacingBar({ mark, page, range, onDone }) {
   });
 
   return (
-    <Bar prompt={`${title} was on ${quoted(mark)}`} onCancel={onDone}>
-      <Button
-        compact
-        grow
-        icon={MapPin}
-        title={range ? 'Place here' : 'Tap its new words'}
-        disabled={!range}
-        onPress={place}
-      />
+    <Bar
+      prompt={`${title} was on ${quoted(mark)}`}
+      hint="Tap its new words, in any scene."
+      onCancel={onDone}
+    >
+      <Button compact grow icon={MapPin} title="Place here" disabled={!range} onPress={place} />
     </Bar>
   );
 }

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListIcon from 'lucide-react-native/icons/list';
 import { useState } from 'react';
-import { SIZE, SPACE } from '../../../constants/tokens.js';
+import { BAR_TEXT_SCALE, SIZE, SPACE } from '../../../constants/tokens.js';
 import { createStyles } from '../../../contexts/PaletteContext.js';
 import { useRows } from '../../../hooks/useProduction.js';
 import { Icon, IconButton, Sheet, Stack, Text, Touch } from '../../kit/index.js';
@@ -32,7 +32,7 @@ export default function SceneBar({ page, onGo }) {
       />
       <Touch onPress={() => setIsListing(true)} style={styles.list}>
         <Icon icon={ListIcon} tone="accent" size={16} />
-        <Text variant="small" bold tone="soft">
+        <Text variant="small" bold tone="soft" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           Scenes · {index + 1} of {pages.length}
         </Text>
       </Touch>

@@ -6,6 +6,7 @@ import Send from 'lucide-react-native/icons/send';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/tokens.js';
 import { useCopy } from '../../../hooks/useCopy.js';
+import { useIsCramped } from '../../../hooks/useLayout.js';
 import { useAbilities } from '../../../hooks/useProduction.js';
 import { KIND_LOOKS } from '../../../utils/book/markLook.js';
 import { Button, IconButton } from '../../kit/index.js';
@@ -15,6 +16,7 @@ import Bar from './Bar.js';
 export default function SelectionBar({ page, selection: { range, clear }, onMark, onSend }) {
   const { canWrite } = useAbilities();
   const copy = useCopy();
+  const isCramped = useIsCramped();
   const quote = range && page.text.slice(range.startOffset, range.endOffset);
   const place = () => placeOn(page, range.startOffset, range.endOffset);
 
@@ -23,9 +25,8 @@ export default function SelectionBar({ page, selection: { range, clear }, onMark
   if (!range) return <Bar prompt="Tap the first word, then the last." onCancel={clear} />;
   return (
     <Bar
-      prompt={
-        range.awaitsLastWord ? `${quoted({ quote })}\nTap a last word for more.` : quoted({ quote })
-      }
+      prompt={quoted({ quote })}
+      hint={range.awaitsLastWord && 'Tap a last word for more.'}
       onCancel={clear}
       tools={
         <>
@@ -42,7 +43,7 @@ export default function SelectionBar({ page, selection: { range, clear }, onMark
             key={kind}
             compact
             kind={kind === 'cue' ? 'primary' : 'secondary'}
-            icon={KIND_LOOKS[kind].icon}
+            icon={!isCramped && KIND_LOOKS[kind].icon}
             title={name}
             onPress={() => onMark(kind, place())}
             style={styles.button}

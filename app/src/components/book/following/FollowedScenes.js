@@ -38,7 +38,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
   const rows = useSceneRows(pages, runsheetId);
   const { isWide, isShort } = useLayout();
   const [textSize] = useTextSize();
-  const marginWidth = useMarginWidth(MARGIN_WIDTH);
+  const marginWidthOf = useMarginWidth(MARGIN_WIDTH);
   const [skippedFrom, setSkippedFrom] = useState(null);
   const [inSight, setInSight] = useState([]);
 
@@ -67,12 +67,12 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
         <ScriptBlock
           row={item}
           textSize={textSize}
-          marginWidth={marginWidth}
+          marginWidth={marginWidthOf(item)}
           renderMarks={renderMarks}
         />
       </>
     ),
-    [textSize, marginWidth]
+    [textSize, marginWidthOf]
   );
 
   return (

@@ -2,6 +2,7 @@ import { audienceOf, markTitle } from '@wingcall/rules/book/marks.js';
 import { quoted } from '@wingcall/rules/book/trigger.js';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../../constants/tokens.js';
+import { useIsCramped } from '../../../hooks/useLayout.js';
 import { useDepartments, useRow, useTable } from '../../../hooks/useProduction.js';
 import { markTone, VISIBILITY_ICONS } from '../../../utils/book/markLook.js';
 import { dotted, memberName } from '../../../utils/wording.js';
@@ -15,6 +16,7 @@ export default function MarkCard({ mark, onOpenCard, children }) {
   const page = useRow('pages', mark.pageId);
   const runsheets = useTable('runsheets');
   const runsheet = runsheets.size > 1 && runsheets.get(mark.runsheetId)?.title;
+  const isCramped = useIsCramped();
   const CueRow = onOpenCard ? Touch : View;
   const formerly = mark.detached && `Was in ${page?.scene ?? 'a scene that has gone'}`;
 
@@ -33,14 +35,12 @@ export default function MarkCard({ mark, onOpenCard, children }) {
         <CueRow
           key={card.id}
           onPress={onOpenCard && (() => onOpenCard(card))}
-          style={[styles.cue, onOpenCard && styles.target]}
+          style={[!isCramped && styles.cue, onOpenCard && styles.target]}
         >
-          <Stack row wrap grow gap="xs">
-            <CueLabel card={card} variant="body" />
-            <Text variant="small" style={styles.words}>
-              {card.text}
-            </Text>
-          </Stack>
+          <CueLabel card={card} variant="body" style={!isCramped && styles.label} />
+          <Text variant="small" grow={!isCramped}>
+            {card.text}
+          </Text>
           {onOpenCard && (
             <Text variant="caption" bold tone="accent">
               Cue sheet
@@ -63,5 +63,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACE.sm },
   words: { flexGrow: 1, flexShrink: 1 },
   cue: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  label: { minWidth: 72, maxWidth: '45%' },
   target: { minHeight: SIZE.target },
 });

@@ -59,6 +59,7 @@ export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
     },
   });
   const [visibility, beatId] = useWatch({ control: form.control, name: ['visibility', 'beatId'] });
+  const visibilities = visibilitiesFor(viewer);
   const isAuthor = !mark || mark.authorId === viewer.userId;
 
   function handleSaved() {
@@ -98,7 +99,8 @@ export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
           name="visibility"
           as={Picker}
           label="Who sees it"
-          options={visibilityOptions(visibilitiesFor(viewer))}
+          hint={visibilities.length === 1 && 'To tell someone else, send the words as a note.'}
+          options={visibilityOptions(visibilities)}
         />
       )}
       {isAuthor && visibility === 'department' && (

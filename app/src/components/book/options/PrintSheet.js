@@ -7,7 +7,7 @@ import { usePreference } from '../../../hooks/useKept.js';
 import { useProduction } from '../../../hooks/useProduction.js';
 import { useActions, useIsOffline, useServices } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
-import { Button, Picker, Sheet } from '../../kit/index.js';
+import { Button, Picker, Sheet, Text } from '../../kit/index.js';
 import FilterFields from './FilterFields.js';
 import RunsheetChoice from './RunsheetChoice.js';
 
@@ -49,7 +49,7 @@ export default function PrintSheet({ onClose }) {
   return (
     <Sheet
       title="Print the prompt book"
-      subtitle="Where nothing is chosen, every mark that you can see is printed, your private ones too."
+
       onClose={handleClose}
       footer={
         <Button
@@ -61,6 +61,9 @@ export default function PrintSheet({ onClose }) {
         />
       }
     >
+      <Text variant="small" tone="soft">
+        Where nothing is chosen, every mark that you can see is printed, your private ones too.
+      </Text>
       <RunsheetChoice />
       <FilterFields filter={filter} onChange={setFilter} />
       <Picker label="Paper" options={PAPER_OPTIONS} value={paper} onChange={setPaper} />
