@@ -151,7 +151,7 @@ test('scenes are edited offline, restored, added, moved and deleted', async ({
   await expect.poll(firstText).toBe('All cut.');
 
   await button(page, 'Earlier versions').click();
-  await button(page, /^\d+ characters/).click();
+  await button(page, /^Oldest version/).click();
   await expect(words(sheet(page), /For double the fare/)).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Restore').click();

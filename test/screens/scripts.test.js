@@ -17,7 +17,7 @@ test('an editor pastes a new draft, sees what it will do, and uses it', async ()
   await type('Or paste the script', 'Scene 1');
   await press('Find the scenes');
   await press(/^Scene 1/);
-  await press('OSKAR. No.');
+  await press(/^OSKAR/);
   await press('Start a new scene here');
   await press('See what will change');
   expect(await screen.findByLabelText('Marks: 2 kept, 1 moved, 0 need placing')).toBeOnTheScreen();
@@ -41,7 +41,7 @@ test('an editor restores an earlier version of a scene', async () => {
   const { requests } = await renderApp({ path: 'script/scenes', rows, api });
   await press(/^The harbour/);
   await press('Earlier versions');
-  await press(/^4 characters/);
+  await press(/^Oldest version/);
   await screen.findByText('Fog.');
   await press('Restore');
 

@@ -1,38 +1,38 @@
 import { setScene } from '@wingcall/rules/book/setScene.js';
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
-import { SIZE, SPACE } from '../../constants/tokens.js';
-import { Button, List, Text, Touch } from '../kit/index.js';
+import { StyleSheet, View } from 'react-native';
+import { SIZE, SPACE, TYPE } from '../../constants/tokens.js';
+import ScriptLine from '../book/ScriptLine.js';
+import { Button, List, Touch } from '../kit/index.js';
 
-/** The text's own lines, except that hard-wrapped prose is joined up as the Book joins it. */
-function linesOf(text) {
-  const firstRuns = setScene(text).flatMap(({ lines }) =>
-    lines.flatMap(({ runs }) => runs[0] ?? [])
-  );
-  const offsets = [
-    ...new Set([0, ...firstRuns.map(({ start }) => text.lastIndexOf('\n', start) + 1)]),
-  ];
-  return offsets
-    .map((offset, at) => ({
-      id: String(offset),
-      offset,
-      words: text
-        .slice(offset, offsets[at + 1])
-        .replace(/\s+/g, ' ')
-        .trim(),
-    }))
-    .filter(({ words }) => words);
+const NO_MARKS = [];
+
+/** The Book's lines, in a group for each line of the text that a new scene could start on. */
+function passagesOf(text) {
+  const passages = [];
+  for (const line of setScene(text).flatMap(({ lines }) => lines)) {
+    const offset = text.lastIndexOf('\n', line.runs[0].start) + 1;
+    const last = passages.at(-1);
+    if (last?.offset === offset || last?.lines.at(-1).kind === 'speaker') last.lines.push(line);
+    else passages.push({ id: String(offset), offset, lines: [line] });
+  }
+  return passages;
 }
 
-/** A scene's text as written, of any length. With `onSplit(offset)`, pressing a line offers a split. */
-export default function SceneLines({ text, onSplit }) {
-  const lines = useMemo(() => linesOf(text), [text]);
+/**
+ * A scene of any length, set as the Book sets it, under a `caption`. With `onSplit(offset)`, pressing
+ * a line offers a split.
+ */
+export default function SceneLines({ text, caption, onSplit }) {
+  const passages = useMemo(() => passagesOf(text), [text]);
   const [chosen, setChosen] = useState(null);
 
-  function renderLine({ item, index }) {
-    const words = <Text variant="script">{item.words}</Text>;
-    if (!onSplit || index === 0) return words;
+  function renderPassage({ item, index }) {
+    const words = item.lines.map((line, place) => (
+      <ScriptLine key={place} line={line} marks={NO_MARKS} textSize={TYPE.script.fontSize} />
+    ));
+    if (!onSplit || index === 0) return <View style={styles.passage}>{words}</View>;
     return (
       <>
         {item === chosen && (
@@ -44,7 +44,10 @@ export default function SceneLines({ text, onSplit }) {
             style={styles.split}
           />
         )}
-        <Touch onPress={() => setChosen(item === chosen ? null : item)} style={styles.line}>
+        <Touch
+          onPress={() => setChosen(item === chosen ? null : item)}
+          style={[styles.passage, styles.target]}
+        >
           {words}
         </Touch>
       </>
@@ -54,14 +57,16 @@ export default function SceneLines({ text, onSplit }) {
   return (
     <List
       tabIndex={0}
-      data={lines}
-      renderItem={renderLine}
-      {...(onSplit && { ItemSeparatorComponent: null })}
+      data={passages}
+      renderItem={renderPassage}
+      ListHeaderComponent={caption}
+      ItemSeparatorComponent={null}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: SIZE.target, justifyContent: 'center', paddingVertical: SPACE.xs },
+  passage: { paddingVertical: 6 },
+  target: { minHeight: SIZE.target, justifyContent: 'center' },
   split: { marginVertical: SPACE.xs },
 });

@@ -1,3 +1,4 @@
+import { formatCount } from '@wingcall/rules/limits.js';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -8,6 +9,7 @@ import {
   DragHandle,
   EmptyState,
   Header,
+  HeaderButton,
   IconButton,
   Screen,
   SortableList,
@@ -17,13 +19,13 @@ import ReadOnlyBook from '../../components/scripts/ReadOnlyBook.js';
 import SceneRow from '../../components/scripts/SceneRow.js';
 import SceneActions from '../../components/scripts/scenes/SceneActions.js';
 import SceneEditor from '../../components/scripts/scenes/SceneEditor.js';
+import OnlineButton from '../../components/shell/OnlineButton.js';
 import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
 import { SYNC_ROUTES } from '../../constants/routes/sync.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useEditor, useRows } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
-import { countOf } from '../../utils/wording.js';
 
 /** The Book's scenes, to add, reorder and delete, with the chosen one beside them on a wide screen. */
 export default function ScenesScreen({ route, navigation }) {
@@ -62,7 +64,7 @@ export default function ScenesScreen({ route, navigation }) {
     <Screen fullWidth>
       <Header
         title="Scenes"
-        subtitle={`${countOf(pages.length, 'scene')} in the Book`}
+        subtitle={chosen && `${formatCount(pages.length)} in the Book`}
         onBack={navigator.back}
       >
         <IconButton
@@ -70,7 +72,7 @@ export default function ScenesScreen({ route, navigation }) {
           label="Deleted scenes, in History"
           onPress={() => navigator.open(SYNC_ROUTES.history, { rowId: route.params.productionId })}
         />
-        <Button compact icon={Plus} title="Scene" label="New scene" onPress={handleAdd} />
+        <HeaderButton icon={Plus} title="Scene" label="New scene" onPress={handleAdd} />
       </Header>
       {chosen ? (
         <TwoPane detail={<SceneEditor key={chosen.id} pageId={chosen.id} />}>
@@ -86,7 +88,7 @@ export default function ScenesScreen({ route, navigation }) {
           title="No scenes yet"
           message="Import the whole script, or type it scene by scene."
         >
-          <Button
+          <OnlineButton
             icon={FileUp}
             title="Import a script"
             onPress={() => navigator.open(SCRIPT_ROUTES.import)}

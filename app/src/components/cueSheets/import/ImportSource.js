@@ -1,25 +1,13 @@
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileUp from 'lucide-react-native/icons/file-up';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../../constants/tokens.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useIsOffline, useServices } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
-import {
-  Banner,
-  Button,
-  EmptyState,
-  Field,
-  HeroCard,
-  IconDisc,
-  Progress,
-  Scroll,
-  Stack,
-  Text,
-} from '../../kit/index.js';
+import ChooseFileCard from '../../imports/ChooseFileCard.js';
+import { Banner, Button, EmptyState, Field, Progress, Scroll } from '../../kit/index.js';
 
 /** The first step of an import: choose a file, or paste rows. */
 export default function ImportSource({
@@ -27,14 +15,9 @@ export default function ImportSource({
   pasted,
   onPaste,
 }) {
-  const { pickers, transfers } = useServices();
+  const { transfers } = useServices();
   const isOffline = useIsOffline();
 
-  // Phones disagree about a CSV file's type, and grey out what they doubt, so any file may be picked.
-  const [chooseFile] = useAction(async () => {
-    const [picked] = await pickers.documents();
-    if (picked) read(picked);
-  });
   const [readPasted] = useAction(
     async () => void read(await transfers.fromText('Pasted rows', pasted))
   );
@@ -74,24 +57,17 @@ export default function ImportSource({
         />
       )}
       {problem && <Banner icon={TriangleAlert} tone="danger" title={file.name} message={problem} />}
-      <HeroCard style={styles.hero}>
-        <Stack row gap="gap">
-          <IconDisc icon={FileSpreadsheet} size={52} />
-          <Stack grow gap="none">
-            <Text role="heading" aria-level={2} variant="heading">
-              From a file
-            </Text>
-            <Text variant="small" tone="soft">
-              A spreadsheet (XLSX, CSV or TSV), or an ETC Eos CSV export.
-            </Text>
-          </Stack>
-        </Stack>
-        <Button icon={FileUp} title="Choose a file" disabled={isOffline} onPress={chooseFile} />
-      </HeroCard>
+      <ChooseFileCard
+        icon={FileSpreadsheet}
+        title="From a file"
+        formats="A spreadsheet (XLSX, CSV or TSV), or an ETC Eos CSV export"
+        assurance="You see how each row was read before anything changes."
+        onPicked={read}
+      />
       <Field
         multiline
         label="Or paste rows from a spreadsheet"
-        hint="With or without a header row. You see how each row was read before anything changes."
+        hint="With or without a header row."
         placeholder="Copy the rows, then paste them here"
         autoCapitalize="none"
         autoCorrect={false}
@@ -103,4 +79,4 @@ export default function ImportSource({
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: SPACE.md }, rows: { height: 160 } });
+const styles = StyleSheet.create({ rows: { height: 160 } });

@@ -2,21 +2,10 @@ import { pick } from '@wingcall/rules/collections.js';
 import { COLUMN_ROLES, cuesOf } from '@wingcall/rules/cues/columnRoles.js';
 import { usualType } from '@wingcall/rules/runsheets/cardTypes.js';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDepartments } from '../../../hooks/useProduction.js';
 import { CARD_TYPE_OPTIONS, departmentOptions, optionsFrom } from '../../../utils/options.js';
-import {
-  Chip,
-  IconDisc,
-  Picker,
-  Row,
-  Scroll,
-  SectionLabel,
-  Sheet,
-  Stack,
-  Text,
-  Toggle,
-} from '../../kit/index.js';
+import { Picker, Row, Scroll, SectionLabel, Sheet, Stack, Toggle } from '../../kit/index.js';
+import ColumnRow from './ColumnRow.js';
 
 const NO_HEADER = { row: 0, text: 'Every row is a cue.' };
 const headerName = (row) => (row ? `Header in row ${row}` : 'No header row');
@@ -82,36 +71,21 @@ export default function MappingForm({
         <Row title={headerName(mapping.headerRow)} onPress={() => setOpen('header')} />
         {columns.map((column, index) =>
           column.samples.length === 0 ? null : (
-            <Row
+            <ColumnRow
               key={column.letter}
+              column={column}
               title={titleOf(column)}
-              leading={
-                <IconDisc size={32} tone="soft">
-                  <Text variant="caption" bold>
-                    {column.letter}
-                  </Text>
-                </IconDisc>
-              }
-              trailing={
-                <Chip
-                  title={roleName(mapping.columns[index])}
-                  tone={mapping.columns[index] === 'ignore' ? 'soft' : 'live'}
-                  style={styles.role}
-                />
-              }
+              readAs={roleName(mapping.columns[index])}
+              isIgnored={mapping.columns[index] === 'ignore'}
               onPress={() => setOpen(index)}
-            >
-              <Text variant="small" tone="muted" numberOfLines={1}>
-                {column.samples.join(', ')}
-              </Text>
-            </Row>
+            />
           )
         )}
       </Stack>
       {mapping.columns.includes('cueNumber') && (
         <Toggle
           label="Rows with no number are headings"
-          hint="Turn this off to read them as cues."
+          hint="When this is off, they are read as cues."
           value={mapping.unnumberedAreHeadings}
           onChange={correct('unnumberedAreHeadings')}
         />
@@ -152,5 +126,3 @@ export default function MappingForm({
     </Scroll>
   );
 }
-
-const styles = StyleSheet.create({ role: { maxWidth: '40%' } });

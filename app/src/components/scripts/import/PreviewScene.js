@@ -60,17 +60,22 @@ export default function PreviewScene({ draft, scene, onDone }) {
             )}
           </Stack>
         )}
-        <Text variant="small" tone="muted">
-          {scene.text
-            ? 'To split the scene, tap the line that starts the next one.'
-            : 'This scene has no text.'}
-        </Text>
       </Stack>
-      <SceneLines text={scene.text} onSplit={handleSplit} />
+      <SceneLines
+        text={scene.text}
+        caption={
+          <Text variant="small" tone="muted">
+            {scene.text
+              ? 'To split the scene, tap the line that starts the next one.'
+              : 'This scene has no text.'}
+          </Text>
+        }
+        onSplit={handleSplit}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: SPACE.md, paddingTop: SPACE.gap },
+  top: { paddingHorizontal: SPACE.md, paddingTop: SPACE.gap, paddingBottom: SPACE.xs },
 });

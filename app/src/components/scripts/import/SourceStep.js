@@ -1,19 +1,18 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import FileUp from 'lucide-react-native/icons/file-up';
 import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../../constants/tokens.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useIsOffline, useServices } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
-import { Banner, Button, Field, HeroCard, IconDisc, Scroll, Stack, Text } from '../../kit/index.js';
+import ChooseFileCard from '../../imports/ChooseFileCard.js';
+import { Banner, Button, Field, Scroll } from '../../kit/index.js';
 import LastDraft from './LastDraft.js';
 
 /** Asks for a script, as a file or pasted. `onRead(picked, name)` rejects if it cannot be read. */
 export default function SourceStep({ hasBook, pasted, onPaste, onRead }) {
-  const { pickers, transfers } = useServices();
+  const { transfers } = useServices();
   const isOffline = useIsOffline();
   const [problem, setProblem] = useState(null);
 
@@ -25,12 +24,6 @@ export default function SourceStep({ hasBook, pasted, onPaste, onRead }) {
       if (error.isTemporary !== false) throw error;
       setProblem({ title: `${name} was not read`, message: error.message });
     }
-  });
-
-  const [handleChoose] = useAction(async () => {
-    // Fountain has no media type, so a filter would hide it.
-    const [picked] = await pickers.documents();
-    if (picked) await read(picked, picked.name);
   });
 
   const [handlePasted] = useAction(async () =>
@@ -55,25 +48,17 @@ export default function SourceStep({ hasBook, pasted, onPaste, onRead }) {
         />
       )}
       {problem && <Banner icon={CircleAlert} tone="danger" {...problem} />}
-      <HeroCard style={styles.hero}>
-        <Stack row gap="gap">
-          <IconDisc icon={ScrollText} size={56} />
-          <Stack grow gap="none">
-            <Text variant="heading">
-              {hasBook ? 'Bring in the rewrite' : 'Bring in the script'}
-            </Text>
-            <Text variant="small" tone="soft">
-              Word, PDF, Fountain or plain text
-            </Text>
-          </Stack>
-        </Stack>
-        <Text tone="soft">
-          {hasBook
+      <ChooseFileCard
+        icon={ScrollText}
+        title={hasBook ? 'Bring in the rewrite' : 'Bring in the script'}
+        formats="Word, PDF, Fountain or plain text"
+        assurance={
+          hasBook
             ? 'Everyone’s cues and notes move to the new text. You see what will happen before anything changes.'
-            : 'Acts and scenes are found for you. You check them before anything is saved.'}
-        </Text>
-        <Button icon={FileUp} title="Choose a file" disabled={isOffline} onPress={handleChoose} />
-      </HeroCard>
+            : 'Acts and scenes are found for you. You check them before anything is saved.'
+        }
+        onPicked={(picked) => read(picked, picked.name)}
+      />
       <Field
         multiline
         label="Or paste the script"
@@ -88,7 +73,4 @@ export default function SourceStep({ hasBook, pasted, onPaste, onRead }) {
   );
 }
 
-const styles = StyleSheet.create({
-  hero: { gap: SPACE.gap, paddingVertical: SPACE.md },
-  paste: { height: 150 },
-});
+const styles = StyleSheet.create({ paste: { height: 150 } });

@@ -7,7 +7,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE, TYPE } from '../../../constants/tokens.js';
 import { useSceneDraft } from '../../../hooks/scripts/useSceneDraft.js';
 import { useDraftForm } from '../../../hooks/useDraftForm.js';
-import { useLayout } from '../../../hooks/useLayout.js';
+import { useIsCramped, useLayout } from '../../../hooks/useLayout.js';
 import { useRow } from '../../../hooks/useProduction.js';
 import { Banner, Button, FormField, IconButton, Stack } from '../../kit/index.js';
 
@@ -15,6 +15,7 @@ import { Banner, Button, FormField, IconButton, Stack } from '../../kit/index.js
 export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
   const page = useRow('pages', pageId);
   const { isShort } = useLayout();
+  const isCramped = useIsCramped();
   const { name, draft } = useSceneDraft(pageId);
   const [opened] = useState(draft?.row ?? page);
   const form = useDraftForm({
@@ -26,6 +27,7 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
   });
 
   const isOutdated = page && page.text !== opened.text && !form.isBusy;
+  const versions = { icon: RotateCcw, label: 'Earlier versions', onPress: onBrowse };
   return (
     <Stack grow gap={isShort ? 'sm' : 'gap'} style={styles.form}>
       {isOutdated && (
@@ -55,22 +57,15 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
         name="text"
         label="Text"
         hideLabel={isShort}
-        hint={!isShort && page && 'Cues and notes stay on their words when you save.'}
+        hint={!isShort && !isCramped && page && 'Cues and notes stay on their words when you save.'}
         placeholder={'(Directions go in brackets.)\n\nNAME\nA speech goes under its speaker.'}
         autoCorrect={false}
         style={styles.fill}
         inputStyle={styles.text}
       />
       <Stack row>
-        {page && (
-          <Button
-            kind="secondary"
-            icon={RotateCcw}
-            title="Versions"
-            label="Earlier versions"
-            onPress={onBrowse}
-          />
-        )}
+        {page && isCramped && <IconButton {...versions} />}
+        {page && !isCramped && <Button kind="secondary" title="Versions" {...versions} />}
         {draft && <IconButton icon={X} label="Discard changes" onPress={onDiscard} />}
         <Button title="Save" isBusy={form.isBusy} onPress={form.submit} style={styles.fill} />
       </Stack>

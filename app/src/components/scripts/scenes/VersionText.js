@@ -14,19 +14,18 @@ export default function VersionText({ version, onRestore, onBack }) {
   return (
     <>
       <Stack grow>
-        <Loaded request={request}>{({ text }) => <SceneLines text={text} />}</Loaded>
+        <Loaded request={request}>
+          {({ text }) => <SceneLines text={text} caption={<Credit of={version} />} />}
+        </Loaded>
       </Stack>
-      <Stack style={styles.footer}>
-        <Credit of={version} />
-        <Stack row wrap>
-          <Button grow kind="secondary" title="All versions" onPress={onBack} />
-          <Button
-            grow
-            title="Restore"
-            disabled={!request.data}
-            onPress={() => onRestore(request.data.text)}
-          />
-        </Stack>
+      <Stack row wrap style={styles.footer}>
+        <Button grow kind="secondary" title="All versions" onPress={onBack} />
+        <Button
+          grow
+          title="Restore"
+          disabled={!request.data}
+          onPress={() => onRestore(request.data.text)}
+        />
       </Stack>
     </>
   );

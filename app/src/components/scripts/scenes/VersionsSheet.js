@@ -8,10 +8,10 @@ import Credit from '../Credit.js';
 import VersionText from './VersionText.js';
 
 function changeBetween(earlier, version) {
-  if (!earlier) return countOf(version.length, 'character');
+  if (!earlier) return 'Oldest version';
   const growth = version.length - earlier.length;
   if (growth === 0) return 'Reworded';
-  return `${countOf(Math.abs(growth), 'character')} ${growth > 0 ? 'longer' : 'shorter'}`;
+  return `${countOf(Math.abs(growth), 'letter')} ${growth > 0 ? 'longer' : 'shorter'}`;
 }
 
 /** Every text that a scene has had, newest first, to read and to restore. */
