@@ -89,8 +89,8 @@ test('crew open on their own cues, follow the show there, and search offline', a
   await page.keyboard.type('door');
   await button(page, 'Search all cues').click();
   await expect(button(page, /^Options for/)).toHaveAccessibleName('Options for LX 3');
-  await button(page, 'Print or export').click();
-  await expect(button(page, 'Share PDF')).toBeDisabled();
+  await button(page, 'Runsheet options').click();
+  await expect(button(sheet(page), /^Print or export/)).toBeDisabled();
 });
 
 test('an editor adds a point cue, edits in the table, cuts, moves and merges', async ({
@@ -184,7 +184,8 @@ test('any member shares their sheet as CSV and the runsheet as PDF', async ({
 }) => {
   const { page } = await openSheet({ server, openApp }, 'sound');
   async function share(contents, action) {
-    await button(page, 'Print or export').click();
+    await button(page, 'Runsheet options').click();
+    await button(sheet(page), 'Print or export').click();
     await sheet(page).getByRole('tab', { name: contents }).click();
     await expectAccessible(page);
     const [download] = await Promise.all([

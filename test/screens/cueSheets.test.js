@@ -24,6 +24,7 @@ test('a sound operator reads their own sheet and shares it on Letter paper', asy
   expect(await screen.findByText('Thunder')).toBeOnTheScreen();
   expect(screen.queryByText('Flash')).toBeNull();
 
+  await press('Runsheet options');
   await press('Print or export');
   await press('Letter', 'radio');
   await press('Share PDF');

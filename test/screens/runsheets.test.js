@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { press, renderApp, row, type } from './support/renderApp.js';
+import { press, PRODUCTION_ID, renderApp, row, type } from './support/renderApp.js';
 
 const runsheet = row('runsheets', { title: 'Full show' });
 const beat = row('beats', { runsheetId: runsheet.id, title: 'The storm', act: 'Act 1' });
@@ -23,6 +23,35 @@ test('a stage manager edits a card with no network, and only that field is queue
   );
   expect(requests.at(-1).body).toEqual({ text: 'Two flashes' });
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+test('the Show tab gives a runsheet’s acts, interval and cues, and leads to past runs', async () => {
+  const beats = [
+    { act: 'Act 1', durationSec: 600 },
+    { durationSec: 1200 },
+    { title: 'Interval', isInterval: true, durationSec: 900 },
+    { act: 'Act 2', durationSec: 2400 },
+  ].map((values, order) =>
+    row('beats', { runsheetId: runsheet.id, title: 'Beat', order, ...values })
+  );
+  const cards = [false, false, true].map((isCut) =>
+    row('cards', { beatId: beats[0].id, type: 'light', isCut })
+  );
+  await renderApp({ path: 'show', rows: { ...rows, beats, cards } });
+
+  expect(await screen.findByRole('button', { name: /^Full show/ })).toHaveAccessibleName(
+    /Act 1.?30 min.?Interval.?15 min.?Act 2.?40 min.?2 light$/
+  );
+  await press(/^Past runs/);
+  expect(await screen.findByText('No runs yet')).toBeOnTheScreen();
+});
+
+test('an empty production that is archived promises no runsheet or script', async () => {
+  const productions = [row('productions', { id: PRODUCTION_ID, name: 'Dark', archived: true })];
+  await renderApp({ path: 'show', rows: { productions } });
+  expect(await screen.findByText(/archived without one/)).toBeOnTheScreen();
+  await press('Book', 'tab');
+  expect(await screen.findByText(/archived with no scenes/)).toBeOnTheScreen();
 });
 
 test('crew read a beat and are offered no edits', async () => {

@@ -36,11 +36,13 @@ const NAME_TONES = ['light', 'sound', 'video', 'blocking', 'preset'];
 export const toneOfName = (name = '') =>
   NAME_TONES[[...name].reduce((sum, letter) => sum + letter.codePointAt(0), 0) % NAME_TONES.length];
 
+const unbroken = (words) => words.replaceAll(' ', '\u00a0');
+
 export const outlineSummary = ({ steps, cueCount, durationSec }) =>
   dotted(
     countOf(steps.length, 'beat'),
     countOf(cueCount, 'cue'),
-    durationSec > 0 && runningTime(durationSec)
+    durationSec > 0 && unbroken(runningTime(durationSec))
   );
 
 /** What an online-only action says while offline. */

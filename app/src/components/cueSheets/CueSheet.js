@@ -1,6 +1,7 @@
 import { cueSheetName, kindOnSheet } from '@wingcall/rules/cues/cueSheet.js';
 import { cueLabel } from '@wingcall/rules/runsheets/cardTypes.js';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Plus from 'lucide-react-native/icons/plus';
 import TableProperties from 'lucide-react-native/icons/table-properties';
 import { useState } from 'react';
 import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
@@ -9,7 +10,7 @@ import { useCueFlags } from '../../hooks/cueSheets/useCueFlags.js';
 import { useCueLines } from '../../hooks/cueSheets/useCueLines.js';
 import { useLiveLine } from '../../hooks/cueSheets/useLiveLine.js';
 import { useReveal } from '../../hooks/cueSheets/useReveal.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useDepartments } from '../../hooks/useProduction.js';
@@ -38,6 +39,7 @@ export default function CueSheet({
   nearBeatId,
   query,
   isAdding,
+  onAdd,
   onAddingEnd,
   children,
 }) {
@@ -46,6 +48,7 @@ export default function CueSheet({
   const departments = useDepartments();
   const { canEdit } = useAbilities();
   const { isWide } = useLayout();
+  const isTable = !useIsCramped() && isWide;
   const { steps, stepByBeatId } = useOutline(runsheetId);
   const choices = useCueFilter(runsheetId, asked);
   const lines = useCueLines(runsheetId, choices.filter, query);
@@ -75,9 +78,9 @@ export default function CueSheet({
 
   function renderItem({ item: line, index }) {
     const { card, beat } = line;
-    if (isWide && open.sheet === 'edit' && open.card.id === card.id)
+    if (isTable && open.sheet === 'edit' && open.card.id === card.id)
       return <CueRowForm key={card.id} card={card} onClose={handleClose} />;
-    const Row = isWide ? CueTableRow : CueListRow;
+    const Row = isTable ? CueTableRow : CueListRow;
     const show = (sheet) => () => setOpen({ sheet, card, beat });
     const label = `Options for ${cueLabel(card, departments)}`;
     return (
@@ -108,6 +111,7 @@ export default function CueSheet({
       title="No cues yet"
       message="Every card on this runsheet’s beats is listed here, in show order."
     >
+      {canEdit && <Button icon={Plus} title="Add the first cue" onPress={onAdd} />}
       {canEdit && (
         <ImportButton onPress={() => navigator.open(RUNSHEET_ROUTES.import, { runsheetId })} />
       )}
@@ -129,7 +133,7 @@ export default function CueSheet({
       >
         {children}
       </CueSheetBar>
-      {isWide && lines.length > 0 && <CueTableHead />}
+      {isTable && lines.length > 0 && <CueTableHead />}
       <List
         key={`${cueSheetName(filter, departments)} ${nearIndex >= 0 && nearBeatId} ${query}`}
         ref={listRef}
@@ -138,12 +142,12 @@ export default function CueSheet({
         openAt={query ? undefined : firstIndex}
         renderItem={renderItem}
         empty={whenEmpty}
-        {...(isWide && { ItemSeparatorComponent: null })}
+        {...(isTable && { ItemSeparatorComponent: null })}
       />
       {open.sheet === 'menu' && (
         <CardActions isOnCueSheet card={open.card} beat={open.beat} onClose={handleClose} />
       )}
-      {open.sheet === 'edit' && !isWide && (
+      {open.sheet === 'edit' && !isTable && (
         <CardSheet card={open.card} beat={open.beat} onClose={handleClose} />
       )}
       {open.sheet === 'export' && (

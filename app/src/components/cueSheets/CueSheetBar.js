@@ -34,35 +34,40 @@ export default function CueSheetBar({
   return (
     <View style={isWide && styles.sideBySide}>
       <View style={isWide && styles.views}>{children}</View>
-      <Stack grow={isWide} style={[styles.filters, isWide && styles.beside]}>
-        {isRoomy && (
-          <Text variant="label" tone="muted">
-            {summary}
-          </Text>
-        )}
-        <Stack row>
-          <Stack grow>
-            <CueFilterPicker field="department" options={departmentOptions} {...picker} />
+      {departmentOptions.length > 0 && (
+        <Stack grow={isWide} style={[styles.filters, isWide && styles.beside]}>
+          {isRoomy && (
+            <Text variant="label" tone="muted">
+              {summary}
+            </Text>
+          )}
+          <Stack row>
+            <Stack grow>
+              <CueFilterPicker field="department" options={departmentOptions} {...picker} />
+            </Stack>
+            {onShowLive && (
+              <IconButton
+                icon={Radio}
+                tone="live"
+                label="Go to the live cue"
+                onPress={onShowLive}
+              />
+            )}
+            {hasTypes && !isRoomy && (
+              <IconButton
+                icon={Funnel}
+                label="Filter by type"
+                isActive={showsTypes}
+                onPress={handleToggleTypes}
+              />
+            )}
+            {isWide && <IconButton icon={Printer} label="Print or export" onPress={onExport} />}
           </Stack>
-          {onShowLive && (
-            <IconButton icon={Radio} tone="live" label="Go to the live cue" onPress={onShowLive} />
-          )}
-          {hasTypes && !isRoomy && (
-            <IconButton
-              icon={Funnel}
-              label="Filter by type"
-              isActive={showsTypes}
-              onPress={handleToggleTypes}
-            />
-          )}
-          {(isWide || !onShowLive) && (
-            <IconButton icon={Printer} label="Print or export" onPress={onExport} />
+          {(showsTypes || isRoomy) && (
+            <CueFilterPicker field="type" options={typeOptions} {...picker} />
           )}
         </Stack>
-        {(showsTypes || isRoomy) && (
-          <CueFilterPicker field="type" options={typeOptions} {...picker} />
-        )}
-      </Stack>
+      )}
     </View>
   );
 }

@@ -11,7 +11,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { useCueFlags } from '../../hooks/cueSheets/useCueFlags.js';
 import { useIsLiveBeat, useIsRunning } from '../../hooks/show/useLivePlace.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useDepartments, useEditor } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
@@ -45,6 +45,7 @@ export default function BeatDetail({ beat, ...beatEvents }) {
   const isRunning = useIsRunning(beat.runsheetId);
   const isLive = useIsLiveBeat(beat);
   const { isShort } = useLayout();
+  const isCramped = useIsCramped();
   const { fail } = useFeedback();
   const { cards, section } = useOutline(beat.runsheetId).stepByBeatId.get(beat.id);
   const [{ sheet, card }, setOpen] = useState({});
@@ -83,25 +84,26 @@ export default function BeatDetail({ beat, ...beatEvents }) {
   const opens = (name) => ({ onPress: () => setOpen({ sheet: name }) });
   const summary = (
     <Stack gap="xs" style={styles.summary}>
-      <Stack row>
-        <Stack grow gap="xs">
-          {Boolean(facts) && (
-            <Text variant="label" tone="muted">
-              {facts}
-            </Text>
-          )}
-          <Text
-            role="heading"
-            aria-level={2}
-            variant={isShort || beat.title.length > LONG_TITLE_CHARS ? 'heading' : 'title'}
-          >
-            {beat.title}
-          </Text>
-        </Stack>
-        {canEdit && <IconButton icon={Pencil} label="Edit beat" {...opens('beat')} />}
-        {canEdit && <IconButton icon={Ellipsis} label="Beat options" {...opens('beatMenu')} />}
-        {canEdit && isShort && (
-          <IconButton isActive icon={Plus} label="New card" {...opens('card')} />
+      {Boolean(facts) && (
+        <Text variant="label" tone="muted">
+          {facts}
+        </Text>
+      )}
+      <Stack row={!isCramped}>
+        <Text
+          role="heading"
+          aria-level={2}
+          variant={isShort || beat.title.length > LONG_TITLE_CHARS ? 'heading' : 'title'}
+          grow={!isCramped}
+        >
+          {beat.title}
+        </Text>
+        {canEdit && (
+          <Stack row>
+            <IconButton icon={Pencil} label="Edit beat" {...opens('beat')} />
+            <IconButton icon={Ellipsis} label="Beat options" {...opens('beatMenu')} />
+            {isShort && <IconButton isActive icon={Plus} label="New card" {...opens('card')} />}
+          </Stack>
         )}
       </Stack>
       <BeatTrigger beat={beat} opensBook />

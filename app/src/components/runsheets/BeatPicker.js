@@ -1,12 +1,13 @@
 import { searchSteps } from '@wingcall/rules/runsheets/search.js';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useDepartments } from '../../hooks/useProduction.js';
-import { EmptyState, List, SearchField, Sheet, Stack } from '../kit/index.js';
+import { List, SearchField, Sheet, Stack } from '../kit/index.js';
 import BeatRow from './BeatRow.js';
+import NothingFound from './NothingFound.js';
 import StepHeading from './StepHeading.js';
 
 /** Finds a beat by cue number, title or scene, opening at `nearBeatId`. Children sit above the list. */
@@ -18,12 +19,14 @@ export default function BeatPicker({ runsheetId, nearBeatId, onPick, children, .
     () => searchSteps(outline.steps, query, departments),
     [outline, query, departments]
   );
+  // Above a keyboard, the results need the room.
+  const showsOnlyResults = useLayout().isShort && query !== '' && steps.length > 0;
 
   return (
     <Sheet tall {...sheet}>
       <Stack style={styles.top}>
         <SearchField label="Cue number, title or scene" value={query} onChange={setQuery} />
-        {children}
+        {!showsOnlyResults && children}
       </Stack>
       <List
         key={query}
@@ -32,7 +35,7 @@ export default function BeatPicker({ runsheetId, nearBeatId, onPick, children, .
         openAt={query ? undefined : outline.stepByBeatId.get(nearBeatId)?.index}
         renderItem={({ item, index }) => (
           <>
-            <StepHeading step={item} previous={steps[index - 1]} />
+            {!showsOnlyResults && <StepHeading step={item} previous={steps[index - 1]} />}
             <BeatRow
               step={item}
               isSelected={item.beat.id === nearBeatId}
@@ -40,7 +43,7 @@ export default function BeatPicker({ runsheetId, nearBeatId, onPick, children, .
             />
           </>
         )}
-        empty={<EmptyState icon={SearchX} title="No beat matches" />}
+        empty={<NothingFound />}
       />
     </Sheet>
   );

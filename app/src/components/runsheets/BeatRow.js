@@ -4,6 +4,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { useIsLiveBeat } from '../../hooks/show/useLivePlace.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import { Card, Chip, Stack, Text, Touch } from '../kit/index.js';
 import LivePlaceChip from '../show/LivePlaceChip.js';
 import CueChip from './CueChip.js';
@@ -13,6 +14,7 @@ export default function BeatRow({ step, isSelected, onPress, trailing }) {
   const { beat, index } = step;
   const isLive = useIsLiveBeat(beat);
   const called = shownCards(step);
+  const isCramped = useIsCramped();
   return (
     <Card tint={(isLive && 'live') || (isSelected && 'accent')} split>
       <Touch onPress={onPress} style={[styles.main, !trailing && styles.alone]}>
@@ -20,8 +22,8 @@ export default function BeatRow({ step, isSelected, onPress, trailing }) {
           {index + 1}
         </Text>
         <Stack grow gap="xs">
-          <Stack row>
-            <Text bold grow numberOfLines={2}>
+          <Stack row={!isCramped} gap={isCramped ? 'none' : 'sm'}>
+            <Text bold grow={!isCramped} numberOfLines={isCramped ? 4 : 2}>
               {beat.title}
             </Text>
             {beat.durationSec !== null && (

@@ -2,12 +2,11 @@ import { pick } from '@wingcall/rules/collections.js';
 import { beats } from '@wingcall/rules/runsheets/resources.js';
 import { formatDuration, parseDuration } from '@wingcall/rules/time.js';
 import { useRef } from 'react';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useEditor } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
-import { FormField, Sheet, Stack, Toggle } from '../kit/index.js';
+import { Abreast, FormField, Sheet, Toggle } from '../kit/index.js';
 import QuickEntryButtons from './QuickEntryButtons.js';
 
 const BLANK = { title: '', trigger: '', durationSec: '', act: '', scene: '', isInterval: false };
@@ -64,30 +63,17 @@ export default function BeatSheet({ runsheetId, beat, afterId, onAdded, onClose 
         label="Trigger"
         placeholder="Bar 32, or as the door shuts"
       />
-      <Stack row wrap style={styles.columns}>
+      <Abreast>
         <FormField
           form={form}
           name="durationSec"
           label="Duration"
           placeholder="1:30"
           autoCapitalize="none"
-          style={styles.column}
         />
-        <FormField
-          form={form}
-          name="act"
-          label="Starts act"
-          placeholder="Act 1"
-          style={styles.column}
-        />
-        <FormField
-          form={form}
-          name="scene"
-          label="Starts scene"
-          placeholder="Scene 3"
-          style={styles.column}
-        />
-      </Stack>
+        <FormField form={form} name="act" label="Starts act" placeholder="Act 1" />
+        <FormField form={form} name="scene" label="Starts scene" placeholder="Scene 3" />
+      </Abreast>
       <FormField
         form={form}
         name="isInterval"
@@ -98,8 +84,3 @@ export default function BeatSheet({ runsheetId, beat, afterId, onAdded, onClose 
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: { alignItems: 'flex-start' },
-  column: { flexGrow: 1, flexBasis: 96 },
-});

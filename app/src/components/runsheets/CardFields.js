@@ -45,7 +45,14 @@ export default function CardFields({ form, offerNumber }) {
         enterKeyHint="next"
         onSubmit={() => form.setFocus('text')}
       />
-      <FormField form={form} name="text" label="What happens" multiline onSubmit={form.submit} />
+      <FormField
+        form={form}
+        name="text"
+        label="What happens"
+        placeholder="Lamp flickers, dies over 3 s"
+        multiline
+        onSubmit={form.submit}
+      />
       <FormField
         form={form}
         name="department"

@@ -8,7 +8,7 @@ import CueMarks from './CueMarks.js';
 export default function CardRow({ card, caption, flag, place, onPress, trailing, children }) {
   const Main = onPress ? Touch : View;
   return (
-    <Card edge={card.type} tint={place === 'now' && 'live'} style={styles.card}>
+    <Card edge={card.type} tint={place === 'now' && 'live'} split style={styles.card}>
       <Main onPress={onPress} style={[styles.main, trailing && styles.beforeTrailing]}>
         <Stack row wrap style={styles.top}>
           <CueLabel card={card} />
@@ -28,13 +28,7 @@ export default function CardRow({ card, caption, flag, place, onPress, trailing,
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 0,
-    paddingVertical: 0,
-    gap: 0,
-  },
+  card: { alignItems: 'center' },
   main: { flex: 1, gap: 2, paddingVertical: SPACE.gap, paddingHorizontal: 14 },
   beforeTrailing: { paddingRight: 0 },
   top: { rowGap: 2 },

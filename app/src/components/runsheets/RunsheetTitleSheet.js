@@ -4,7 +4,7 @@ import { useEditor } from '../../hooks/useProduction.js';
 import { Button, FormField, Sheet } from '../kit/index.js';
 
 /** Names a new runsheet, or renames the one given. */
-export default function RunsheetTitleSheet({ runsheet, onCreated, onClose }) {
+export default function RunsheetTitleSheet({ runsheet, subtitle, onCreated, onClose }) {
   const editor = useEditor();
   const form = useDraftForm({
     name: `runsheet:${runsheet?.id ?? 'new'}`,
@@ -21,6 +21,7 @@ export default function RunsheetTitleSheet({ runsheet, onCreated, onClose }) {
   return (
     <Sheet
       title={runsheet ? 'Rename runsheet' : 'New runsheet'}
+      subtitle={subtitle}
       onClose={onClose}
       footer={<Button title={runsheet ? 'Save' : 'Create runsheet'} onPress={form.submit} />}
     >

@@ -6,7 +6,14 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import CueSheet from '../../components/cueSheets/CueSheet.js';
 import ImportButton from '../../components/cueSheets/ImportButton.js';
-import { Button, EmptyState, IconButton, Screen, TwoPane } from '../../components/kit/index.js';
+import {
+  Button,
+  EmptyState,
+  HeaderButton,
+  IconButton,
+  Screen,
+  TwoPane,
+} from '../../components/kit/index.js';
 import BeatDetail from '../../components/runsheets/BeatDetail.js';
 import BeatList from '../../components/runsheets/BeatList.js';
 import BeatSheet from '../../components/runsheets/BeatSheet.js';
@@ -17,12 +24,12 @@ import TabHeader from '../../components/shell/TabHeader.js';
 import StartShowCard from '../../components/show/StartShowCard.js';
 import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
 import { SPACE } from '../../constants/tokens.js';
-import { useLayout } from '../../hooks/useLayout.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useRow } from '../../hooks/useProduction.js';
 
-// In a window any shorter, the start card scrolls away with the beats.
+// In a window any shorter, or under large text, the start card scrolls away with the beats.
 const ROOMY_HEIGHT = 720;
 const SHORT_TITLE_CHARS = 9;
 
@@ -34,6 +41,7 @@ export default function RunsheetScreen({ route, navigation }) {
   const outline = useOutline(runsheetId);
   const { canEdit } = useAbilities();
   const { isWide, width, height } = useLayout();
+  const isRoomy = !useIsCramped() && height >= ROOMY_HEIGHT;
   const [search, setSearch] = useState({});
   const [adding, setAdding] = useState(null);
   const [addedId, setAddedId] = useState(null);
@@ -68,7 +76,7 @@ export default function RunsheetScreen({ route, navigation }) {
 
   const startCard = <StartShowCard runsheetId={runsheetId} />;
   const aboveList =
-    height < ROOMY_HEIGHT && query === null ? <View style={styles.start}>{startCard}</View> : null;
+    !isRoomy && query === null ? <View style={styles.start}>{startCard}</View> : null;
   const views = (
     <RunsheetViews
       view={view}
@@ -76,7 +84,7 @@ export default function RunsheetScreen({ route, navigation }) {
       query={query}
       onQueryChange={setQuery}
     >
-      {height >= ROOMY_HEIGHT && startCard}
+      {isRoomy && startCard}
     </RunsheetViews>
   );
 
@@ -98,7 +106,7 @@ export default function RunsheetScreen({ route, navigation }) {
         >
           {(open) => <IconButton icon={Ellipsis} label="Runsheet options" onPress={open} />}
         </RunsheetMenu>
-        {canEdit && hasRoomForWords && <Button compact title={noun} {...addButton} />}
+        {canEdit && hasRoomForWords && <HeaderButton title={noun} {...addButton} />}
         {canEdit && !hasRoomForWords && <IconButton isActive {...addButton} />}
       </TabHeader>
       {view === 'cues' && (
@@ -109,6 +117,7 @@ export default function RunsheetScreen({ route, navigation }) {
           nearBeatId={beatId}
           query={query ?? ''}
           isAdding={adding === 'cues'}
+          onAdd={handleAdd}
           onAddingEnd={() => setAdding(null)}
         >
           {views}

@@ -1,48 +1,23 @@
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import ImportButton from '../../components/cueSheets/ImportButton.js';
-import { Button, EmptyState, IconButton, List, Row, Screen } from '../../components/kit/index.js';
-import RunsheetMenu from '../../components/runsheets/RunsheetMenu.js';
+import { Button, EmptyState, HeaderButton, List, Screen } from '../../components/kit/index.js';
+import PastRunsRow from '../../components/runsheets/PastRunsRow.js';
+import RunsheetCard from '../../components/runsheets/RunsheetCard.js';
 import RunsheetTitleSheet from '../../components/runsheets/RunsheetTitleSheet.js';
 import AccountButton from '../../components/shell/AccountButton.js';
 import TabHeader from '../../components/shell/TabHeader.js';
 import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useOutline } from '../../hooks/useOutline.js';
-import { useAbilities, useRows } from '../../hooks/useProduction.js';
-import { outlineSummary } from '../../utils/wording.js';
-
-function RunsheetRow({ runsheet, onOpen }) {
-  const outline = useOutline(runsheet.id);
-  return (
-    <Row
-      icon={ListOrdered}
-      title={runsheet.title}
-      subtitle={outlineSummary(outline)}
-      onPress={() => onOpen(runsheet)}
-      actions={
-        <RunsheetMenu runsheet={runsheet}>
-          {(open) => (
-            <IconButton
-              bare
-              icon={Ellipsis}
-              label={`Options for ${runsheet.title}`}
-              onPress={open}
-            />
-          )}
-        </RunsheetMenu>
-      }
-    />
-  );
-}
+import { useAbilities, useRows, useTable } from '../../hooks/useProduction.js';
 
 /** The Show tab: a production's runsheets. */
 export default function RunsheetsScreen() {
   const navigator = useNavigator();
   const runsheets = useRows('runsheets');
-  const { canEdit } = useAbilities();
+  const { canEdit, canWrite } = useAbilities();
+  const hasRuns = useTable('sessions').size > 0;
   // Where the runsheet that is being named will open.
   const [nextRoute, setNextRoute] = useState(null);
 
@@ -52,41 +27,42 @@ export default function RunsheetsScreen() {
       navigator.open(route, { runsheetId: id });
   const handleOpen = openAt(RUNSHEET_ROUTES.runsheet);
   const handleCreate = () => setNextRoute(RUNSHEET_ROUTES.runsheet);
+  const advice = canEdit
+    ? 'A runsheet is the show in order, beat by beat, with the cues that go on each.'
+    : 'It will appear here once your stage manager has made one.';
 
   return (
     <Screen>
       <TabHeader title="Show">
         {canEdit && runsheets.length > 0 && (
-          <Button
-            compact
-            icon={Plus}
-            title="Runsheet"
-            label="New runsheet"
-            onPress={handleCreate}
-          />
+          <HeaderButton icon={Plus} title="Runsheet" label="New runsheet" onPress={handleCreate} />
         )}
         <AccountButton />
       </TabHeader>
       <List
         data={runsheets}
-        renderItem={({ item }) => <RunsheetRow key={item.id} runsheet={item} onOpen={handleOpen} />}
+        renderItem={({ item }) => (
+          <RunsheetCard key={item.id} runsheet={item} onPress={() => handleOpen(item)} />
+        )}
+        ListFooterComponent={PastRunsRow}
         empty={
           <EmptyState
             icon={ListOrdered}
-            title="No runsheet yet"
-            message={
-              canEdit
-                ? 'A runsheet is the show in order, beat by beat, with the cues that go on each.'
-                : 'It will appear here once your stage manager has made one.'
-            }
+            title={canWrite ? 'No runsheet yet' : 'No runsheet'}
+            message={canWrite ? advice : 'This production was archived without one.'}
           >
             {canEdit && <Button icon={Plus} title="New runsheet" onPress={handleCreate} />}
             {canEdit && <ImportButton onPress={() => setNextRoute(RUNSHEET_ROUTES.import)} />}
+            {hasRuns && <PastRunsRow />}
           </EmptyState>
         }
       />
       {nextRoute && (
-        <RunsheetTitleSheet onCreated={openAt(nextRoute)} onClose={() => setNextRoute(null)} />
+        <RunsheetTitleSheet
+          subtitle={nextRoute === RUNSHEET_ROUTES.import && 'Name it, then choose the sheet.'}
+          onCreated={openAt(nextRoute)}
+          onClose={() => setNextRoute(null)}
+        />
       )}
     </Screen>
   );
