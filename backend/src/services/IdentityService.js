@@ -36,7 +36,7 @@ export function createIdentityService({ database, clock, settings }) {
 
     /** Resolves to the actor: `{ userId, deviceId }`. */
     async authenticate(token = '') {
-      const [device] = await database.sql(
+      const [device] = await database.prepared(
         'SELECT id, "userId", "lastSeenAt" FROM devices WHERE "tokenHash" = $1',
         [hashSecret(token)]
       );
@@ -49,7 +49,7 @@ export function createIdentityService({ database, clock, settings }) {
 
     /** Resolves to the viewer: the actor with `productionId`, `role`, `departments` and `archived`. */
     async viewerOf({ userId, deviceId }, productionId, transaction) {
-      const [membership] = await database.sql(
+      const [membership] = await database.prepared(
         `SELECT role, departments, "accessSeq", (SELECT archived FROM productions WHERE id = $1)
          FROM memberships
          WHERE "productionId" = $1 AND id = $2 AND status = 'active'`,

@@ -3,6 +3,7 @@ import { userInfo } from 'node:os';
 import pg from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
 import { SequelizeStorage, Umzug } from 'umzug';
+import { markPrepared, preparingDriver } from './preparedStatements.js';
 
 const MIGRATIONS = new URL('../../migrations/', import.meta.url);
 const MODELS = new URL('../models/', import.meta.url);
@@ -39,7 +40,7 @@ async function migrate(sequelize) {
 export async function openDatabase(address, { maxConnections = 12 } = {}) {
   const url = withLogin(address);
   const sequelize = new Sequelize(url, {
-    dialectModule: pg,
+    dialectModule: preparingDriver,
     logging: false,
     pool: { min: 2, max: maxConnections },
     define: { timestamps: false },
@@ -63,13 +64,17 @@ export async function openDatabase(address, { maxConnections = 12 } = {}) {
   reserve.on('error', () => {});
   await reserve.query('SELECT 1');
 
+  const sql = (statement, bind, transaction) =>
+    sequelize.query(statement, { bind, transaction, type: QueryTypes.SELECT });
+
   return {
     url,
     sequelize,
     models: sequelize.models,
     /** Runs one statement with `$1` parameters and resolves to its rows. */
-    sql: (statement, bind, transaction) =>
-      sequelize.query(statement, { bind, transaction, type: QueryTypes.SELECT }),
+    sql,
+    /** `sql` for a frequent statement whose best plan does not depend on its values: it is planned once. */
+    prepared: (statement, bind, transaction) => sql(markPrepared(statement), bind, transaction),
     async transaction(work, options = {}) {
       const callbacks = [];
       const result = await sequelize.transaction(options, (transaction) => {

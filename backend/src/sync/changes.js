@@ -52,7 +52,7 @@ export function createChangeReader({ database, tables, identity }) {
 
   async function positionOf(productionId, transaction) {
     const statement = `SELECT seq, ${EPOCH_SQL} FROM production_counters WHERE id = $1`;
-    const [position] = await database.sql(statement, [productionId], transaction);
+    const [position] = await database.prepared(statement, [productionId], transaction);
     if (!position) throw new Refusal('not_found');
     return position;
   }

@@ -29,7 +29,7 @@ export function createChange({ database, tables, hooksOf }, scope) {
     if (records.length === 0) return null;
     const stamped = records.map((record) => ({ productionId, seq, ...record }));
     const columns = Object.keys(stamped[0]).map((column) => `"${column}"`);
-    return database.sql(
+    return database.prepared(
       `INSERT INTO ${table} (${columns}) SELECT ${columns} FROM jsonb_populate_recordset(NULL::${table}, $1)`,
       [JSON.stringify(stamped)],
       transaction
@@ -75,15 +75,14 @@ export function createChange({ database, tables, hooksOf }, scope) {
 
   async function moveTo(resource, row, { afterId, order }) {
     if (afterId !== undefined) await ordering.moveAfter(resource, row, afterId);
-    else if (order !== undefined)
-      await ordering.moveAfter(resource, row, await ordering.neighbourAt(resource, row, order));
+    else if (order !== undefined) await ordering.moveTo(resource, row, order);
   }
 
   const change = {
     ...scope,
 
     list: (kind, where) => tables[kind].select({ ...where, productionId }, transaction),
-    find: async (kind, id) => (await change.list(kind, { id }))[0] ?? null,
+    find: (kind, id) => tables[kind].find({ productionId, id }, transaction),
 
     /** The row as it was when last deleted, if history has it. */
     async findDeleted(kind, rowId) {

@@ -28,7 +28,7 @@ export function createSync({ database, identity, bus, clock }) {
 
   async function takeTurn(productionId, transaction) {
     // This row's lock makes the order of `seq` the order of commits. NOTIFY waits for the commit.
-    const [turn] = await database.sql(
+    const [turn] = await database.prepared(
       `UPDATE production_counters SET seq = seq + 1 WHERE id = $1
        RETURNING seq, ${EPOCH_SQL}, ${notifySql('$2')}`,
       [productionId, bus.pack('changed', { productionId })],
@@ -69,7 +69,7 @@ export function createSync({ database, identity, bus, clock }) {
     if (!key) return work(change);
     const { transaction, viewer, now } = change;
     const sql = (statement, ...values) =>
-      database.sql(statement, [viewer.userId, key, ...values], transaction);
+      database.prepared(statement, [viewer.userId, key, ...values], transaction);
     const [isNew] = await sql(
       'INSERT INTO receipts VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING RETURNING 1',
       pathId,

@@ -60,7 +60,7 @@ export function createEdits({ tables, hooksOf }) {
     async update(change, kind, id, { afterId, order, ...input }) {
       const resource = RESOURCES[kind];
       const { productionId, transaction, viewer } = change;
-      const [found] = await tables[kind].select({ id, productionId }, transaction, {
+      const found = await tables[kind].find({ id, productionId }, transaction, {
         withStamps: true,
       });
       if (!found) return loseToDelete(change, resource, id, input);

@@ -11,6 +11,8 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
   const { Vacancy } = database.models;
   const vacancies = [];
   const sql = (statement, bind) => database.sql(statement, bind, transaction);
+  const prepared = (statement, bind) => database.prepared(statement, bind, transaction);
+  const scopeOf = (resource, row) => resource.parentIdOf(row) ?? productionId;
 
   /** A Map from each parent's id to its rows' ids. */
   async function idsByParent(resource, parentIds) {
@@ -23,9 +25,6 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
       families.map(({ scope, ids }) => [resource.parent ? scope : null, ids.split(' ')])
     );
   }
-
-  const idsInOrder = async (resource, parentId) =>
-    (await idsByParent(resource, [parentId])).get(parentId) ?? [];
 
   /**
    * Takes `{ parentId, before, after }` lists of ids. A row missing from `after` keeps its number,
@@ -72,23 +71,56 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
       await Vacancy.bulkCreate(places, { transaction, updateOnDuplicate: ['seq', 'afterId'] });
   }
 
-  /** Where a row goes to follow `afterId`. A neighbour deleted meanwhile does not refuse the edit. */
-  async function indexAfter(resource, ids, afterId) {
-    if (afterId === null) return 0;
-    if (ids.includes(afterId)) return ids.indexOf(afterId) + 1;
+  /** The last of a row's siblings that meets a condition on `$2`. */
+  async function sibling(resource, row, condition, value) {
+    const [found] = await prepared(
+      `SELECT id, "order" FROM ${tables[resource.kind].name}
+       WHERE ${scopeColumn(resource)} = $1 AND ${condition} ORDER BY "order" DESC LIMIT 1`,
+      [scopeOf(resource, row), value]
+    );
+    return found;
+  }
+
+  /** The order of the sibling to follow, or -1. One deleted meanwhile does not refuse the edit. */
+  async function orderToFollow(resource, row, afterId) {
+    const orderOf = async (id) =>
+      id === null ? -1 : (await sibling(resource, row, 'id = $2', id))?.order;
+    const last = async () => (await sibling(resource, row, '"order" >= $2', row.order)).order;
+
+    const order = await orderOf(afterId);
+    if (order !== undefined) return order;
     const where = { id: afterId, productionId };
     const vacancy = await Vacancy.findOne({ where, transaction, raw: true });
-    if (vacancy)
-      return vacancy.afterId === null ? 0 : ids.indexOf(vacancy.afterId) + 1 || ids.length;
+    if (vacancy) return (await orderOf(vacancy.afterId)) ?? last();
     const [known] = await sql(
       `SELECT 1 FROM ${tables[resource.kind].name} WHERE "productionId" = $1 AND id = $2 AND $3
        UNION SELECT 1 FROM departures WHERE "productionId" = $1 AND "rowId" = $2`,
       [productionId, afterId, !resource.fixed.includes(resource.parent?.field)]
     );
-    if (known) return ids.length;
+    if (known) return last();
     throw new Refusal('not_found', {
       message: `There is no such ${resource.noun} to put this after.`,
     });
+  }
+
+  /** Touches only the rows between the two places. */
+  async function move(resource, row, to) {
+    const { kind, keepsPlace, parentIdOf } = resource;
+    const from = row.order;
+    if (to === from) return;
+    if (keepsPlace) {
+      const above = await sibling(resource, row, '"order" < $2', from);
+      const before = [above?.id ?? null, row.id];
+      await keepPlaces(parentIdOf(row), before, new Set([row.id]), { deleted: false });
+    }
+    const own = [from, from, to - from];
+    const ranges = to < from ? [[to, from - 1, 1], own] : [own, [from + 1, to, -1]];
+    onShift({ kind, parentId: parentIdOf(row), ranges });
+    await prepared(
+      `UPDATE ${tables[kind].name} SET "order" = CASE WHEN "order" = $2 THEN $3 ELSE "order" + $4 END
+       WHERE ${scopeColumn(resource)} = $1 AND "order" BETWEEN $5 AND $6`,
+      [scopeOf(resource, row), from, to, Math.sign(from - to), ranges[0][0], ranges[1][1]]
+    );
   }
 
   return {
@@ -99,7 +131,7 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
     async numberAtEnd(resource, rows, { except = [] } = {}) {
       const { kind, parent, noun, ordered, maxPerParent = Infinity } = resource;
       if (!ordered && maxPerParent === Infinity) return;
-      const families = groupBy(rows, (row) => resource.parentIdOf(row) ?? productionId);
+      const families = groupBy(rows, (row) => scopeOf(resource, row));
       const counted = await sql(
         `SELECT ${scopeColumn(resource)} AS scope, count(*)::int FROM ${tables[kind].name}
          WHERE ${scopeColumn(resource)} = ANY($1) AND id <> ALL($2) GROUP BY 1`,
@@ -118,24 +150,15 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
       }
     },
 
-    /** The `afterId` that puts a row at this index among its siblings. */
-    async neighbourAt(resource, row, order) {
-      const others = (await idsInOrder(resource, resource.parentIdOf(row))).filter(
-        (id) => id !== row.id
-      );
-      return others.slice(0, order).at(-1) ?? null;
+    /** To an index among the row's siblings, or to the end if there are fewer. */
+    async moveTo(resource, row, order) {
+      const target = await sibling(resource, row, '"order" <= $2::bigint', order);
+      await move(resource, row, target.order);
     },
 
     async moveAfter(resource, row, afterId) {
-      const parentId = resource.parentIdOf(row);
-      const before = await idsInOrder(resource, parentId);
-      const index = await indexAfter(resource, before, afterId);
-      const others = (ids) => ids.filter((id) => id !== row.id);
-      const after = [...others(before.slice(0, index)), row.id, ...others(before.slice(index))];
-      if (after.indexOf(row.id) === before.indexOf(row.id)) return;
-      if (resource.keepsPlace)
-        await keepPlaces(parentId, before, new Set([row.id]), { deleted: false });
-      await renumber(resource, [{ parentId, before, after }]);
+      const order = await orderToFollow(resource, row, afterId);
+      await move(resource, row, order < row.order ? order + 1 : order);
     },
 
     /** Closes the gaps that these rows will leave in their parents. */
@@ -151,7 +174,9 @@ export function createOrdering({ database, tables }, { productionId, seq, transa
       await renumber(resource, families);
     },
 
-    reorder: async (resource, parentId, after) =>
-      renumber(resource, [{ parentId, before: await idsInOrder(resource, parentId), after }]),
+    async reorder(resource, parentId, after) {
+      const before = (await idsByParent(resource, [parentId])).get(parentId) ?? [];
+      await renumber(resource, [{ parentId, before, after }]);
+    },
   };
 }

@@ -5,7 +5,7 @@ const quote = (name) => `"${name}"`;
 const ISO_INSTANT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
 /** Plain reads and writes of one synced kind. Rows come back as the API shows them. */
-function createTable({ sql }, model) {
+function createTable({ sql, prepared }, model) {
   const attributes = model.getAttributes();
   const columns = Object.keys(attributes).filter((name) => name !== 'stamps');
   const name = quote(model.tableName);
@@ -22,27 +22,33 @@ function createTable({ sql }, model) {
     columns.filter((column) => rows.some((row) => row[column] !== undefined)).map(quote);
   const sortBy = RESOURCES[model.options.kind].ordered ? 'order' : 'createdAt';
 
-  const run = (statement, rows, transaction) =>
-    sql(`${statement} RETURNING ${shown}`, [JSON.stringify(rows)], transaction);
-
   return {
     name,
     columns,
 
-    select: (where, transaction, { withStamps = false } = {}) =>
+    select: (where, transaction) =>
       model.findAll({
         where,
-        attributes: [literal(shown), ...(withStamps ? ['stamps'] : [])],
+        attributes: [literal(shown)],
         order: [sortBy, 'id'],
         transaction,
         raw: true,
       }),
 
+    async find({ productionId, id }, transaction, { withStamps = false } = {}) {
+      const [row = null] = await prepared(
+        `SELECT ${shown}${withStamps ? ',stamps' : ''} FROM ${target} WHERE "productionId" = $1 AND id = $2`,
+        [productionId, id],
+        transaction
+      );
+      return row;
+    },
+
     insert(rows, transaction) {
       const given = givenColumns(rows);
-      return run(
-        `INSERT INTO ${target} (${given}) SELECT ${given} FROM ${incoming}`,
-        rows,
+      return prepared(
+        `INSERT INTO ${target} (${given}) SELECT ${given} FROM ${incoming} RETURNING ${shown}`,
+        [JSON.stringify(rows)],
         transaction
       );
     },
@@ -50,10 +56,12 @@ function createTable({ sql }, model) {
     /** Every row must give the same columns, besides `id`, `productionId` and `stamps`. */
     update(rows, transaction) {
       const assignments = givenColumns(rows).map((column) => `${column} = incoming.${column}`);
-      return run(
+      // The planner takes any JSON for a hundred rows. The ids by themselves lead it to the index.
+      return (rows.length === 1 ? prepared : sql)(
         `UPDATE ${target} SET ${assignments}, stamps = ${read('stamps')} || incoming.stamps FROM ${incoming}
-         WHERE ${read('id')} = incoming.id AND ${read('productionId')} = incoming."productionId"`,
-        rows,
+         WHERE ${read('id')} = incoming.id AND ${read('productionId')} = incoming."productionId"
+           AND ${read('id')} = ANY($2) RETURNING ${shown}`,
+        [JSON.stringify(rows), rows.map(({ id }) => id)],
         transaction
       );
     },

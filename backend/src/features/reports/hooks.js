@@ -39,8 +39,8 @@ export async function prepareSection(change, edit) {
   return edit.values;
 }
 
-async function wasHiddenMeanwhile({ tables }, { viewer, edit, transaction }, { id }) {
-  const [{ stamps }] = await tables.incidents.select({ id }, transaction, { withStamps: true });
+async function wasHiddenMeanwhile({ tables }, { viewer, edit, transaction }, incident) {
+  const { stamps } = await tables.incidents.find(incident, transaction, { withStamps: true });
   const stamp = stamps.isConfidential;
   return stamp?.seq > edit.baseSeq && stamp.deviceId !== viewer.deviceId;
 }
