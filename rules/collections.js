@@ -4,6 +4,9 @@ export const pick = (object, keys) =>
 export const omit = (object, keys) =>
   Object.fromEntries(Object.entries(object).filter(([key]) => !keys.includes(key)));
 
+export const mapValues = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+
 /** `Map.groupBy`, which Node 20 lacks. */
 export function groupBy(items, keyOf) {
   const groups = new Map();

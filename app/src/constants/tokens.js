@@ -62,9 +62,9 @@ export const PALETTES = {
   },
 };
 
-/** A six-digit token colour at an opacity from 0 to 1. */
+/** A token colour at an opacity from 0 to 1. */
 export const fade = (colour, opacity) =>
-  colour +
+  colour.slice(0, 7) +
   Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0');

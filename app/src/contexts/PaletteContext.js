@@ -1,3 +1,4 @@
+import { mapValues } from '@wingcall/rules/collections.js';
 import { createContext, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { PALETTES } from '../constants/tokens.js';
@@ -14,3 +15,7 @@ export function createStyles(describe) {
     return sheetFor(usePalette());
   };
 }
+
+/** The same, with a style for each tone. A browser works out an inline style at every render. */
+export const createToneStyles = (describe) =>
+  createStyles((palette) => mapValues(palette, describe));

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { fade, RADIUS, SPACE } from '../../constants/tokens.js';
-import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
+import { createStyles, createToneStyles } from '../../contexts/PaletteContext.js';
 import Touch from './Touch.js';
 
 /**
@@ -9,12 +9,17 @@ import Touch from './Touch.js';
  */
 export default function Card({ edge, tint, split, style, ...props }) {
   const styles = useStyles();
-  const palette = usePalette();
   const Surface = props.onPress ? Touch : View;
-  const tinted = tint && { borderColor: palette[tint], backgroundColor: fade(palette[tint], 0.1) };
-  const edged = edge && { borderLeftWidth: 4, borderLeftColor: palette[edge] };
+  const tinted = useTints()[tint];
+  const edged = useEdges()[edge];
   return <Surface {...props} style={[styles.card, split && styles.split, tinted, edged, style]} />;
 }
+
+const useTints = createToneStyles((colour) => ({
+  borderColor: colour,
+  backgroundColor: fade(colour, 0.1),
+}));
+const useEdges = createToneStyles((colour) => ({ borderLeftWidth: 4, borderLeftColor: colour }));
 
 const useStyles = createStyles((palette) => ({
   card: {

@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 import { fade, RADIUS, SPACE } from '../../constants/tokens.js';
-import { usePalette } from '../../contexts/PaletteContext.js';
+import { createToneStyles } from '../../contexts/PaletteContext.js';
 import Icon from './Icon.js';
 import Text from './Text.js';
 
 /** A small tinted label. For choices, use `Picker`. */
 export default function Chip({ title, icon, tone = 'soft', style }) {
-  const backgroundColor = fade(usePalette()[tone], 0.13);
+  const face = useFaces()[tone];
   return (
-    <View style={[styles.chip, { backgroundColor }, style]}>
+    <View style={[styles.chip, face, style]}>
       {icon && <Icon icon={icon} tone={tone} size={13} />}
       <Text variant="caption" bold tone={tone} style={styles.title}>
         {title}
@@ -16,6 +16,8 @@ export default function Chip({ title, icon, tone = 'soft', style }) {
     </View>
   );
 }
+
+const useFaces = createToneStyles((colour) => ({ backgroundColor: fade(colour, 0.13) }));
 
 const styles = StyleSheet.create({
   chip: {

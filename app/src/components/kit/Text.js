@@ -1,6 +1,6 @@
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { TYPE } from '../../constants/tokens.js';
-import { usePalette } from '../../contexts/PaletteContext.js';
+import { createToneStyles } from '../../contexts/PaletteContext.js';
 
 // These are large already, and any larger would break inside words.
 const LARGEST_SCALE = { display: 1.5, title: 1.5 };
@@ -15,16 +15,18 @@ export default function Text({
   style,
   ...props
 }) {
-  const color = usePalette()[tone];
+  const ink = useInks()[tone];
   const modifiers = [bold && styles.bold, centred && styles.centred, grow && styles.grow];
   return (
     <NativeText
       maxFontSizeMultiplier={LARGEST_SCALE[variant]}
       {...props}
-      style={[styles.base, styles[variant], modifiers, { color }, style]}
+      style={[styles.base, styles[variant], modifiers, ink, style]}
     />
   );
 }
+
+const useInks = createToneStyles((color) => ({ color }));
 
 const styles = StyleSheet.create({
   ...TYPE,
