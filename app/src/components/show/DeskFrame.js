@@ -14,6 +14,7 @@ import { useView } from '../../hooks/useProduction.js';
 import FollowingBook from '../book/FollowingBook.js';
 import FeedbackHost from '../kit/FeedbackHost.js';
 import { IconButton } from '../kit/index.js';
+import AfterPaint from './AfterPaint.js';
 import ComingUp from './ComingUp.js';
 import Dock from './Dock.js';
 import ShowHeader from './ShowHeader.js';
@@ -62,17 +63,19 @@ export default function DeskFrame({
     </View>
   );
   const header = (
-    <ShowHeader live={live} detail={detail}>
-      {hasBook && (
-        <IconButton
-          icon={BookOpen}
-          label={wantsBook ? 'Hide the Book' : 'Show the Book'}
-          isActive={wantsBook}
-          onPress={() => setWantsBook(!wantsBook)}
-        />
-      )}
-      <IconButton icon={Ellipsis} label="Show options" onPress={onMenu} />
-    </ShowHeader>
+    <AfterPaint>
+      <ShowHeader live={live} detail={detail}>
+        {hasBook && (
+          <IconButton
+            icon={BookOpen}
+            label={wantsBook ? 'Hide the Book' : 'Show the Book'}
+            isActive={wantsBook}
+            onPress={() => setWantsBook(!wantsBook)}
+          />
+        )}
+        <IconButton icon={Ellipsis} label="Show options" onPress={onMenu} />
+      </ShowHeader>
+    </AfterPaint>
   );
 
   return (

@@ -10,14 +10,19 @@ export function useOwnPlace({ outline, place, hearsCaller }) {
   const step = own && outline.stepByBeatId.get(own.beatId);
   if (own && (!step || step === place.step || (own.byHand && hearsCaller))) setOwn(null);
 
-  const shown = step ? placeOf(outline, {}, own.beatId) : place;
-  const lookAt = (target) =>
-    target && (() => setOwn({ beatId: target.beat.id, byHand: !hearsCaller }));
+  const placeAt = (chosen) => (chosen ? placeOf(outline, {}, chosen.beatId) : place);
+  const shown = placeAt(step && own);
+  // From the latest choice, since a quick second tap can come before its button is redrawn.
+  const stepTo = (neighbour) =>
+    setOwn((latest) => {
+      const target = placeAt(latest)[neighbour];
+      return target ? { beatId: target.beat.id, byHand: !hearsCaller } : latest;
+    });
   return {
     shown,
     isAway: Boolean(step),
-    stepBack: lookAt(shown.previous),
-    stepOn: lookAt(shown.next),
+    stepBack: shown.previous && (() => stepTo('previous')),
+    stepOn: shown.next && (() => stepTo('next')),
     rejoin: () => setOwn(null),
   };
 }

@@ -4,12 +4,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Eye from 'lucide-react-native/icons/eye';
 import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useCueLight } from '../../../hooks/show/useCueLight.js';
 import { useOwnPlace } from '../../../hooks/show/useOwnPlace.js';
 import { useDepartments } from '../../../hooks/useProduction.js';
 import { departmentOptions } from '../../../utils/options.js';
 import { Picker, Sheet, Stack } from '../../kit/index.js';
+import AfterPaint from '../AfterPaint.js';
 import CurrentBeat from '../CurrentBeat.js';
 import DeskButton from '../DeskButton.js';
 import DeskFrame from '../DeskFrame.js';
@@ -34,8 +35,6 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   const { show, outline, place, hearsCaller } = live;
   const allDepartments = useDepartments();
   const view = useOwnPlace(live);
-  // The GO is drawn first, and what comes later after it.
-  const settledPlace = useDeferredValue(view.shown);
   const light = useCueLight(live, departments);
   const [sheet, setSheet] = useState(null);
   // Someone whose departments have no cues, such as an actor, sees every cue alike.
@@ -73,7 +72,9 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   const next = (
     <Pane kind="later" topic={view.shown.index}>
       {own.length > 0 ? (
-        <OwnNextCues outline={outline} place={settledPlace} own={own} />
+        <AfterPaint>
+          <OwnNextCues outline={outline} place={view.shown} own={own} />
+        </AfterPaint>
       ) : (
         <NextBeat outline={outline} step={view.shown.next} />
       )}
@@ -82,30 +83,32 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   const controls = (
     <>
       <CueLight live={live} light={light} />
-      <Stack row>
-        <DeskButton
-          icon={ChevronLeft}
-          title={hearsCaller ? 'Look back' : 'Step back'}
-          disabled={!view.stepBack}
-          onPress={view.stepBack}
-        />
-        {view.isAway ? (
+      <AfterPaint>
+        <Stack row>
           <DeskButton
-            icon={LocateFixed}
-            tone="title"
-            title="Back to caller"
-            onPress={view.rejoin}
+            icon={ChevronLeft}
+            title={hearsCaller ? 'Look back' : 'Step back'}
+            disabled={!view.stepBack}
+            onPress={view.stepBack}
           />
-        ) : (
-          <DeskButton icon={Layers} title="Departments" onPress={chooseDepartments} />
-        )}
-        <DeskButton
-          icon={ChevronRight}
-          title={hearsCaller ? 'Look ahead' : 'Step on'}
-          disabled={!view.stepOn}
-          onPress={view.stepOn}
-        />
-      </Stack>
+          {view.isAway ? (
+            <DeskButton
+              icon={LocateFixed}
+              tone="title"
+              title="Back to caller"
+              onPress={view.rejoin}
+            />
+          ) : (
+            <DeskButton icon={Layers} title="Departments" onPress={chooseDepartments} />
+          )}
+          <DeskButton
+            icon={ChevronRight}
+            title={hearsCaller ? 'Look ahead' : 'Step on'}
+            disabled={!view.stepOn}
+            onPress={view.stepOn}
+          />
+        </Stack>
+      </AfterPaint>
     </>
   );
 
