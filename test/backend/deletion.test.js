@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { appendFile } from 'node:fs/promises';
 import { after, before, describe, it } from 'node:test';
 import { codeIn } from '../../dev/mailCatcher.js';
 import { DAY_MS } from '../../rules/time.js';
@@ -152,8 +153,10 @@ describe('deleting a person’s data', () => {
 
     async function chat() {
       const { admin, cast, say } = company;
-      const bytes = Buffer.concat([await drawPhoto(), Buffer.from(WORD)]);
+      const bytes = await drawPhoto();
       const photo = await upload(leaver, company, { name: `${WORD}.png`, bytes, purpose: 'chat' });
+      // An upload keeps only its pixels, so the word goes in afterwards.
+      await appendFile(server.context.fileStore.pathOf(photo.storageKey), WORD);
       const message = await say(leaver, `${WORD} here`, { fileId: photo.id });
       reply = await say(cast, 'Welcome', { replyToId: message.id });
       await company.report(cast, message);
