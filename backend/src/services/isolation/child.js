@@ -1,7 +1,4 @@
-import { constants, setPriority } from 'node:os';
 import { Refusal } from '@wingcall/rules/errors.js';
-
-setPriority(constants.priority.PRIORITY_LOW);
 
 process.on('message', async ({ moduleUrl, input }) => {
   try {

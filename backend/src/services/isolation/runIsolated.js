@@ -1,5 +1,5 @@
 import { fork } from 'node:child_process';
-import { availableParallelism } from 'node:os';
+import { availableParallelism, constants, setPriority } from 'node:os';
 import { Refusal } from '@wingcall/rules/errors.js';
 
 const CHILD = new URL('./child.js', import.meta.url);
@@ -35,6 +35,8 @@ function runInChild(moduleUrl, input, { timeoutMs, heapMb }) {
       timeout: timeoutMs,
       killSignal: 'SIGKILL',
     });
+    // Linux gives each thread its own priority, so this must come before the child starts any.
+    child.once('spawn', () => setPriority(child.pid, constants.priority.PRIORITY_LOW));
     child.once('error', reject);
     child.once('message', ({ result, refusal, fault }) => {
       child.kill('SIGKILL');
