@@ -50,6 +50,13 @@ describe('sync', () => {
     assert.equal(await orderOf(runsheetId), '0C 1B 2D', 'a deleted neighbour keeps its place');
     await admin.patch(`${at}/beats/${c.id}`, { order: 1 });
     assert.equal(await orderOf(runsheetId), '0B 1C 2D');
+    await admin.patch(`${at}/beats/${c.id}`, { order: Number.MAX_SAFE_INTEGER });
+    await admin.post(`${at}/beats/${c.id}/move`, { afterId: c.id });
+    assert.equal(
+      await orderOf(runsheetId),
+      '0B 1D 2C',
+      'past the end is last, and after itself is no move'
+    );
   });
 
   it('moves a card to another beat, closing the gap', async () => {
