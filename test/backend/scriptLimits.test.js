@@ -47,6 +47,14 @@ describe('the limits of a script, reached and passed by one', () => {
     await assert.rejects(read(100 * MB + 1), { status: 413, message: /unpacks.*100 MB/ });
   });
 
+  it('refuses a small .docx of more than 2,000,000 tags without reading it', async () => {
+    const bytes = await wordOf(['<w:p/>'.repeat(2_000_001)]);
+    await assert.rejects(readScript({ name: 'small.docx', bytes }), {
+      status: 413,
+      message: /2,000,000 XML tags/,
+    });
+  });
+
   it('reads 5 MB of text', async () => {
     const text = `${'é'.repeat(511)}.\n`.repeat(5 * 1024);
     const read = (content) => readScript({ name: 'long.txt', bytes: Buffer.from(content) });
