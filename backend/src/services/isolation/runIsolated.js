@@ -36,7 +36,7 @@ function runInChild(moduleUrl, input, { timeoutMs, heapMb }) {
       killSignal: 'SIGKILL',
     });
     // Linux gives each thread its own priority, so this must come before the child starts any.
-    child.once('spawn', () => setPriority(child.pid, constants.priority.PRIORITY_LOW));
+    child.once('spawn', () => setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL));
     child.once('error', reject);
     child.once('message', ({ result, refusal, fault }) => {
       child.kill('SIGKILL');
