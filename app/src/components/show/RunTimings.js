@@ -4,6 +4,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Drama from 'lucide-react-native/icons/drama';
 import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
+import { BAR_TEXT_SCALE } from '../../constants/tokens.js';
 import { useRunSummary } from '../../hooks/show/useRunSummary.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted } from '../../utils/wording.js';
@@ -24,7 +25,11 @@ export default function RunTimings({ session, children }) {
       tone={look.tone}
       title={look.title}
       subtitle={dotted(`${time(startedAt)} – ${time(endedAt)}`, beatTitle)}
-      trailing={<Text variant="heading">{formatDuration(durationSec)}</Text>}
+      trailing={
+        <Text variant="heading" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {formatDuration(durationSec)}
+        </Text>
+      }
     />
   );
 

@@ -4,18 +4,20 @@ import { formatDuration } from '@wingcall/rules/time.js';
 import Timer from 'lucide-react-native/icons/timer';
 import { EmptyState, Header, List, Row, Screen, Text } from '../../components/kit/index.js';
 import { SHOW_ROUTES } from '../../constants/routes/show.js';
+import { BAR_TEXT_SCALE } from '../../constants/tokens.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useRows, useTable } from '../../hooks/useProduction.js';
+import { useRow, useRows, useTable } from '../../hooks/useProduction.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted, memberName } from '../../utils/wording.js';
 
-/** Every performance and rehearsal that has ended, latest first. */
-export default function RunsScreen() {
+/** The performances and rehearsals that have ended, latest first: all, or one runsheet's. */
+export default function RunsScreen({ route }) {
   const navigator = useNavigator();
   const venueTime = useVenueTime();
   const members = useTable('members');
+  const runsheet = useRow('runsheets', route.params.runsheetId);
   const runs = useRows('sessions')
-    .filter(({ endedAt }) => endedAt)
+    .filter(({ endedAt, runsheetId }) => endedAt && (!runsheet || runsheetId === runsheet.id))
     .reverse();
 
   const renderRun = ({ item: run }) => (
@@ -23,15 +25,23 @@ export default function RunsScreen() {
       icon={Timer}
       tone={run.kind === 'performance' ? 'title' : 'sound'}
       title={venueTime.dayAndTime(run.startedAt ?? run.createdAt)}
-      subtitle={dotted(SESSION_KINDS[run.kind], run.title, memberName(members.get(run.callerId)))}
-      trailing={<Text tone="soft">{formatDuration(elapsedSec(run), { withHours: true })}</Text>}
+      subtitle={dotted(
+        SESSION_KINDS[run.kind],
+        !runsheet && run.title,
+        memberName(members.get(run.callerId))
+      )}
+      trailing={
+        <Text tone="soft" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+          {formatDuration(elapsedSec(run), { withHours: true })}
+        </Text>
+      }
       onPress={() => navigator.open(SHOW_ROUTES.run, { sessionId: run.id })}
     />
   );
 
   return (
     <Screen>
-      <Header title="Past runs" onBack={navigator.back} />
+      <Header title="Past runs" subtitle={runsheet?.title} onBack={navigator.back} />
       <List
         data={runs}
         renderItem={renderRun}
