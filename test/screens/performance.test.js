@@ -2,6 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { applyEvent, beatFrame, newShow } from '@wingcall/rules/show/showState.js';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Dimensions } from 'react-native';
+import { KeyboardEvents } from 'react-native-keyboard-controller';
 import { press, renderApp, row, settle, type } from './support/renderApp.js';
 
 jest.mock('expo-keep-awake', () => ({
@@ -29,11 +31,18 @@ const session = row('sessions', {
 });
 const rows = { runsheets: [runsheet], beats, cards };
 
+const nextArmed = () =>
+  waitFor(() => expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled());
+
+const usualWindow = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: usualWindow }));
+afterEach(() => jest.spyOn(performance, 'now').mockImplementation(Date.now));
+
 test('a stage manager calls and ends a show with no network, on a screen that stays lit', async () => {
   await renderApp({ path: `show/${runsheet.id}`, rows });
   await press(/^Start performance/);
   expect(activateKeepAwakeAsync).toHaveBeenCalledTimes(1);
-  await waitFor(() => expect(screen.getByRole('button', { name: 'Next' })).toBeEnabled());
+  await nextArmed();
   await press('Next');
   expect(screen.getByRole('heading', { name: 'Preset' })).toBeOnTheScreen();
 
@@ -45,6 +54,53 @@ test('a stage manager calls and ends a show with no network, on a screen that st
   await press('Back');
   expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.calls[0][0]);
 });
+
+test('a thumb that Next arrives under, as the keyboard closes, gives no GO', async () => {
+  await renderApp({ path: `show/${runsheet.id}`, rows });
+  KeyboardEvents.addListener.mockClear();
+  await press(/^Start performance/);
+  await nextArmed();
+  const closedAt = performance.now();
+  const now = jest.spyOn(performance, 'now').mockReturnValue(closedAt);
+
+  const [, handleHide] = KeyboardEvents.addListener.mock.calls.find(
+    ([name]) => name === 'keyboardWillHide'
+  );
+  handleHide();
+  await press('Next');
+  expect(screen.getByRole('heading', { name: 'Top of the show' })).toBeOnTheScreen();
+
+  now.mockReturnValue(closedAt + 500);
+  await press('Next');
+  expect(screen.getByRole('heading', { name: 'Preset' })).toBeOnTheScreen();
+});
+
+test.each([
+  ['large text', 2, 1],
+  ['a crowded beat', 1, 6],
+])(
+  'with %s, a small phone shows the numbers to call, and their text a tap away',
+  async (_, fontScale, length) => {
+    Dimensions.set({ window: { ...usualWindow, width: 360, height: 640, fontScale } });
+    const crowd = Array.from({ length }, (_, order) =>
+      row('cards', {
+        beatId: beats[0].id,
+        type: 'light',
+        cueNumber: `${order}`,
+        text: 'Wash',
+        order,
+      })
+    );
+    await renderApp({ path: `show/${runsheet.id}`, rows: { ...rows, cards: crowd } });
+    await press(/^Start performance/);
+    await nextArmed();
+    expect(screen.getAllByText(/^LX \d$/)).toHaveLength(length);
+    expect(screen.queryByText('Wash')).toBeNull();
+
+    await press(/^LX 0/);
+    expect(await screen.findAllByText('Wash')).toHaveLength(length);
+  }
+);
 
 test('a follower is stood by, feels the GO once, and is told when the link goes', async () => {
   const { services } = await renderApp({
@@ -91,21 +147,37 @@ test('a past run shows its timings and its log', async () => {
     holds: [],
     marks: [],
   };
+  const ended = { ...session, startedAt: at, endedAt: at };
   const api = {
     [`GET …/sessions/${session.id}/summary`]: () => summary,
     [`GET …/sessions/${session.id}/log`]: () => [
       { type: 'next', kind: 'next', at, beatId: beats[0].id, beatTitle: 'Preset' },
+      { type: 'linkLost', at: '2027-01-05T19:31:00.000Z' },
+      { type: 'hold', at, reason: '' },
+      { type: 'mark', at, markedAt: at, text: '' },
+      { type: 'hold', at, reason: 'Medical' },
+      { type: 'resume', at },
+      { type: 'mark', at, markedAt: at, text: 'Row F' },
+      { type: 'hold', at, reason: '' },
     ],
   };
   await renderApp({
-    path: 'runs',
+    path: `runs?runsheetId=${runsheet.id}`,
     api,
-    rows: { ...rows, sessions: [{ ...session, startedAt: at, endedAt: at }] },
+    rows: { ...rows, sessions: [ended, { ...ended, id: 'another', runsheetId: 'matinee' }] },
   });
+  expect(await screen.findAllByText('Tue 5 Jan, 19:30')).toHaveLength(1);
   await press(/Tue 5 Jan, 19:30/);
   expect(screen.getByText('1:15:00')).toBeOnTheScreen();
   await press('Log', 'tab');
-  expect(await screen.findByText('GO Preset')).toBeOnTheScreen();
+  const lines = await screen.findAllByText(/^(GO|Hold|Mark|Caller)/);
+  expect(lines.map(({ props }) => props.children)).toEqual([
+    'GO Preset',
+    'Hold · Medical',
+    'Mark · Row F',
+    'Hold',
+    'Caller’s link lost',
+  ]);
 });
 
 test('the loser of a conflict finds their value in history', async () => {

@@ -1,5 +1,6 @@
 import { markedLine, quoted, triggerOf } from '@wingcall/rules/book/trigger.js';
 import BookOpen from 'lucide-react-native/icons/book-open';
+import { Platform } from 'react-native';
 import { BOOK_ROUTES } from '../../constants/routes/book.js';
 import { fade, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
@@ -27,7 +28,7 @@ export default function BeatTrigger({ beat, opensBook, tone, style, ...props }) 
     <Stack gap="none" style={styles.lines}>
       <Text {...type}>
         “{lead}
-        <Text variant="script" tone={tone} style={[style, styles.marked]}>
+        <Text {...type} style={[style, styles.marked]}>
           {words}
         </Text>
         {stop}”
@@ -61,5 +62,6 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: fade(palette.title, 0.16),
     textDecorationLine: 'underline',
     textDecorationColor: palette.title,
+    ...Platform.select({ web: { textUnderlineOffset: 5 } }),
   },
 }));

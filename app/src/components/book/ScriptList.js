@@ -27,7 +27,8 @@ export default function ScriptList({ rows, target, ...props }) {
     if (index === 0 && offset <= startOffset) return list.scrollToTop({ animated: false });
     const share = Math.min(1, Math.max(0, offset - startOffset) / (endOffset - startOffset));
     const { height } = list.getWindowSize();
-    const viewOffset = share * height - Math.max(depth * height, share * MARGIN_OVERHANG);
+    const overhang = Math.min(share * MARGIN_OVERHANG, height / 2);
+    const viewOffset = share * height - Math.max(depth * height, overhang);
     list.scrollToIndex({ index, viewPosition: share, viewOffset, animated: false });
   });
 

@@ -1,5 +1,7 @@
+import { use } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 import { TYPE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { createToneStyles } from '../../contexts/PaletteContext.js';
 
 // These are large already, and any larger would break inside words.
@@ -12,14 +14,16 @@ export default function Text({
   bold,
   centred,
   grow,
+  maxFontSizeMultiplier = LARGEST_SCALE[variant] ?? Infinity,
   style,
   ...props
 }) {
   const ink = useInks()[tone];
+  const largestScale = Math.min(maxFontSizeMultiplier, use(LargestScaleContext));
   const modifiers = [bold && styles.bold, centred && styles.centred, grow && styles.grow];
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_SCALE[variant]}
+      maxFontSizeMultiplier={Number.isFinite(largestScale) ? largestScale : undefined}
       {...props}
       style={[styles.base, styles[variant], modifiers, ink, style]}
     />

@@ -1,4 +1,6 @@
 import { USUAL_COMPANY_CALLS } from '@wingcall/rules/show/resources.js';
+import { StyleSheet } from 'react-native';
+import { SPACE } from '../../constants/tokens.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
@@ -32,9 +34,12 @@ export default function CompanyCallButtons({ label, onGiven }) {
             title={text}
             disabled={isOffline}
             onPress={() => give({ text })}
+            style={styles.call}
           />
         ))}
       </Stack>
     </Labelled>
   );
 }
+
+const styles = StyleSheet.create({ call: { flexBasis: '40%', paddingHorizontal: SPACE.sm } });

@@ -4,11 +4,16 @@ import { Stack, Text } from '../kit/index.js';
 import CueLabel from '../runsheets/CueLabel.js';
 
 /** A coming cue on one line. A follow-on is set back, since it is not called. */
-export default function CueLine({ card }) {
+export default function CueLine({ card, numberOfLines }) {
   return (
     <Stack row wrap gap="none" style={styles.line}>
       <CueLabel card={card} variant={card.isFollowOn ? 'small' : 'heading'} style={styles.label} />
-      <Text variant="small" tone={card.isFollowOn ? 'muted' : 'text'} style={styles.words}>
+      <Text
+        variant="small"
+        tone={card.isFollowOn ? 'muted' : 'text'}
+        numberOfLines={numberOfLines}
+        style={styles.words}
+      >
         {card.isFollowOn ? `Follows on. ${card.text}` : card.text}
       </Text>
     </Stack>

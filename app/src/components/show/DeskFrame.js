@@ -4,8 +4,10 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { use } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { OverlayContext } from '../../contexts/OverlayContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
+import { useDeskText } from '../../hooks/show/useDeskText.js';
 import { useDeskWidth } from '../../hooks/show/useDeskWidth.js';
 import { useBackButton } from '../../hooks/useBackButton.js';
 import { usePreference } from '../../hooks/useKept.js';
@@ -40,6 +42,7 @@ export default function DeskFrame({
   const { isShort } = useLayout();
   const isFocused = useIsFocused();
   const width = useDeskWidth();
+  const { largestScale } = useDeskText();
   const isOnItsSide = Boolean(width) && isShort;
   const hasSidePane = Boolean(width) && !isShort;
   const hasBook = useView(({ tables }) => tables.pages.size > 0);
@@ -80,27 +83,29 @@ export default function DeskFrame({
 
   return (
     <View style={styles.panes}>
-      {hasSidePane && (
-        <View style={[styles.pane, styles.side]}>
-          {book || <ComingUp live={live} onPressBeat={onPressBeat} />}
+      <LargestScaleContext value={largestScale}>
+        {hasSidePane && (
+          <View style={[styles.pane, styles.side]}>
+            {book || <ComingUp live={live} onPressBeat={onPressBeat} />}
+          </View>
+        )}
+        {isOnItsSide && (
+          <View style={[styles.pane, styles.side]}>
+            {header}
+            {strip}
+            {book || now}
+          </View>
+        )}
+        <View style={[styles.pane, width && { flex: 0, flexBasis: width, minWidth: width }]}>
+          {!isOnItsSide && header}
+          <View style={[styles.body, isOnItsSide && styles.top]}>
+            {!isOnItsSide && strip}
+            {!isOnItsSide && (!hasSidePane && book ? book : now)}
+            {(width || !book) && next}
+          </View>
+          {controls}
         </View>
-      )}
-      {isOnItsSide && (
-        <View style={[styles.pane, styles.side]}>
-          {header}
-          {strip}
-          {book || now}
-        </View>
-      )}
-      <View style={[styles.pane, width && { flex: 0, flexBasis: width, minWidth: width }]}>
-        {!isOnItsSide && header}
-        <View style={[styles.body, isOnItsSide && styles.top]}>
-          {!isOnItsSide && strip}
-          {!isOnItsSide && (!hasSidePane && book ? book : now)}
-          {(width || !book) && next}
-        </View>
-        {controls}
-      </View>
+      </LargestScaleContext>
       <OverlayContext value={overlay}>
         {isFocused && <FeedbackHost />}
         {children}

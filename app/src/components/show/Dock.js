@@ -1,5 +1,7 @@
 import { SPACE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
+import { DESK_TRIM_SCALE } from '../../hooks/show/useDeskText.js';
 import { useDeskWidth } from '../../hooks/show/useDeskWidth.js';
 import { Stack } from '../kit/index.js';
 
@@ -7,7 +9,11 @@ import { Stack } from '../kit/index.js';
 export default function Dock({ children }) {
   const styles = useStyles();
   const width = useDeskWidth() ?? '100%';
-  return <Stack style={[styles.dock, { width }]}>{children}</Stack>;
+  return (
+    <Stack style={[styles.dock, { width }]}>
+      <LargestScaleContext value={DESK_TRIM_SCALE}>{children}</LargestScaleContext>
+    </Stack>
+  );
 }
 
 const useStyles = createStyles((palette) => ({

@@ -32,8 +32,8 @@ export default function Pane({ kind = 'vital', topic, children }) {
 }
 
 const styles = StyleSheet.create({
-  later: { flexGrow: 0, flexShrink: 27_000 },
-  main: { flexGrow: 1, flexShrink: 900, minHeight: 60 },
+  later: { flexGrow: 0, flexShrink: 900_000 },
+  main: { flexGrow: 1, flexShrink: 9_000 },
   notices: { flexGrow: 0, flexShrink: 30, minHeight: SIZE.target },
   vital: { flexGrow: 0, flexShrink: 1 },
   content: { gap: SPACE.sm },

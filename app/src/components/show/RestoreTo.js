@@ -1,6 +1,6 @@
 import { cuesToRestore } from '@wingcall/rules/show/place.js';
-import { Card, Stack, Text } from '../kit/index.js';
-import CueChip from '../runsheets/CueChip.js';
+import { Card, Text } from '../kit/index.js';
+import CueChips from './CueChips.js';
 import CueLine from './CueLine.js';
 
 /** After a jump or Back: the cue that each of the `own` departments, or every one, should be in. */
@@ -18,11 +18,7 @@ export default function RestoreTo({ live: { show, outline, place }, own = [] }) 
       {own.length > 0 ? (
         cards.map((card) => <CueLine key={card.id} card={card} />)
       ) : (
-        <Stack row wrap gap="xs">
-          {cards.map((card) => (
-            <CueChip key={card.id} card={card} />
-          ))}
-        </Stack>
+        <CueChips cards={cards} />
       )}
     </Card>
   );

@@ -5,6 +5,8 @@ import Pause from 'lucide-react-native/icons/pause';
 import Radio from 'lucide-react-native/icons/radio';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
+import { DESK_TRIM_SCALE } from '../../hooks/show/useDeskText.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useNow } from '../../hooks/useNow.js';
 import { dotted } from '../../utils/wording.js';
@@ -28,12 +30,12 @@ function Clock({ live: { show, session, outline, isCurrent }, detail }) {
   return (
     <Stack grow gap="none">
       <Stack row wrap gap="xs">
-        <Text role="timer" aria-label="Show clock" variant="heading" maxFontSizeMultiplier={1.2}>
+        <Text role="timer" aria-label="Show clock" variant="heading">
           {formatDuration(elapsedSec(show, now), { withHours: true })}
         </Text>
         {isCurrent && <Chip {...STATES[show.state]} />}
       </Stack>
-      <Text variant="caption" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="caption" tone="muted" numberOfLines={1}>
         {dotted(againstPlan(secondsOverPlan({ show, kind: session.kind, outline, now })), detail)}
       </Text>
     </Stack>
@@ -47,7 +49,9 @@ export default function ShowHeader({ live, detail, children }) {
     <Stack style={styles.header}>
       <Stack row>
         <IconButton icon={ChevronDown} label="Leave performance mode" onPress={navigator.back} />
-        <Clock live={live} detail={detail} />
+        <LargestScaleContext value={DESK_TRIM_SCALE}>
+          <Clock live={live} detail={detail} />
+        </LargestScaleContext>
         {children}
       </Stack>
       <Progress

@@ -3,9 +3,10 @@ import Play from 'lucide-react-native/icons/play';
 import Radio from 'lucide-react-native/icons/radio';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { SHOW_ROUTES } from '../../constants/routes/show.js';
-import { SPACE } from '../../constants/tokens.js';
+import { SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useLiveSessions } from '../../hooks/show/useLivePlace.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useAbilities, useProductionId } from '../../hooks/useProduction.js';
@@ -21,6 +22,7 @@ export default function StartShowCard({ runsheetId }) {
   const { begin } = useActions('runs');
   const { canEdit } = useAbilities();
   const isOffline = useIsOffline();
+  const isCramped = useIsCramped();
   const summary = outlineSummary(useOutline(runsheetId));
   const live = useLiveSessions().find((session) => session.runsheetId === runsheetId);
 
@@ -39,7 +41,7 @@ export default function StartShowCard({ runsheetId }) {
   const whileLive = canEdit ? `Edits here reach every screen ${reach}` : 'Tap to follow the caller';
 
   return (
-    <HeroCard style={styles.card}>
+    <HeroCard split style={[styles.card, isCramped && styles.stacked]}>
       <Touch onPress={() => handleEnter('performance')} style={styles.main}>
         <IconDisc icon={live ? Radio : Play} tone="onBright" style={styles.disc} />
         <Stack grow gap="none">
@@ -53,7 +55,7 @@ export default function StartShowCard({ runsheetId }) {
         <Touch
           label="Start rehearsal"
           onPress={() => handleEnter('rehearsal')}
-          style={styles.rehearse}
+          style={[styles.rehearse, isCramped ? styles.beneath : styles.beside]}
         >
           <Icon icon={Repeat} tone="soft" size={18} />
           <Text variant="caption" tone="soft">
@@ -66,9 +68,11 @@ export default function StartShowCard({ runsheetId }) {
 }
 
 const useStyles = createStyles((palette) => ({
-  card: { flexDirection: 'row', paddingHorizontal: 0, paddingVertical: 0, gap: 0 },
+  card: { paddingVertical: 0 },
+  stacked: { flexDirection: 'column' },
   main: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.gap,
@@ -79,9 +83,9 @@ const useStyles = createStyles((palette) => ({
   rehearse: {
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 2,
     paddingHorizontal: SPACE.gap,
-    borderLeftWidth: 1,
-    borderLeftColor: palette.border,
+    borderColor: palette.border,
   },
+  beside: { gap: 2, borderLeftWidth: 1 },
+  beneath: { minHeight: SIZE.target, flexDirection: 'row', gap: SPACE.sm, borderTopWidth: 1 },
 }));

@@ -1,5 +1,7 @@
 import Pause from 'lucide-react-native/icons/pause';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { useCompanyCall } from '../../hooks/show/useCompanyCall.js';
+import { DESK_TRIM_SCALE } from '../../hooks/show/useDeskText.js';
 import { useStore } from '../../hooks/useStore.js';
 import Toast from '../kit/Toast.js';
 import CompanyCallNotice from './CompanyCallNotice.js';
@@ -19,7 +21,11 @@ export default function StatusStrip({ hold, holdAction, children }) {
       {children}
       {(toast || hold || companyCall) && (
         <Pane kind="notices" topic={toast}>
-          {toast && <Toast toast={toast} />}
+          {toast && (
+            <LargestScaleContext value={DESK_TRIM_SCALE}>
+              <Toast toast={toast} />
+            </LargestScaleContext>
+          )}
           {hold && (
             <DeskNotice
               icon={Pause}

@@ -18,8 +18,9 @@ export const useTextSize = () =>
  * Gives the width of the margin beside a row. It grows with the phone's text size, but leaves most
  * of the screen to the script: under large text, all of it beside a speech that has no marks.
  */
-export function useMarginWidth(usual) {
-  const { width, fontScale } = useWindowDimensions();
+export function useMarginWidth(usual, widthBeside = 0) {
+  const { width: whole, fontScale } = useWindowDimensions();
+  const width = whole - widthBeside;
   const givesWay = useIsCramped() && width < SIZE.wide;
   const marginWidth = Math.min(usual * fontScale, width * WIDEST_MARGIN);
   return useCallback(

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
 import { useMarginWidth, useTextSize } from '../../../hooks/book/useBookSettings.js';
 import { useSceneRows } from '../../../hooks/book/useSceneRows.js';
+import { useDeskWidth } from '../../../hooks/show/useDeskWidth.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useRows } from '../../../hooks/useProduction.js';
 import { Button, Header, Stack, Text } from '../../kit/index.js';
@@ -38,7 +39,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
   const rows = useSceneRows(pages, runsheetId);
   const { isWide, isShort } = useLayout();
   const [textSize] = useTextSize();
-  const marginWidthOf = useMarginWidth(MARGIN_WIDTH);
+  const marginWidthOf = useMarginWidth(MARGIN_WIDTH, useDeskWidth() ?? 0);
   const [skippedFrom, setSkippedFrom] = useState(null);
   const [inSight, setInSight] = useState([]);
 

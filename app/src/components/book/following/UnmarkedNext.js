@@ -2,6 +2,7 @@ import { use } from 'react';
 import { View } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
 import { createStyles } from '../../../contexts/PaletteContext.js';
+import { DESK_TRIM_SCALE } from '../../../hooks/show/useDeskText.js';
 import { useRow, useRowsWhere } from '../../../hooks/useProduction.js';
 import { Stack, Text } from '../../kit/index.js';
 import MarkChips from '../MarkChips.js';
@@ -22,10 +23,15 @@ export default function UnmarkedNext() {
   return (
     <View style={styles.strip}>
       <Stack grow gap="xs">
-        <Text variant="label" tone="muted" numberOfLines={1}>
+        <Text
+          variant="label"
+          tone="muted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={DESK_TRIM_SCALE}
+        >
           Not on a line
         </Text>
-        <Text variant="script" numberOfLines={2}>
+        <Text variant="script" numberOfLines={4}>
           {beat.trigger || beat.title}
         </Text>
       </Stack>

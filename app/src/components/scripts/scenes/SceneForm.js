@@ -4,7 +4,8 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE, TYPE } from '../../../constants/tokens.js';
+import { BAR_TEXT_SCALE, SPACE, TYPE } from '../../../constants/tokens.js';
+import { LargestScaleContext } from '../../../contexts/LargestScaleContext.js';
 import { useSceneDraft } from '../../../hooks/scripts/useSceneDraft.js';
 import { useDraftForm } from '../../../hooks/useDraftForm.js';
 import { useIsCramped, useLayout } from '../../../hooks/useLayout.js';
@@ -30,18 +31,20 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
   const versions = { icon: RotateCcw, label: 'Earlier versions', onPress: onBrowse };
   return (
     <Stack grow gap={isShort ? 'sm' : 'gap'} style={styles.form}>
-      {isOutdated && (
-        <Banner
-          message="Someone changed this scene meanwhile. Saving your text replaces theirs."
-          action={{ label: 'See theirs', run: onDiscard }}
-        />
-      )}
-      {opened && !page && (
-        <Banner
-          icon={TriangleAlert}
-          message="This scene was deleted. Saving adds it to the Book again."
-        />
-      )}
+      <LargestScaleContext value={isShort ? 1 : BAR_TEXT_SCALE}>
+        {isOutdated && (
+          <Banner
+            message="Someone changed this scene. Saving replaces their text."
+            action={{ label: 'See theirs', run: onDiscard }}
+          />
+        )}
+        {opened && !page && (
+          <Banner
+            icon={TriangleAlert}
+            message="This scene was deleted. Saving adds it to the Book again."
+          />
+        )}
+      </LargestScaleContext>
       <FormField
         form={form}
         name="scene"

@@ -3,6 +3,7 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useCallControl } from '../../../hooks/show/useCallControl.js';
 import { useCalls } from '../../../hooks/show/useCalls.js';
+import { useHasJustMoved } from '../../../hooks/show/useHasJustMoved.js';
 import { useHasLasted } from '../../../hooks/show/useHasLasted.js';
 import { useIsWithin } from '../../../hooks/show/useIsWithin.js';
 import { useIsOffline, useStore } from '../../../hooks/useStore.js';
@@ -31,8 +32,13 @@ export default function CallerDesk({ live }) {
   const [sheet, setSheet] = useState(null);
   const oldestUnsentAt = Date.parse(unsent[0]?.at);
   const isOverdue = !useIsWithin(oldestUnsentAt, SHOW_TIMING.goFreshMs) && unsent.length > 0;
+  const isUnheard = isOffline || isOverdue;
+  const hasToast = useStore('feedback', ({ toast }) => Boolean(toast));
   const isArmed = useHasLasted(true, SHOW_TIMING.armingMs);
-  const nextButton = <NextButton place={place} isArmed={isArmed} onPress={calls.next} />;
+  const hasJustMoved = useHasJustMoved();
+  // Next rides on the keyboard, so it can arrive under a thumb that was aiming at a key or a field.
+  const handleNext = () => hasJustMoved() || calls.next();
+  const nextButton = <NextButton place={place} isArmed={isArmed} onPress={handleNext} />;
 
   function handlePressBeat({ id: beatId }) {
     if (beatId !== place.next?.beat.id) setSheet({ name: 'jump', beatId });
@@ -44,28 +50,31 @@ export default function CallerDesk({ live }) {
       hold={show.hold}
       holdAction={{ label: 'Reason', run: () => setSheet({ name: 'reason' }) }}
     >
-      {(isOffline || isOverdue) && (
+      {isUnheard && (
         <DeskNotice
           icon={WifiOff}
           title={isOffline ? 'You are offline' : 'Calls are not getting through'}
-          message={`Nobody moves with you. ${unsent.length > 0 ? `${countOf(unsent.length, 'call')} kept to send.` : 'Keep calling.'}`}
+          message={`Nobody follows. ${unsent.length > 0 ? `${countOf(unsent.length, 'call')} kept to send.` : 'Keep calling.'}`}
         />
       )}
     </StatusStrip>
   );
   const now = (
-    <Pane kind="main" topic={show.currentBeatId}>
-      <CurrentBeat live={live} place={place} label="Now">
-        <RestoreTo live={live} />
-      </CurrentBeat>
+    <CurrentBeat live={live} place={place} label="Now">
+      <RestoreTo live={live} />
       {(!show.currentBeatId || place.step?.beat.isInterval) && (
         <CompanyCallButtons label="Call the company" />
       )}
-    </Pane>
+    </CurrentBeat>
   );
   const next = (
     <Pane topic={show.currentBeatId}>
-      <NextBeat outline={outline} step={place.next} />
+      <NextBeat
+        outline={outline}
+        step={place.next}
+        noticeCount={[isUnheard, show.hold, hasToast].filter(Boolean).length}
+        onOpen={() => setSheet({ name: 'jump', beatId: place.next.beat.id })}
+      />
       {!place.next && !place.isUnknown && (
         <Button kind="danger" title="End the show" onPress={() => control.end(calls.end)} />
       )}

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE } from '../../../constants/tokens.js';
 import { usePalette } from '../../../contexts/PaletteContext.js';
+import { DESK_TRIM_SCALE } from '../../../hooks/show/useDeskText.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { Text, Touch } from '../../kit/index.js';
 
@@ -12,7 +13,7 @@ const leaveFocusAlone = (event) => event.preventDefault();
 export default function NextButton({ place: { next, isUnknown }, isArmed, onPress }) {
   const { go, goDeep } = usePalette();
   const { isShort } = useLayout();
-  const words = { tone: 'onBright', numberOfLines: 1, maxFontSizeMultiplier: 1.1 };
+  const words = { tone: 'onBright', numberOfLines: 1, maxFontSizeMultiplier: DESK_TRIM_SCALE };
   const whyNot = isUnknown ? 'Waiting for the runsheet' : 'No more beats';
 
   return (
@@ -44,5 +45,5 @@ const styles = StyleSheet.create({
     // A thumb that rests here until the cue would otherwise select the word and lose the GO.
     userSelect: 'none',
   },
-  short: { height: 68 },
+  short: { height: 72 },
 });

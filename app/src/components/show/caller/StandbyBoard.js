@@ -8,6 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../../constants/tokens.js';
+import { DESK_TRIM_SCALE } from '../../../hooks/show/useDeskText.js';
 import { useDepartments } from '../../../hooks/useProduction.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { countOf } from '../../../utils/wording.js';
@@ -22,12 +23,12 @@ const ANSWERS = {
 function Lamp({ name, icon, tone, status, ...props }) {
   return (
     <Card role="group" aria-label={`${name}: ${status}`} tint={tone} style={styles.lamp} {...props}>
-      <Text variant="small" bold numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      <Text variant="small" bold numberOfLines={1} maxFontSizeMultiplier={DESK_TRIM_SCALE}>
         {name}
       </Text>
       <Stack row gap="xs">
         <Icon icon={icon} tone={tone ?? 'muted'} size={13} />
-        <Text variant="caption" bold tone={tone ?? 'muted'} maxFontSizeMultiplier={1.2}>
+        <Text variant="caption" bold tone={tone ?? 'muted'} maxFontSizeMultiplier={DESK_TRIM_SCALE}>
           {status}
         </Text>
       </Stack>
@@ -89,7 +90,8 @@ const styles = StyleSheet.create({
     flexBasis: 74,
     minHeight: SIZE.target,
     gap: 0,
-    paddingHorizontal: SPACE.sm,
+    paddingLeft: SPACE.sm,
+    paddingRight: 0,
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
   },

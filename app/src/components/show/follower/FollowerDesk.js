@@ -62,12 +62,10 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
     </StatusStrip>
   );
   const now = (
-    <Pane kind="main" topic={view.shown.index}>
-      <CurrentBeat live={live} place={view.shown} label={labelOf(view, hearsCaller)} own={own}>
-        {!view.isAway && <RestoreTo live={live} own={own} />}
-        {!view.isAway && !show.currentBeatId && <BeforeTheShow show={show} />}
-      </CurrentBeat>
-    </Pane>
+    <CurrentBeat live={live} place={view.shown} label={labelOf(view, hearsCaller)} own={own}>
+      {!view.isAway && <RestoreTo live={live} own={own} />}
+      {!view.isAway && !show.currentBeatId && <BeforeTheShow show={show} />}
+    </CurrentBeat>
   );
   const next = (
     <Pane kind="later" topic={view.shown.index}>
@@ -115,7 +113,7 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   return (
     <DeskFrame
       {...{ live, strip, now, next, controls }}
-      docked={isLit && <CueLight isBrief live={live} light={light} />}
+      docked={isLit && <CueLight isDocked live={live} light={light} />}
       detail={
         own.map((key) => departmentName(allDepartments, key)).join(', ') || 'Following the caller'
       }

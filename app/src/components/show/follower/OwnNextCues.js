@@ -2,14 +2,22 @@ import { comingCues } from '@wingcall/rules/show/place.js';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
+import { useDeskText } from '../../../hooks/show/useDeskText.js';
 import { Card, SectionLabel, Text } from '../../kit/index.js';
 import CueChip from '../../runsheets/CueChip.js';
 import { beatsAway } from './beatsAway.js';
 
 const CUES_SHOWN = 4;
 
+const distance = (away) => (
+  <Text variant="caption" tone="muted">
+    {beatsAway(away)}
+  </Text>
+);
+
 /** A follower's coming cues, and how far off each is. */
 function OwnNextCues({ outline, place, own }) {
+  const { isBrief } = useDeskText();
   const cues = comingCues(outline, place, own, CUES_SHOWN);
   if (place.isUnknown) return null;
   return (
@@ -18,12 +26,15 @@ function OwnNextCues({ outline, place, own }) {
       {cues.map(({ card, away }, position) => (
         <Card key={position} style={styles.cue}>
           <CueChip card={card} />
-          <Text variant="small" grow numberOfLines={2}>
+          {isBrief && distance(away)}
+          <Text
+            variant="small"
+            numberOfLines={2}
+            style={[styles.words, isBrief && styles.wholeLine]}
+          >
             {card.isFollowOn ? `Follows on. ${card.text}` : card.text}
           </Text>
-          <Text variant="caption" tone="muted">
-            {beatsAway(away)}
-          </Text>
+          {!isBrief && distance(away)}
         </Card>
       ))}
     </>
@@ -35,9 +46,12 @@ export default memo(OwnNextCues);
 const styles = StyleSheet.create({
   cue: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACE.sm,
     paddingHorizontal: SPACE.gap,
     paddingVertical: 10,
   },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 60 },
+  wholeLine: { flexBasis: '100%' },
 });

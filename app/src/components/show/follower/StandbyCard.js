@@ -3,9 +3,11 @@ import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
-import { RADIUS, SIZE, SPACE } from '../../../constants/tokens.js';
+import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../../constants/tokens.js';
+import { useDeskText } from '../../../hooks/show/useDeskText.js';
 import { useSignalColours } from '../../../hooks/show/useSignalColours.js';
 import { useAction } from '../../../hooks/useAction.js';
+import { useLayout } from '../../../hooks/useLayout.js';
 import { useViewer } from '../../../hooks/useProduction.js';
 import { useActions } from '../../../hooks/useStore.js';
 import { dotted } from '../../../utils/wording.js';
@@ -16,8 +18,14 @@ import CueLabel from '../../runsheets/CueLabel.js';
 import Pane from '../Pane.js';
 import { beatsAway } from './beatsAway.js';
 
+const BesideAnswer = ({ children }) => (
+  <Stack grow gap="none">
+    {children}
+  </Stack>
+);
+
 /** The `cards` that this follower is stood by for, and the one tap that answers. */
-export default function StandbyCard({ live, cards, isBrief }) {
+export default function StandbyCard({ live, cards, isDocked }) {
   const {
     show: { standby },
     outline,
@@ -25,6 +33,8 @@ export default function StandbyCard({ live, cards, isBrief }) {
     hearsCaller,
   } = live;
   const signal = useSignalColours('danger');
+  const { isBrief } = useDeskText();
+  const { isShort } = useLayout();
   const viewer = useViewer();
   const { answerStandby } = useActions('seat');
   const [first, ...rest] = cards;
@@ -34,49 +44,63 @@ export default function StandbyCard({ live, cards, isBrief }) {
     .filter((key) => mayAnswerFor(viewer, key));
   const owed = answerable.filter((key) => !standby.ready.includes(key));
   const [answer, isAnswering] = useAction(() => answerStandby(standby, owed));
+  const hasRoomForText = !isDocked && !(isBrief && isShort);
+  const Body = isDocked ? BesideAnswer : Pane;
   const away = index - place.index;
-  const answerStyle = [styles.answer, isBrief && styles.briefAnswer];
+  const answerStyle = [styles.answer, isDocked && styles.dockedAnswer];
 
   return (
     <Card
       role="group"
       aria-label="Standby"
       tint="danger"
-      style={[styles.card, isBrief ? styles.brief : styles.full]}
+      style={[
+        styles.card,
+        isDocked ? styles.docked : styles.full,
+        isShort && !isDocked && styles.short,
+      ]}
     >
-      <Pane topic={first.id}>
+      <Body topic={first.id}>
         <Stack row>
           <Icon icon={BellRing} tone="danger" size={16} />
-          <Text role="alert" variant="label" tone="danger" grow>
-            {dotted('Standby', !place.isUnknown && away > 0 && beatsAway(away))}
+          <Text
+            role="alert"
+            variant="label"
+            tone="danger"
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+            grow
+          >
+            {dotted('Standby', !isDocked && !place.isUnknown && away > 0 && beatsAway(away))}
           </Text>
         </Stack>
-        <CueLabel card={first} variant={isBrief ? 'heading' : 'display'} />
-        {!isBrief && Boolean(first.text) && <Text numberOfLines={3}>{first.text}</Text>}
-        {!isBrief && <BeatTrigger beat={beat} tone="soft" />}
-        {rest.length > 0 && (
-          <Stack row wrap gap="xs">
-            <Text variant="small" tone="soft">
-              and
-            </Text>
-            {rest.map((card) => (
-              <CueChip key={card.id} card={card} />
-            ))}
-          </Stack>
+        <Stack row wrap gap="xs">
+          <CueLabel card={first} variant={isDocked ? 'heading' : 'display'} style={styles.first} />
+          {rest.map((card) => (
+            <CueChip key={card.id} card={card} />
+          ))}
+        </Stack>
+        {hasRoomForText && Boolean(first.text) && (
+          <Text numberOfLines={isBrief ? 1 : 3}>{first.text}</Text>
         )}
-      </Pane>
+        {!isDocked && <BeatTrigger beat={beat} tone="soft" />}
+      </Body>
       {hearsCaller && owed.length > 0 && (
         <Touch onPress={() => answer()} style={[answerStyle, signal.face]}>
-          <Icon icon={Check} tone={signal.tone} size={24} />
-          <Text variant="heading" tone={signal.tone}>
+          {!isDocked && <Icon icon={Check} tone={signal.tone} size={24} />}
+          <Text
+            variant={isDocked ? 'body' : 'heading'}
+            bold
+            tone={signal.tone}
+            style={styles.status}
+          >
             {isAnswering ? 'Answering…' : 'Standing by'}
           </Text>
         </Touch>
       )}
       {(!hearsCaller || (owed.length === 0 && answerable.length > 0)) && (
         <Stack style={answerStyle}>
-          <Icon icon={hearsCaller ? Check : WifiOff} tone="danger" size={24} />
-          <Text bold tone="danger" style={styles.status}>
+          {!isDocked && <Icon icon={hearsCaller ? Check : WifiOff} tone="danger" size={24} />}
+          <Text variant={isDocked ? 'small' : 'body'} bold tone="danger" style={styles.status}>
             {hearsCaller ? 'Ready. Wait for GO.' : 'Reconnecting. Go on the voice.'}
           </Text>
         </Stack>
@@ -87,8 +111,15 @@ export default function StandbyCard({ live, cards, isBrief }) {
 
 const styles = StyleSheet.create({
   full: { maxHeight: '62%', flexShrink: 1 },
-  brief: { paddingVertical: SPACE.sm, gap: SPACE.xs },
-  briefAnswer: { minHeight: SIZE.target },
+  short: { maxHeight: '76%' },
+  docked: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACE.sm,
+    paddingRight: SPACE.sm,
+  },
+  dockedAnswer: { width: '44%', minHeight: SIZE.target },
+  first: { marginRight: SPACE.xs },
   card: { gap: SPACE.sm, borderWidth: 2, borderRadius: RADIUS.xl },
   answer: {
     minHeight: 60,
