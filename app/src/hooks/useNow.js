@@ -8,10 +8,12 @@ export function useNow(everyMs = 1000, from = 0) {
 
   useEffect(() => {
     let timer;
+    const periodOf = (moment) => Math.floor((moment - from) / everyMs);
     function tick() {
-      setNow(clock.now());
-      const sinceLast = (((clock.now() - from) % everyMs) + everyMs) % everyMs;
-      timer = setTimeout(tick, everyMs - sinceLast);
+      const moment = clock.now();
+      // A time from the same period is kept, or a screen would draw twice as it opens.
+      setNow((shown) => (periodOf(shown) === periodOf(moment) ? shown : moment));
+      timer = setTimeout(tick, from + (periodOf(moment) + 1) * everyMs - moment);
     }
     tick();
     return () => clearTimeout(timer);

@@ -3,7 +3,7 @@ import { addDays, formatInZone } from '@wingcall/rules/zones.js';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { View } from 'react-native';
-import { RADIUS, SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, RADIUS, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { Button, IconButton, Stack, Text, Touch } from '../kit/index.js';
 
@@ -15,8 +15,10 @@ function weekOf(date) {
 }
 
 /** A week of the calendar, for choosing the `day` that a list starts on. */
-export default function WeekStrip({ day, today, hasCalls, onChange }) {
+export default function WeekStrip({ day, today, busyAmong, onChange }) {
   const styles = useStyles();
+  const shown = weekOf(day);
+  const busyDays = busyAmong(shown);
 
   function handleWeek(days) {
     const week = weekOf(addDays(day, days));
@@ -25,7 +27,7 @@ export default function WeekStrip({ day, today, hasCalls, onChange }) {
 
   function renderDay(date) {
     const isChosen = date === day;
-    const isBusy = hasCalls(date);
+    const isBusy = busyDays.includes(date);
     const accent = (isChosen && 'onAction') || (date === today && 'title');
     return (
       <Touch
@@ -50,7 +52,7 @@ export default function WeekStrip({ day, today, hasCalls, onChange }) {
   return (
     <View>
       <Stack row gap="none">
-        <Text bold grow>
+        <Text bold grow maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           {part(day, 'MMMM YYYY')}
         </Text>
         {day !== today && (
@@ -60,7 +62,7 @@ export default function WeekStrip({ day, today, hasCalls, onChange }) {
         <IconButton bare icon={ChevronRight} label="Next week" onPress={() => handleWeek(7)} />
       </Stack>
       <Stack row gap="none" role="radiogroup" aria-label="First day shown">
-        {weekOf(day).map(renderDay)}
+        {shown.map(renderDay)}
       </Stack>
     </View>
   );

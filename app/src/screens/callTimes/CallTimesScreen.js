@@ -5,7 +5,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import Plus from 'lucide-react-native/icons/plus';
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import CalendarFeedSheet from '../../components/callTimes/CalendarFeedSheet.js';
 import CallDetail from '../../components/callTimes/CallDetail.js';
 import CallList from '../../components/callTimes/CallList.js';
@@ -63,15 +63,21 @@ export default function CallTimesScreen({ route, navigation }) {
       calls.find((call) => chosenDay || !isOver(call, now)) ??
       calls[0]);
 
-  function hasCalls(date) {
-    const [start, end] = [startOf(date), startOf(addDays(date, 1))];
-    return inScope.some(({ at }) => at >= start && at < end);
+  function busyAmong(week) {
+    const edges = [...week, addDays(week.at(-1), 1)].map(startOf);
+    const inWeek = inScope.filter(({ at }) => at >= edges[0] && at < edges.at(-1));
+    return week.filter((date, index) =>
+      inWeek.some(({ at }) => at >= edges[index] && at < edges[index + 1])
+    );
   }
 
-  function handleOpen({ id }) {
-    if (isWide) navigation.setParams({ callId: id });
-    else navigator.open(COMPANY_ROUTES.call, { callId: id });
-  }
+  const handleOpen = useCallback(
+    ({ id }) => {
+      if (isWide) navigation.setParams({ callId: id });
+      else navigator.open(COMPANY_ROUTES.call, { callId: id });
+    },
+    [isWide, navigation, navigator]
+  );
 
   const top = (
     <Stack>
@@ -79,7 +85,7 @@ export default function CallTimesScreen({ route, navigation }) {
       <WeekStrip
         day={day}
         today={today}
-        hasCalls={hasCalls}
+        busyAmong={busyAmong}
         onChange={(date) => setChosenDay(date === today ? null : date)}
       />
       {!chosenDay && unconfirmed.length > 1 && (
@@ -119,6 +125,7 @@ export default function CallTimesScreen({ route, navigation }) {
         <CallList
           calls={calls}
           now={now}
+          today={today}
           selectedId={chosen?.id}
           onOpen={handleOpen}
           ListHeaderComponent={top}
