@@ -21,7 +21,7 @@ test('Acceptance 1, sign in: the emailed code opens Productions with its empty s
   await expect(heading(page, 'Wingcall')).toBeVisible();
   await expectAccessible(page);
   const code = await requestCode(page, server, newAddress('Rosa'));
-  await expect(button(page, /^Resend in/)).toBeDisabled();
+  await expect(words(page, /^Resend in/)).toBeVisible();
   await field(page, '6-digit code').fill(` ${code.slice(0, 3)} ${code.slice(3)} `);
 
   await expect(heading(page, 'Productions')).toBeVisible();

@@ -5,7 +5,7 @@ import { useActions, useServices, useUser } from '../../hooks/useStore.js';
 import { Toggle } from '../kit/index.js';
 
 /** One kind of notification on one channel. It moves at once, and back if saving fails. */
-export default function NotificationSwitch({ kind, channel, disabled }) {
+export default function NotificationSwitch({ kind, channel, isNamed, disabled }) {
   const { api } = useServices();
   const { setUser } = useActions('auth');
   const { notificationSettings } = useUser();
@@ -18,7 +18,8 @@ export default function NotificationSwitch({ kind, channel, disabled }) {
 
   return (
     <Toggle
-      hideLabel
+      hideLabel={!isNamed}
+      title={`By ${channel}`}
       label={`${NOTIFICATION_KINDS[kind].name} by ${channel}`}
       value={isSaving ? wanted : wantsNotification(notificationSettings, kind, channel)}
       disabled={disabled}

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { useAbilities, useProduction, useTable, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
-import { Card, Chip, HeroCard, Icon, Scroll, Stack, Text } from '../kit/index.js';
+import { Card, Chip, HeroCard, Icon, Scroll, Spread, Stack, Text } from '../kit/index.js';
 import CallActions from './CallActions.js';
 import { callAudience } from './callAudience.js';
 import CallRoll from './CallRoll.js';
@@ -48,26 +48,26 @@ export default function CallDetail({ call, onDeleted }) {
   return (
     <Scroll footer={canEdit && <CallActions call={call} onDeleted={onDeleted} />}>
       <HeroCard>
-        <Stack row wrap style={styles.apart}>
+        <Spread>
           <Text variant="label" tone="soft">
             {dotted(nearDayName(date, today), formatDay(date, today))}
           </Text>
           {Boolean(flag) && <Chip title={flag} tone={call.isCancelled ? 'danger' : 'warning'} />}
-        </Stack>
-        <Text variant="title" style={call.isCancelled && styles.struck}>
-          {callHours(call, timeZone)}
-        </Text>
+        </Spread>
+        <Spread>
+          <Text variant="title" style={call.isCancelled && styles.struck}>
+            {callHours(call, timeZone)}
+          </Text>
+          <ConfirmButton compact call={call} now={now} />
+        </Spread>
         {Boolean(aside) && (
           <Text variant="small" tone="soft">
             {aside}
           </Text>
         )}
-        <Stack row wrap>
-          <Text role="heading" aria-level={2} variant="heading" style={styles.title}>
-            {call.title}
-          </Text>
-          <ConfirmButton compact call={call} now={now} />
-        </Stack>
+        <Text role="heading" aria-level={2} variant="heading">
+          {call.title}
+        </Text>
       </HeroCard>
       <Card>
         <Stack gap="gap">
@@ -83,8 +83,6 @@ export default function CallDetail({ call, onDeleted }) {
 }
 
 const styles = StyleSheet.create({
-  apart: { justifyContent: 'space-between' },
   struck: { textDecorationLine: 'line-through' },
-  title: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
   fact: { alignItems: 'flex-start' },
 });

@@ -9,9 +9,10 @@ import { isEditor } from '@wingcall/rules/roles.js';
 import { timeInZone } from '@wingcall/rules/zones.js';
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useOverlaps } from '../../hooks/callTimes/useCalls.js';
 import { useRoll } from '../../hooks/callTimes/useRoll.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import { useProduction, useTable, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
 import { Chip, Row, Stack, Text } from '../kit/index.js';
@@ -48,24 +49,29 @@ export default function CallRow({ call, now, isSelected, onPress }) {
   const chips = useChips(call, now);
   const isSpent = call.isCancelled || isOver(call, now);
 
+  const isCramped = useIsCramped();
+  const hours = (
+    <Stack row={isCramped} gap={isCramped ? 'sm' : 'none'} style={styles.hours}>
+      <Text bold tone={isSpent ? 'muted' : 'title'} style={call.isCancelled && styles.struck}>
+        {timeInZone(call.at, timeZone)}
+      </Text>
+      {call.endsAt && (
+        <Text variant="small" tone="muted">
+          {isCramped && 'to '}
+          {timeInZone(call.endsAt, timeZone)}
+        </Text>
+      )}
+    </Stack>
+  );
+
   return (
     <Row
       title={call.title}
       subtitle={dotted(call.place, callAudience(call, departments, members))}
       isSelected={isSelected}
       onPress={onPress}
-      leading={
-        <View style={styles.hours}>
-          <Text bold tone={isSpent ? 'muted' : 'title'} style={call.isCancelled && styles.struck}>
-            {timeInZone(call.at, timeZone)}
-          </Text>
-          {call.endsAt && (
-            <Text variant="small" tone="muted">
-              {timeInZone(call.endsAt, timeZone)}
-            </Text>
-          )}
-        </View>
-      }
+      leading={!isCramped && hours}
+      overline={isCramped && hours}
     >
       {chips.length > 0 && (
         <Stack row wrap gap="xs" style={styles.chips}>

@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { fade, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import { useRow, useViewer } from '../../hooks/useProduction.js';
 import { gistOf } from '../../utils/chat/chatWording.js';
 import { dotted, memberName, toneOfName } from '../../utils/wording.js';
@@ -24,7 +25,8 @@ function SpokenMessage({ message, startsRun, endsRun, times, canReact, onOpen, .
   const author = useRow('members', message.authorId);
   const isOwn = useViewer().userId === message.authorId;
   const name = memberName(author);
-  const aside = isOwn ? styles.ownAside : styles.aside;
+  const hasAvatar = !useIsCramped() && !isOwn;
+  const aside = isOwn ? styles.ownAside : hasAvatar && styles.aside;
 
   return (
     <>
@@ -44,7 +46,7 @@ function SpokenMessage({ message, startsRun, endsRun, times, canReact, onOpen, .
         </Stack>
       )}
       <View style={[styles.line, isOwn && styles.ownLine]}>
-        {!isOwn && (
+        {hasAvatar && (
           <View style={styles.avatar}>{endsRun && <Avatar name={name} size={AVATAR} />}</View>
         )}
         <Bubble message={message} isOwn={isOwn} onOpen={onOpen} {...bubbleProps} />

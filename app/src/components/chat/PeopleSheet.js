@@ -9,7 +9,7 @@ import { usePeopleIn } from '../../hooks/chat/useChat.js';
 import { useDirectRooms } from '../../hooks/chat/useOpenRoom.js';
 import { useViewer } from '../../hooks/useProduction.js';
 import { dotted, memberName } from '../../utils/wording.js';
-import { Avatar, EmptyState, List, Row, SearchField, Sheet } from '../kit/index.js';
+import { EmptyState, List, Row, SearchField, Sheet } from '../kit/index.js';
 
 /** The other people in a room. Choosing one opens a direct conversation. */
 export default function PeopleSheet({ title, room, onClose }) {
@@ -24,7 +24,7 @@ export default function PeopleSheet({ title, room, onClose }) {
     const part = member.title || ROLE_NAMES[member.role];
     return (
       <Row
-        leading={<Avatar name={member.displayName} />}
+        avatar={member.displayName}
         title={memberName(member)}
         subtitle={dotted(part, blockedIds.includes(member.userId) && 'Blocked', obstacle)}
         onPress={obstacle ? undefined : () => writeTo(member.userId)}

@@ -8,6 +8,7 @@ import { useRoomTitle } from '../../hooks/chat/useChat.js';
 import { useOpenRoom } from '../../hooks/chat/useOpenRoom.js';
 import { useRoomDraft } from '../../hooks/chat/useRoomDraft.js';
 import { useNameOf } from '../../hooks/members/useNames.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import { useViewer } from '../../hooks/useProduction.js';
 import { gistOf } from '../../utils/chat/chatWording.js';
 import { Badge, Card, Icon, Stack, Text } from '../kit/index.js';
@@ -17,6 +18,7 @@ import RoomDisc from './RoomDisc.js';
 export default function RoomRow({ summary, times, isSelected }) {
   const { room, last, unreadCount, mentionCount, isMuted, hasRefused } = summary;
   const styles = useStyles();
+  const isCramped = useIsCramped();
   const openRoom = useOpenRoom();
   const title = useRoomTitle(room);
   const { userId } = useViewer();
@@ -47,7 +49,7 @@ export default function RoomRow({ summary, times, isSelected }) {
       onPress={() => openRoom(room.id)}
       style={styles.row}
     >
-      <RoomDisc room={room} />
+      {!isCramped && <RoomDisc room={room} />}
       <Stack grow gap="none">
         <Stack row>
           <Text bold grow numberOfLines={1}>

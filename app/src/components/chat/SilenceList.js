@@ -6,7 +6,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useProductionApi } from '../../hooks/useProduction.js';
 import { useIsOffline } from '../../hooks/useStore.js';
 import { capitalised, dotted, NEEDS_CONNECTION } from '../../utils/wording.js';
-import { Avatar, Button, EmptyState, List, Row } from '../kit/index.js';
+import { Button, EmptyState, List, Row } from '../kit/index.js';
 
 function SilenceRow({ silence }) {
   const api = useProductionApi();
@@ -18,7 +18,7 @@ function SilenceRow({ silence }) {
 
   return (
     <Row
-      leading={<Avatar name={name} />}
+      avatar={name}
       title={name}
       subtitle={dotted(capitalised(times.until(silence.until)), isOffline && NEEDS_CONNECTION)}
       actions={

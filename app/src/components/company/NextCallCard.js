@@ -9,7 +9,7 @@ import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useProduction, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
 import ConfirmButton from '../callTimes/ConfirmButton.js';
-import { Chip, HeroCard, Stack, Text, Touch } from '../kit/index.js';
+import { Chip, HeroCard, Spread, Stack, Text, Touch } from '../kit/index.js';
 
 /** The answer to "when am I called?". `call` is undefined when nothing lies ahead. */
 export default function NextCallCard({ call, now }) {
@@ -45,10 +45,10 @@ export default function NextCallCard({ call, now }) {
         onPress={() => navigator.open(COMPANY_ROUTES.call, { callId: call.id })}
         style={styles.when}
       >
-        <Stack row wrap style={styles.apart}>
+        <Spread>
           {label}
           {Boolean(moved) && <Chip tone="warning" title={moved} />}
-        </Stack>
+        </Spread>
         <Text variant="title">
           {callStart(call, timeZone, now)}
           {Boolean(zone) && <Text variant="small" tone="soft">{` ${zone}`}</Text>}
@@ -66,7 +66,6 @@ export default function NextCallCard({ call, now }) {
 
 const styles = StyleSheet.create({
   when: { gap: SPACE.xs },
-  apart: { justifyContent: 'space-between' },
   foot: { minHeight: SIZE.target },
   wholeLine: { width: '100%' },
   what: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },

@@ -10,7 +10,7 @@ export default function Tile({ picture, title, detail, detailIcon, children, ...
       <Touch {...props}>
         <Stack style={styles.picture}>{picture}</Stack>
         <Stack gap="none" style={styles.words}>
-          <Text variant="small" bold numberOfLines={1}>
+          <Text variant="small" bold numberOfLines={2}>
             {title}
           </Text>
           <Stack row gap="xs">
@@ -27,7 +27,13 @@ export default function Tile({ picture, title, detail, detailIcon, children, ...
 }
 
 const styles = StyleSheet.create({
-  card: { margin: SPACE.xs, paddingHorizontal: 0, paddingVertical: 0, overflow: 'hidden' },
+  card: {
+    flexGrow: 1,
+    margin: SPACE.xs,
+    paddingHorizontal: 0,
+    paddingVertical: 0,
+    overflow: 'hidden',
+  },
   picture: { aspectRatio: 4 / 3 },
   words: { paddingHorizontal: SPACE.gap, paddingVertical: SPACE.sm },
 });

@@ -36,7 +36,7 @@ export default function Dialog({
       panelStyle={styles.panel}
     >
       <Scroll hugs gap="sm" footer={buttons}>
-        <Text role="heading" aria-level={2} variant="heading">
+        <Text role="heading" aria-level={2} variant="heading" maxFontSizeMultiplier={1.6}>
           {title}
         </Text>
         {Boolean(message) && <Text tone="soft">{message}</Text>}

@@ -50,6 +50,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACE.md,
-    paddingVertical: SPACE.xs,
+    paddingVertical: SPACE.sm,
   },
 });

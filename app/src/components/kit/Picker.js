@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useRef } from 'react';
 import { View } from 'react-native';
-import { fade, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, fade, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
 import { useServices } from '../../hooks/useStore.js';
 import Icon from './Icon.js';
@@ -9,6 +9,8 @@ import Labelled from './Labelled.js';
 import ScrollingLine from './ScrollingLine.js';
 import Text from './Text.js';
 import Touch from './Touch.js';
+
+const NARROWEST_LINE = 220;
 
 const toggled = (values, value) =>
   values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
@@ -32,8 +34,10 @@ export default function Picker({
   const { haptics } = useServices();
 
   const line = useRef(null);
-  const reveal = ({ nativeEvent }) =>
-    line.current?.scrollTo({ x: nativeEvent.layout.x - 3 * SPACE.xxl, animated: false });
+  function reveal({ nativeEvent }) {
+    const { x, width } = nativeEvent.layout;
+    line.current?.scrollTo({ x: Math.min(x, x + width - NARROWEST_LINE), animated: false });
+  }
 
   // A kept draft may name a choice that has since gone, and so cannot be unticked.
   const isOffered = (chosen) => options.some((option) => option.value === chosen);
@@ -70,6 +74,7 @@ export default function Picker({
               variant="small"
               bold={isChosen}
               tone={isChosen ? 'text' : 'soft'}
+              maxFontSizeMultiplier={asFilter ? BAR_TEXT_SCALE : undefined}
               style={styles.label}
             >
               {option.label}
@@ -101,6 +106,7 @@ const useStyles = createStyles((palette) => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: SPACE.gap,
+    paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
     borderWidth: 1,
     borderColor: palette.border,

@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
 import { useIsCramped } from '../../hooks/useLayout.js';
+import Avatar from './Avatar.js';
 import Card from './Card.js';
 import Icon from './Icon.js';
 import IconDisc from './IconDisc.js';
@@ -10,13 +11,16 @@ import Text from './Text.js';
 import Touch from './Touch.js';
 
 /**
- * A list row. `icon` or `leading` starts it, `children` go under the subtitle, `trailing` is pressed
- * with the row, and `actions` are buttons of their own. Large text takes the icon's room.
+ * A list row. It starts with `leading`, or with an `icon` or the `avatar` of a name, which give way
+ * to large text. `overline` goes over the title and `children` under the subtitle. `trailing` is
+ * pressed with the row, and `actions` are buttons of their own.
  */
 export default function Row({
   icon,
   tone,
   leading,
+  avatar,
+  overline,
   title,
   subtitle,
   trailing,
@@ -31,8 +35,11 @@ export default function Row({
   return (
     <Card tint={isSelected && 'accent'} split style={style}>
       <Main {...props} style={[styles.main, actions && styles.beforeActions]}>
-        {icon ? !isCramped && <IconDisc icon={icon} tone={tone} /> : leading}
+        {icon && !isCramped && <IconDisc icon={icon} tone={tone} />}
+        {avatar !== undefined && !isCramped && <Avatar name={avatar} />}
+        {leading}
         <Stack grow gap="none">
+          {overline}
           <Text bold numberOfLines={isCramped ? 4 : 2}>
             {title}
           </Text>

@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SIZE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, RADIUS, SIZE } from '../../constants/tokens.js';
 import Field from './Field.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
@@ -19,7 +19,8 @@ export default function SearchField({ label, value, onChange, style, ...props })
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        inputStyle={styles.input}
+        maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        inputStyle={[styles.input, Boolean(value) && styles.clearable]}
         {...props}
       />
       <View style={styles.glass}>
@@ -40,7 +41,8 @@ export default function SearchField({ label, value, onChange, style, ...props })
 
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
-  input: { borderRadius: RADIUS.xl, paddingHorizontal: SIZE.target },
+  input: { borderRadius: RADIUS.xl, paddingLeft: SIZE.target },
+  clearable: { paddingRight: SIZE.target },
   glass: { position: 'absolute', left: 16, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 2 },
 });

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
-import Stack from './Stack.js';
+import Spread from './Spread.js';
 import Text from './Text.js';
 
 /** The small capitals above a group of rows, with an optional figure at the right. */
 export default function SectionLabel({ title, detail, tone = 'muted' }) {
   return (
-    <Stack row style={styles.label}>
-      <Text role="heading" aria-level={2} variant="label" tone={tone} grow>
+    <Spread style={styles.label}>
+      <Text role="heading" aria-level={2} variant="label" tone={tone}>
         {title}
       </Text>
       {Boolean(detail) && (
@@ -15,7 +15,7 @@ export default function SectionLabel({ title, detail, tone = 'muted' }) {
           {detail}
         </Text>
       )}
-    </Stack>
+    </Spread>
   );
 }
 

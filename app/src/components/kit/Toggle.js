@@ -6,8 +6,17 @@ import Stack from './Stack.js';
 import Text from './Text.js';
 import Touch from './Touch.js';
 
-/** An on-off setting. The whole line is the target. */
-export default function Toggle({ label, hint, value, onChange, hideLabel, style, ...props }) {
+/** An on-off setting. The whole line is the target. `title` is a shorter `label` for the eye. */
+export default function Toggle({
+  label,
+  title = label,
+  hint,
+  value,
+  onChange,
+  hideLabel,
+  style,
+  ...props
+}) {
   const styles = useStyles();
   const { haptics } = useServices();
 
@@ -27,7 +36,7 @@ export default function Toggle({ label, hint, value, onChange, hideLabel, style,
     >
       {!hideLabel && (
         <Stack grow gap="none">
-          <Text>{label}</Text>
+          <Text>{title}</Text>
           {Boolean(hint) && (
             <Text variant="caption" tone="muted">
               {hint}

@@ -31,6 +31,7 @@ export { default as Segments } from './Segments.js';
 export { default as Sheet } from './Sheet.js';
 export { default as Skeleton } from './Skeleton.js';
 export { default as SortableList } from './SortableList.js';
+export { default as Spread } from './Spread.js';
 export { default as Stack } from './Stack.js';
 export { default as Text } from './Text.js';
 export { default as Toggle } from './Toggle.js';

@@ -1,3 +1,4 @@
+import { PixelRatio } from 'react-native';
 import { RADIUS, SPACE, TYPE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 
@@ -17,7 +18,10 @@ export const useInputStyles = createStyles((palette) => ({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
-  multiline: { minHeight: 88, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 4 * TYPE.body.lineHeight * PixelRatio.getFontScale(),
+    textAlignVertical: 'top',
+  },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
 }));

@@ -3,7 +3,7 @@ import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import Mail from 'lucide-react-native/icons/mail';
 import { useProduction, useViewer } from '../../hooks/useProduction.js';
 import { dotted, memberName } from '../../utils/wording.js';
-import { Avatar, Chip, Row, Text } from '../kit/index.js';
+import { Chip, Row, Text } from '../kit/index.js';
 
 /** A member, or an invitation. Only editors, and a person themself, are sent an address. */
 export default function MemberRow({ member, onPress }) {
@@ -15,7 +15,7 @@ export default function MemberRow({ member, onPress }) {
     return <Row icon={Mail} tone="muted" title={member.email} subtitle={part} onPress={onPress} />;
   return (
     <Row
-      leading={<Avatar name={member.displayName} />}
+      avatar={member.displayName}
       title={memberName(member)}
       subtitle={part}
       trailing={member.userId === viewer.userId && <Chip title="You" />}

@@ -24,7 +24,7 @@ function PersonChoice({ member, isChosen, onPress }) {
     <Touch role="checkbox" aria-checked={isChosen} onPress={onPress} style={styles.person}>
       <Avatar name={member.displayName} />
       <Stack grow gap="none">
-        <Text bold numberOfLines={1}>
+        <Text bold numberOfLines={2}>
           {memberName(member)}
         </Text>
         <Text variant="small" tone="muted" numberOfLines={1}>

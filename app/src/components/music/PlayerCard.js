@@ -45,11 +45,11 @@ export default function PlayerCard({ id }) {
     <HeroCard role="group" aria-label="Player" style={styles.card}>
       <Stack row>
         <Stack grow gap="none">
-          <Text variant="heading" numberOfLines={1}>
+          <Text variant="heading" numberOfLines={2} maxFontSizeMultiplier={1.5}>
             {track ? TRACK_KINDS[track.kind] : 'Audio'}
           </Text>
           {Boolean(detail) && (
-            <Text variant="small" tone={isReachable ? 'soft' : 'warning'} numberOfLines={1}>
+            <Text variant="small" tone={isReachable ? 'soft' : 'warning'} numberOfLines={2}>
               {detail}
             </Text>
           )}

@@ -14,7 +14,7 @@ export default function NoteTie({ note, quoteLines = 2 }) {
       {beat && (
         <Stack row>
           {card ? <CueChip card={card} /> : <Icon icon={ListOrdered} tone="muted" size={16} />}
-          <Text variant="small" tone="muted" grow numberOfLines={1}>
+          <Text variant="small" tone="muted" grow numberOfLines={2}>
             {beat.title}
           </Text>
         </Stack>

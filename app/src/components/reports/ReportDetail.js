@@ -4,7 +4,7 @@ import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useNameOf, useNamesOf } from '../../hooks/members/useNames.js';
 import { useProduction, useRowsWhere, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
-import { Card, Chip, HeroCard, Scroll, SectionLabel, Stack, Text } from '../kit/index.js';
+import { Card, Chip, HeroCard, Scroll, SectionLabel, Spread, Stack, Text } from '../kit/index.js';
 import DeliveryBanner from './DeliveryBanner.js';
 import IncidentCard from './IncidentCard.js';
 import ReportActions from './ReportActions.js';
@@ -16,12 +16,12 @@ import Totals from './Totals.js';
 function Section({ name, text, isOwn }) {
   return (
     <Card edge={isOwn && 'accent'}>
-      <Stack row>
-        <Text role="heading" aria-level={3} bold grow tone="accent">
+      <Spread>
+        <Text role="heading" aria-level={3} bold tone="accent">
           {name}
         </Text>
         {isOwn && <Chip tone="accent" title="Your department" />}
-      </Stack>
+      </Spread>
       <RichText selectable text={text} />
     </Card>
   );

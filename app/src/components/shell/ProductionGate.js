@@ -1,11 +1,17 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import DoorClosed from 'lucide-react-native/icons/door-closed';
 import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
 import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
+import { SPACE } from '../../constants/tokens.js';
 import { ProductionContext } from '../../contexts/ProductionContext.js';
+import { useHasLasted } from '../../hooks/show/useHasLasted.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useActions, useStore } from '../../hooks/useStore.js';
-import { Button, EmptyState, Screen, Skeleton } from '../kit/index.js';
+import { Banner, Button, EmptyState, Screen, Skeleton } from '../kit/index.js';
+
+const SLOW_MS = 1_500;
 
 /** Shows a production's screens once its rows are on the device. */
 export default function ProductionGate({ productionId, children }) {
@@ -13,6 +19,7 @@ export default function ProductionGate({ productionId, children }) {
   const { open, pull } = useActions('replicas');
   const isReady = useStore('views', (views) => Boolean(views[productionId]?.cursor));
   const failure = useStore('replicas', (state) => state.failures[productionId]);
+  const isSlow = useHasLasted(!isReady, SLOW_MS);
 
   useEffect(() => void open(productionId), [open, productionId]);
 
@@ -22,15 +29,20 @@ export default function ProductionGate({ productionId, children }) {
         {children}
       </ProductionContext>
     );
-  const leave = (
-    <Button
-      kind="secondary"
-      title="Your productions"
-      onPress={() => navigator.open(PRODUCTION_ROUTES.list)}
-    />
-  );
+  const handleLeave = () => navigator.open(PRODUCTION_ROUTES.list);
+  const leave = <Button kind="secondary" title="Your productions" onPress={handleLeave} />;
   return (
     <Screen>
+      {!failure && isSlow && (
+        <Banner
+          icon={CloudDownload}
+          tone="accent"
+          title="Getting this production"
+          message="Once it is on this device, it opens with no connection."
+          action={{ label: 'Go back', run: handleLeave }}
+          style={styles.slow}
+        />
+      )}
       {!failure && <Skeleton rows={6} />}
       {failure?.code === 'not_found' && (
         <EmptyState
@@ -55,3 +67,5 @@ export default function ProductionGate({ productionId, children }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ slow: { margin: SPACE.md, marginBottom: 0 } });

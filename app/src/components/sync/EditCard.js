@@ -14,7 +14,7 @@ const VERBS = { create: 'New', update: 'Changed', delete: 'Deleted' };
 export default function EditCard({ entry }) {
   const { verb, kind, label, body, editedAt, refusal } = entry;
   const outbox = useActions('outbox');
-  const values = useReadableValues(body, verb === 'create');
+  const values = useReadableValues(kind, body, verb === 'create');
   const isMove = verb === 'update' && values.length === 0;
 
   const [sendAgain] = useAction(() => outbox.sendAgain(entry));

@@ -5,7 +5,7 @@ import { useAbilities, useProductionApi, useRow } from '../../hooks/useProductio
 import { useFeedback } from '../../hooks/useStore.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted, memberName } from '../../utils/wording.js';
-import { Button, Card, Stack, Text } from '../kit/index.js';
+import { Button, Card, Spread, Text } from '../kit/index.js';
 import ValueList, { useReadableValues } from './ValueList.js';
 
 /** Something deleted, or a value that lost to a later edit. */
@@ -18,7 +18,7 @@ export default function HistoryCard({ entry, onRestored }) {
   const wasDeleted = entry.reason !== 'conflict';
   const row = useRow(entry.kind, entry.rowId) ?? (wasDeleted && entry.values);
   const author = useRow('members', entry.authorId);
-  const values = useReadableValues(entry.values, wasDeleted);
+  const values = useReadableValues(entry.kind, entry.values, wasDeleted);
 
   const [restore, isRestoring] = useAction(async () => {
     await api.post(`/history/${entry.id}/restore`);
@@ -32,8 +32,8 @@ export default function HistoryCard({ entry, onRestored }) {
         {dotted(`${wasDeleted ? 'Deleted' : 'Replaced in'} ${noun}`, row && describe(row))}
       </Text>
       <ValueList values={values} />
-      <Stack row wrap>
-        <Text variant="caption" tone="muted" grow>
+      <Spread>
+        <Text variant="caption" tone="muted">
           {dotted(entry.authorId && memberName(author), dayAndTime(entry.at))}
         </Text>
         {entry.canRestore && canWrite && (
@@ -46,7 +46,7 @@ export default function HistoryCard({ entry, onRestored }) {
             onPress={restore}
           />
         )}
-      </Stack>
+      </Spread>
     </Card>
   );
 }

@@ -1,4 +1,6 @@
+import { pick } from '@wingcall/rules/collections.js';
 import { departmentName } from '@wingcall/rules/departments.js';
+import { RESOURCES } from '@wingcall/rules/resources.js';
 import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import { formatDuration } from '@wingcall/rules/time.js';
 import { useDepartments } from '../../hooks/useProduction.js';
@@ -6,7 +8,7 @@ import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { capitalised, countOf } from '../../utils/wording.js';
 import { Text } from '../kit/index.js';
 
-const BOOKKEEPING = /^(id|seq|order|version|createdAt|updatedAt)$|(Id|Seq|Offset|Version|Key)$/;
+const BOOKKEEPING = /^(key|sentPoints)$|(Id|Offset|Version)$/;
 const NAMES = {
   durationSec: 'Duration',
   at: 'Time',
@@ -54,10 +56,13 @@ function readable(values, known, isWholeRow) {
     .map(([field, value]) => [nameOf(field), wordsFor(field, value, known) || 'Empty']);
 }
 
-/** A row's values as `[name, words]`. Of a whole row, blank ones are left out. */
-export function useReadableValues(values, isWholeRow) {
+/** What people wrote in a row, as `[name, words]`. Of a whole row, blank ones are left out. */
+export function useReadableValues(kind, values, isWholeRow) {
+  const written = Object.keys(RESOURCES[kind].fields).filter(
+    (field) => values?.[field] !== undefined
+  );
   return readable(
-    values ?? {},
+    pick(values, written),
     { departments: useDepartments(), venueTime: useVenueTime() },
     isWholeRow
   );

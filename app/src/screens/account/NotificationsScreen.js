@@ -6,6 +6,7 @@ import NotificationSwitch from '../../components/account/NotificationSwitch.js';
 import PermissionBanner from '../../components/account/PermissionBanner.js';
 import { Banner, Card, Header, Screen, Scroll, Stack, Text } from '../../components/kit/index.js';
 import { SPACE } from '../../constants/tokens.js';
+import { useIsCramped } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useIsOffline, useServices } from '../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
@@ -16,6 +17,8 @@ const CHANNELS = ['push', 'email'];
 export default function NotificationsScreen() {
   const navigator = useNavigator();
   const { pushGateway } = useServices();
+  const isCramped = useIsCramped();
+  const columns = isCramped ? [] : CHANNELS;
   const isOffline = useIsOffline();
 
   return (
@@ -34,7 +37,7 @@ export default function NotificationsScreen() {
         )}
         <PermissionBanner />
         <Stack row aria-hidden style={styles.heads}>
-          {CHANNELS.map((channel) => (
+          {columns.map((channel) => (
             <Text
               key={channel}
               variant="label"
@@ -56,7 +59,7 @@ export default function NotificationsScreen() {
                   {hint}
                 </Text>
               </Stack>
-              {CHANNELS.map((channel) => (
+              {columns.map((channel) => (
                 <View key={channel} style={styles.column}>
                   {channels.includes(channel) && (
                     <NotificationSwitch kind={kind} channel={channel} disabled={isOffline} />
@@ -64,6 +67,16 @@ export default function NotificationsScreen() {
                 </View>
               ))}
             </Stack>
+            {isCramped &&
+              channels.map((channel) => (
+                <NotificationSwitch
+                  key={channel}
+                  isNamed
+                  kind={kind}
+                  channel={channel}
+                  disabled={isOffline}
+                />
+              ))}
           </Card>
         ))}
       </Scroll>

@@ -1,7 +1,6 @@
 import dayjs from 'dayjs';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import {
-  Avatar,
   Button,
   EmptyState,
   Header,
@@ -19,7 +18,7 @@ function BlockedRow({ block }) {
   const name = memberName(block);
   return (
     <Row
-      leading={<Avatar name={name} />}
+      avatar={name}
       title={name}
       subtitle={`Since ${dayjs(block.createdAt).format('D MMM YYYY')}`}
       actions={

@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState } from 'react';
 import {
-  Avatar,
   Button,
   Chip,
   EmptyState,
@@ -38,7 +37,7 @@ export default function DepartmentsScreen() {
           {departments.map((department) => (
             <Row
               key={department.key}
-              leading={<Avatar name={department.name} />}
+              avatar={department.name}
               title={department.name}
               subtitle={countOf(sizeOf(department), 'person', 'people')}
               trailing={Boolean(department.prefix) && <Chip title={department.prefix} />}

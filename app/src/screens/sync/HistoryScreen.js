@@ -1,5 +1,13 @@
+import Drama from 'lucide-react-native/icons/drama';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
-import { Button, EmptyState, Header, List, Loaded, Screen } from '../../components/kit/index.js';
+import {
+  EmptyState,
+  Header,
+  HeaderButton,
+  List,
+  Loaded,
+  Screen,
+} from '../../components/kit/index.js';
 import HistoryCard from '../../components/sync/HistoryCard.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useProductionApi, useProductionId } from '../../hooks/useProduction.js';
@@ -18,15 +26,15 @@ export default function HistoryScreen({ route, navigation }) {
     <Screen>
       <Header
         title="History"
-        subtitle={isWhole ? 'The whole production' : 'Deleted and replaced values'}
+        subtitle={isWhole ? 'The whole production' : 'Deleted or replaced here'}
         onBack={navigator.back}
       >
         {!isWhole && (
-          <Button
-            compact
+          <HeaderButton
+            icon={Drama}
             kind="secondary"
-            title="Production"
-            label="History of the whole production"
+            title="All"
+            label="All of the production’s history"
             onPress={() => navigation.setParams({ rowId: productionId })}
           />
         )}
