@@ -42,7 +42,7 @@ test('a call is set, read in New York at London time, confirmed offline, and mov
   await button(desk, 'Add call').click();
   await expect(desk.getByRole('group', { name: 'Not confirmed' })).toContainText('Cat Cast');
 
-  await expect(words(phone, '18:55 London time')).toBeVisible();
+  await expect(button(phone, /18:55 London time/)).toBeVisible();
   await expect(phone.getByRole('tab', { name: 'Company, 1 new' })).toBeVisible();
   await expectAccessible(phone);
   await installedOffline(phone);
@@ -113,4 +113,9 @@ test('a weekly call stays at 10:00 over the clock change, flags an overlap and c
   await button(page, 'Revoke').click();
   await expect(button(page, 'Make my private address')).toBeVisible();
   expect((await fetch(address)).status).toBe(404);
+
+  const [first] = await classes();
+  await admin.delete(`${at}/call-times/${first.id}`);
+  await page.goto(`${link}/history/${first.id}`);
+  await expect(words(page, /^[A-Z][a-z ]+: $/)).toHaveText(['Title:', 'Time:']);
 });

@@ -8,7 +8,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useActions, useFeedback, useIsOffline, useServices } from '../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
-import { Banner, Button, Scroll, Stack, Text } from '../kit/index.js';
+import { Banner, Button, Page, Stack, Text } from '../kit/index.js';
 import ApprovalFacts from './ApprovalFacts.js';
 import ApprovalOutcome from './ApprovalOutcome.js';
 import NumberChoices from './NumberChoices.js';
@@ -55,7 +55,7 @@ export default function ApprovalRequest({ approval }) {
   );
 
   return (
-    <Scroll footer={buttons}>
+    <Page footer={buttons}>
       {isOffline && (
         <Banner icon={CloudOff} title={NEEDS_CONNECTION} message="Reconnect to answer." />
       )}
@@ -68,6 +68,6 @@ export default function ApprovalRequest({ approval }) {
       <Text variant="small" tone="muted" centred>
         If the new device is not in front of you, deny it. Never take the number from someone else.
       </Text>
-    </Scroll>
+    </Page>
   );
 }

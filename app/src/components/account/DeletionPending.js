@@ -7,7 +7,7 @@ import { useActions, useFeedback, useServices, useUser } from '../../hooks/useSt
 import { deletionDay } from '../../utils/accountWording.js';
 import { countOf } from '../../utils/wording.js';
 import OnlineButton from '../shell/OnlineButton.js';
-import { HeroCard, Scroll, Text } from '../kit/index.js';
+import { HeroCard, Page, Text } from '../kit/index.js';
 import DeletionTerms from './DeletionTerms.js';
 
 /** The day on which the data goes, and the way back. */
@@ -24,7 +24,7 @@ export default function DeletionPending() {
   });
 
   return (
-    <Scroll
+    <Page
       gap="sm"
       footer={
         <OnlineButton icon={Undo} title="Cancel deletion" isBusy={isCancelling} onPress={cancel} />
@@ -41,6 +41,6 @@ export default function DeletionPending() {
         </Text>
       </HeroCard>
       <DeletionTerms />
-    </Scroll>
+    </Page>
   );
 }

@@ -7,7 +7,7 @@ import { useDraft } from '../../hooks/useKept.js';
 import { useRequest } from '../../hooks/useRequest.js';
 import { useServices } from '../../hooks/useStore.js';
 import OnlineButton from '../shell/OnlineButton.js';
-import { Loaded, Scroll, SectionLabel, Text } from '../kit/index.js';
+import { Loaded, Page, SectionLabel, Text } from '../kit/index.js';
 import DeletionCodeSheet from './DeletionCodeSheet.js';
 import DeletionTerms from './DeletionTerms.js';
 import OwnedProduction from './OwnedProduction.js';
@@ -25,7 +25,7 @@ export default function DeletionRequest() {
   return (
     <Loaded request={request}>
       {({ ownedProductions }) => (
-        <Scroll
+        <Page
           gap="sm"
           footer={
             <OnlineButton
@@ -57,7 +57,7 @@ export default function DeletionRequest() {
               onClose={() => setCodeWait(undefined)}
             />
           )}
-        </Scroll>
+        </Page>
       )}
     </Loaded>
   );

@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native';
 import { useNow } from '../../hooks/useNow.js';
 import { useAbilities, useProduction, useTable, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
-import { Card, Chip, HeroCard, Icon, Scroll, Spread, Stack, Text } from '../kit/index.js';
+import { Card, Chip, HeroCard, Icon, Page, Spread, Stack, Text } from '../kit/index.js';
 import CallActions from './CallActions.js';
 import { callAudience } from './callAudience.js';
 import CallRoll from './CallRoll.js';
@@ -46,7 +46,7 @@ export default function CallDetail({ call, onDeleted }) {
   );
 
   return (
-    <Scroll footer={canEdit && <CallActions call={call} onDeleted={onDeleted} />}>
+    <Page footer={canEdit && <CallActions call={call} onDeleted={onDeleted} />}>
       <HeroCard>
         <Spread>
           <Text variant="label" tone="soft">
@@ -78,7 +78,7 @@ export default function CallDetail({ call, onDeleted }) {
       </Card>
       <OverlapBanner call={call} />
       {isEditor(viewer) && !call.isCancelled && <CallRoll call={call} />}
-    </Scroll>
+    </Page>
   );
 }
 

@@ -49,10 +49,12 @@ export default function NextCallCard({ call, now }) {
           {label}
           {Boolean(moved) && <Chip tone="warning" title={moved} />}
         </Spread>
-        <Text variant="title">
-          {callStart(call, timeZone, now)}
-          {Boolean(zone) && <Text variant="small" tone="soft">{` ${zone}`}</Text>}
-        </Text>
+        <Text variant="title">{callStart(call, timeZone, now)}</Text>
+        {Boolean(zone) && (
+          <Text variant="small" tone="soft">
+            {zone}
+          </Text>
+        )}
       </Touch>
       <Stack row wrap style={styles.foot}>
         <Text tone="soft" numberOfLines={4} style={isCramped ? styles.wholeLine : styles.what}>

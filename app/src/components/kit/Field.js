@@ -10,6 +10,7 @@ export default function Field({
   ref,
   label,
   hideLabel,
+  isCode,
   hint,
   error,
   onChange,
@@ -60,6 +61,7 @@ export default function Field({
         onChangeText={onChange}
         onFocus={() => handleFocusChange(true)}
         onBlur={() => handleFocusChange(false)}
+        maxFontSizeMultiplier={isCode ? 1.3 : undefined}
         {...submitting}
         {...props}
         autoFocus={autoFocus}
@@ -67,6 +69,7 @@ export default function Field({
           styles.box,
           styles.text,
           props.multiline && styles.multiline,
+          isCode && styles.code,
           isFocused && styles.focused,
           error && styles.invalid,
           inputStyle,

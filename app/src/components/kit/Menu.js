@@ -32,7 +32,7 @@ export default function Menu({ items, onClose, children, ...props }) {
             <Stack grow gap="none">
               <Text tone={tone}>{item.label}</Text>
               {Boolean(item.hint) && (
-                <Text variant="caption" tone="muted">
+                <Text variant="caption" tone={item.disabled ? 'text' : 'muted'}>
                   {item.hint}
                 </Text>
               )}

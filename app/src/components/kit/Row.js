@@ -44,7 +44,11 @@ export default function Row({
             {title}
           </Text>
           {Boolean(subtitle) && (
-            <Text variant="small" tone="muted" numberOfLines={isCramped ? 6 : 3}>
+            <Text
+              variant="small"
+              tone={props.disabled ? 'text' : 'muted'}
+              numberOfLines={isCramped ? 6 : 3}
+            >
               {subtitle}
             </Text>
           )}

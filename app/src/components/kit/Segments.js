@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, fade, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useServices } from '../../hooks/useStore.js';
 import Badge from './Badge.js';
@@ -38,7 +38,7 @@ export default function Segments({ options, value, onChange, style }) {
             >
               {option.label}
             </Text>
-            <Badge count={option.count} />
+            <Badge count={option.count} style={isChosen && styles.badgeOnChosen} />
           </Touch>
         );
       })}
@@ -64,5 +64,6 @@ const useStyles = createStyles((palette) => ({
     backgroundColor: palette.card,
   },
   chosen: { backgroundColor: palette.action },
+  badgeOnChosen: { backgroundColor: fade(palette.black, 0.35) },
   label: { flexShrink: 1 },
 }));

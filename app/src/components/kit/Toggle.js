@@ -38,7 +38,7 @@ export default function Toggle({
         <Stack grow gap="none">
           <Text>{title}</Text>
           {Boolean(hint) && (
-            <Text variant="caption" tone="muted">
+            <Text variant="caption" tone={props.disabled ? 'text' : 'muted'}>
               {hint}
             </Text>
           )}

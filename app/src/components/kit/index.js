@@ -20,6 +20,7 @@ export { default as Labelled } from './Labelled.js';
 export { default as List } from './List.js';
 export { default as Loaded } from './Loaded.js';
 export { default as Menu } from './Menu.js';
+export { default as Page } from './Page.js';
 export { default as Picker } from './Picker.js';
 export { default as Progress } from './Progress.js';
 export { default as Row } from './Row.js';

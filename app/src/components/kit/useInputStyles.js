@@ -22,6 +22,7 @@ export const useInputStyles = createStyles((palette) => ({
     minHeight: 4 * TYPE.body.lineHeight * PixelRatio.getFontScale(),
     textAlignVertical: 'top',
   },
+  code: { fontSize: TYPE.title.fontSize, fontWeight: '800', letterSpacing: 6, textAlign: 'center' },
   focused: { borderColor: palette.accent },
   invalid: { borderColor: palette.danger },
 }));

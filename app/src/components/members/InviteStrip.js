@@ -25,6 +25,7 @@ export default function InviteStrip({ activeTab }) {
     return null;
   return (
     <Row
+      isSelected
       icon={UserPlus}
       tone="accent"
       title="Invite your company"

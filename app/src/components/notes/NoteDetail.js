@@ -4,7 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAnswerNote } from '../../hooks/notes/useAnswerNote.js';
 import { useAbilities, useEditor, useViewer } from '../../hooks/useProduction.js';
 import { useFeedback } from '../../hooks/useStore.js';
-import { Button, Card, Scroll, Stack, Text } from '../kit/index.js';
+import { Button, Card, Page, Stack, Text } from '../kit/index.js';
 import AnswerButtons from './AnswerButtons.js';
 import AuthorButtons from './AuthorButtons.js';
 import NoteHeading from './NoteHeading.js';
@@ -43,7 +43,7 @@ export default function NoteDetail({ note, onDeleted }) {
   }
 
   return (
-    <Scroll footer={canWrite && renderButtons()}>
+    <Page footer={canWrite && renderButtons()}>
       <Card>
         <Stack gap="gap">
           <NoteHeading note={note} />
@@ -54,6 +54,6 @@ export default function NoteDetail({ note, onDeleted }) {
       </Card>
       <NoteLinks note={note} />
       {isOwn && <NoteResponses note={note} />}
-    </Scroll>
+    </Page>
   );
 }

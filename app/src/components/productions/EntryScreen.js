@@ -1,7 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useIsOffline } from '../../hooks/useStore.js';
-import { Banner, Button, FormField, Header, Screen, Scroll } from '../kit/index.js';
+import { Banner, Button, FormField, Header, Page, Screen } from '../kit/index.js';
 
 /** The frame that Create and Join share, around a `useEntryForm` form. */
 export default function EntryScreen({ title, submitTitle, form, children }) {
@@ -10,7 +10,7 @@ export default function EntryScreen({ title, submitTitle, form, children }) {
   return (
     <Screen>
       <Header title={title} onBack={navigator.back} />
-      <Scroll
+      <Page
         gap="md"
         footer={<Button title={submitTitle} isBusy={form.isBusy} onPress={form.submit} />}
       >
@@ -28,7 +28,7 @@ export default function EntryScreen({ title, submitTitle, form, children }) {
           />
         )}
         {children}
-      </Scroll>
+      </Page>
     </Screen>
   );
 }

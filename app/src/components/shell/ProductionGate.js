@@ -37,8 +37,8 @@ export default function ProductionGate({ productionId, children }) {
         <Banner
           icon={CloudDownload}
           tone="accent"
-          title="Getting this production"
-          message="Once it is on this device, it opens with no connection."
+          title="Still loading"
+          message="Next time it opens at once, even offline."
           action={{ label: 'Go back', run: handleLeave }}
           style={styles.slow}
         />

@@ -9,7 +9,7 @@ export default function TabHeader(props) {
   const { name, archived } = useProduction();
   const navigator = useNavigator();
   const eyebrow = {
-    title: dotted(name, archived && 'Archived'),
+    title: dotted(archived && 'Archived', name),
     label: `${name}: switch production`,
     onPress: () => navigator.open(PRODUCTION_ROUTES.list),
   };

@@ -1,6 +1,4 @@
 import { SIGN_IN } from '@wingcall/rules/signIn.js';
-import { StyleSheet } from 'react-native';
-import { TYPE } from '../../constants/tokens.js';
 import { Field } from '../kit/index.js';
 
 /** One field for all six digits, so that paste and autofill work. Anything else is dropped. */
@@ -12,18 +10,9 @@ export default function CodeField({ onChange, ...props }) {
       label="6-digit code"
       inputMode="numeric"
       autoComplete="one-time-code"
-      inputStyle={styles.code}
+      isCode
       onChange={handleChange}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    fontSize: TYPE.title.fontSize,
-    fontWeight: '800',
-    letterSpacing: 10,
-    textAlign: 'center',
-  },
-});

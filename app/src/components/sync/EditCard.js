@@ -32,14 +32,16 @@ export default function EditCard({ entry }) {
       <Text variant="caption" tone="muted">
         {useVenueTime().dayAndTime(editedAt)}
       </Text>
-      {refusal && <Text tone="danger">{refusal.message}</Text>}
       {refusal && (
-        <Stack row wrap>
-          <Button compact title="Try again" onPress={sendAgain} />
-          {values.length > 0 && (
-            <Button compact kind="secondary" title="Copy text" onPress={handleCopy} />
-          )}
-          <Button compact kind="quiet" title="Discard" onPress={handleDiscard} />
+        <Stack gap="gap">
+          <Text tone="danger">{refusal.message}</Text>
+          <Stack row wrap>
+            <Button compact title="Try again" onPress={sendAgain} />
+            {values.length > 0 && (
+              <Button compact kind="secondary" title="Copy text" onPress={handleCopy} />
+            )}
+            <Button compact kind="quiet" title="Discard" onPress={handleDiscard} />
+          </Stack>
         </Stack>
       )}
     </Card>

@@ -1,15 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState } from 'react';
-import {
-  Button,
-  Chip,
-  EmptyState,
-  Header,
-  Row,
-  Screen,
-  Scroll,
-} from '../../components/kit/index.js';
+import { Button, Chip, EmptyState, Header, Page, Row, Screen } from '../../components/kit/index.js';
 import DepartmentSheet from '../../components/members/DepartmentSheet.js';
 import { useMembers } from '../../hooks/members/useMembers.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
@@ -33,7 +25,7 @@ export default function DepartmentsScreen() {
     <Screen>
       <Header title="Departments" onBack={navigator.back} />
       {departments.length > 0 ? (
-        <Scroll gap="sm" footer={add}>
+        <Page gap="sm" footer={add}>
           {departments.map((department) => (
             <Row
               key={department.key}
@@ -44,7 +36,7 @@ export default function DepartmentsScreen() {
               onPress={canAdminister ? () => setEditing({ department }) : undefined}
             />
           ))}
-        </Scroll>
+        </Page>
       ) : (
         <EmptyState
           icon={Shapes}

@@ -25,6 +25,7 @@ export default function JoinProductionScreen({ route }) {
   return (
     <EntryScreen title="Join a production" submitTitle="Join production" form={form}>
       <FormField
+        isCode
         form={form}
         name="inviteCode"
         label="Invite code"

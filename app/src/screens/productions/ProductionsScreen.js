@@ -10,9 +10,9 @@ import {
   Button,
   EmptyState,
   Header,
+  Page,
   Row,
   Screen,
-  Scroll,
   Skeleton,
   Stack,
   Text,
@@ -34,11 +34,11 @@ function ProductionRow({ listed }) {
       icon={archived ? Archive : Drama}
       tone={archived ? 'muted' : 'title'}
       title={name}
-      subtitle={dotted(GENRE_NAMES[genre], dateRange(startDate, endDate))}
+      subtitle={dateRange(startDate, endDate)}
       onPress={() => navigator.open(PRODUCTION_ROUTES.home, { productionId: id })}
     >
       <Text variant="small" tone="accent">
-        {dotted(ROLE_NAMES[role], archived && 'Archived')}
+        {dotted(GENRE_NAMES[genre], ROLE_NAMES[role], archived && 'Archived')}
       </Text>
     </Row>
   );
@@ -94,7 +94,7 @@ export default function ProductionsScreen() {
         </EmptyState>
       )}
       {rowCount > 0 && (
-        <Scroll gap="sm" footer={<Stack row>{actions}</Stack>}>
+        <Page gap="sm" footer={<Stack row>{actions}</Stack>}>
           {invitations.map(({ id, name, role }) => (
             <Row
               key={id}
@@ -115,7 +115,7 @@ export default function ProductionsScreen() {
             .map((listed) => (
               <ProductionRow key={listed.id} listed={listed} />
             ))}
-        </Scroll>
+        </Page>
       )}
     </Screen>
   );
