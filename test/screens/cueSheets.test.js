@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { readCueSheet } from '@wingcall/rules/cues/reading/readCueSheet.js';
 import { STARTING_DEPARTMENTS } from '@wingcall/rules/departments.js';
 import { getDocumentAsync } from 'expo-document-picker';
-import { press, renderApp, row } from './support/renderApp.js';
+import { press, renderApp, row, type } from './support/renderApp.js';
 
 const runsheet = row('runsheets', { title: 'Full show' });
 const beat = row('beats', { runsheetId: runsheet.id, title: 'The storm', trigger: 'Bar 32' });
@@ -32,6 +32,19 @@ test('a sound operator reads their own sheet and shares it on Letter paper', asy
     expect.stringContaining('/cue-sheet.pdf?department=sound&type=&paper=Letter'),
     { name: 'Full show - Sound cues.pdf', mime: 'application/pdf' },
   ]);
+});
+
+test('a paste too long to store stays on screen, and the one before it is forgotten', async () => {
+  const { services } = await renderApp({ path: `import-cues/${runsheet.id}`, rows });
+  const label = 'Or paste rows from a spreadsheet';
+  const stored = async () =>
+    (await services.storage.keys()).filter((key) => key.includes('pastedCues'));
+  await type(label, '1\tDawn');
+  await waitFor(async () => expect(await stored()).toHaveLength(1));
+
+  await type(label, 'x'.repeat(300_001));
+  expect(screen.getByLabelText(label).props.value).toHaveLength(300_001);
+  await waitFor(async () => expect(await stored()).toEqual([]));
 });
 
 test('a stage manager picks a file, checks its columns and applies the new cue', async () => {

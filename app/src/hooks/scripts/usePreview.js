@@ -1,7 +1,7 @@
 import { LIMITS } from '@wingcall/rules/limits.js';
 import { mergeScenes, splitScene } from '@wingcall/rules/scripts/draft.js';
+import { useLongDraft } from '../useLongDraft.js';
 import { useFeedback, useServices } from '../useStore.js';
-import { useLongDraft } from './useLongDraft.js';
 
 // A picked PDF cannot be stored at all.
 const lengthOf = ({ scenes, pdf }) =>

@@ -7,7 +7,7 @@ import MissingScreen from '../../components/shell/MissingScreen.js';
 import { RUNSHEET_ROUTES } from '../../constants/routes/runsheets.js';
 import { ALL } from '../../hooks/cueSheets/useCueFilter.js';
 import { useCueReading } from '../../hooks/cueSheets/useCueReading.js';
-import { useDraft } from '../../hooks/useKept.js';
+import { useLongDraft } from '../../hooks/useLongDraft.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useRow } from '../../hooks/useProduction.js';
 
@@ -18,7 +18,7 @@ export default function ImportCuesScreen({ route }) {
   const runsheet = useRow('runsheets', runsheetId);
   const { canEdit, canWrite } = useAbilities();
   const reader = useCueReading();
-  const [pasted, setPasted] = useDraft(`pastedCues:${runsheetId}`, '');
+  const [pasted = '', setPasted] = useLongDraft(`pastedCues:${runsheetId}`);
 
   if (!runsheet) return <MissingScreen noun="runsheet" />;
   const isPreview = canEdit && Boolean(reader.reading);

@@ -7,10 +7,10 @@ import SendingSheet from '../../components/scripts/import/SendingSheet.js';
 import SourceStep from '../../components/scripts/import/SourceStep.js';
 import ReadOnlyBook from '../../components/scripts/ReadOnlyBook.js';
 import { BOOK_ROUTES } from '../../constants/routes/book.js';
-import { useLongDraft } from '../../hooks/scripts/useLongDraft.js';
 import { usePreview } from '../../hooks/scripts/usePreview.js';
 import { useScriptUploads } from '../../hooks/scripts/useScriptUploads.js';
 import { useAction } from '../../hooks/useAction.js';
+import { useLongDraft } from '../../hooks/useLongDraft.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useTable } from '../../hooks/useProduction.js';
 import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
@@ -25,7 +25,7 @@ export default function ImportScriptScreen() {
   const hasBook = useTable('pages').size > 0;
   const uploads = useScriptUploads();
   const draft = usePreview();
-  const [pasted = '', setPasted] = useLongDraft('script:pasted', (text) => text.length);
+  const [pasted = '', setPasted] = useLongDraft('script:pasted');
   const { name, scenes = [], warnings, pdf, isCorrected } = draft.preview ?? {};
 
   function finish() {

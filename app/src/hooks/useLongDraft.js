@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useDraft } from '../useKept.js';
+import { useDraft } from './useKept.js';
 
 // Android cannot read back a stored value of much over 1 MB.
 const MOST_KEPT_CHARS = 300_000;
 
 /** `useDraft` for a value that may be too long to store. Such a one lasts while the screen is open. */
-export function useLongDraft(name, lengthOf) {
+export function useLongDraft(name, lengthOf = (text) => text.length) {
   const [kept, setKept] = useDraft(name);
   const [unkept, setUnkept] = useState();
 
