@@ -35,13 +35,15 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
         {isOutdated && (
           <Banner
             message="Someone changed this scene. Saving replaces their text."
-            action={{ label: 'See theirs', run: onDiscard }}
+            action={!(isShort && isCramped) && { label: 'See theirs', run: onDiscard }}
+            style={isShort && styles.slim}
           />
         )}
         {opened && !page && (
           <Banner
             icon={TriangleAlert}
             message="This scene was deleted. Saving adds it to the Book again."
+            style={isShort && styles.slim}
           />
         )}
       </LargestScaleContext>
@@ -78,6 +80,7 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
 
 const styles = StyleSheet.create({
   form: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.gap },
+  slim: { paddingVertical: 0 },
   fill: { flex: 1 },
   text: { ...TYPE.script, flex: 1, minHeight: 0 },
 });
