@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 import { Badge, Icon, Text, Touch } from '../components/kit/index.js';
 import { PRODUCTION_ROUTES } from '../constants/routes/productions.js';
-import { SIZE, SPACE } from '../constants/tokens.js';
+import { BAR_TEXT_SCALE, SIZE, SPACE } from '../constants/tokens.js';
+import { LargestScaleContext } from '../contexts/LargestScaleContext.js';
 import { createStyles } from '../contexts/PaletteContext.js';
 import { useBackButton } from '../hooks/useBackButton.js';
 import { useLayout } from '../hooks/useLayout.js';
@@ -66,9 +67,11 @@ export default function TabBar({ state, navigation, insets, landingTab }) {
   return (
     <View style={[styles.footer, { paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View style={styles.column}>
-        {ABOVE_TABS.map((Strip, index) => (
-          <Strip key={index} activeTab={activeTab} />
-        ))}
+        <LargestScaleContext value={BAR_TEXT_SCALE}>
+          {ABOVE_TABS.map((Strip, index) => (
+            <Strip key={index} activeTab={activeTab} />
+          ))}
+        </LargestScaleContext>
       </View>
       <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
         <View role="tablist" style={[styles.column, styles.tabs]}>

@@ -6,9 +6,6 @@ import { usePreference } from '../../hooks/useKept.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { Button, Card, IconButton, Stack, Text } from '../kit/index.js';
 
-// The strip does not scroll. Account has the same words at any size.
-const MOST_SCALE = 1.3;
-
 /** Asks above the tabs, where a person first has a company to hear from. It can be put away. */
 export default function PermissionStrip() {
   const notice = usePermissionNotice();
@@ -23,10 +20,10 @@ export default function PermissionStrip() {
   return (
     <Card role="status" tint={tone} style={styles.strip}>
       <Stack grow gap="none">
-        <Text variant="small" bold tone={tone} maxFontSizeMultiplier={MOST_SCALE}>
+        <Text variant="small" bold tone={tone}>
           {title}
         </Text>
-        <Text variant="caption" tone="soft" maxFontSizeMultiplier={MOST_SCALE}>
+        <Text variant="caption" tone="soft">
           {message}
         </Text>
       </Stack>

@@ -1,7 +1,8 @@
 import { partnerIdIn } from '@wingcall/rules/chat/rooms.js';
 import Lock from 'lucide-react-native/icons/lock';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, SPACE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { useBlocking } from '../../hooks/chat/useBlocks.js';
 import { useRoomTitle } from '../../hooks/chat/useChat.js';
 import { useDayTimes } from '../../hooks/company/useDayTimes.js';
@@ -26,13 +27,15 @@ export default function CannotSpeak({ room, refusal }) {
 
   const undo = { label: 'Unblock', run: () => unblock(partnerId, title) };
   return (
-    <Banner
-      icon={Lock}
-      tone="muted"
-      message={explain()}
-      action={refusal.code === 'you_blocked' && undo}
-      style={styles.banner}
-    />
+    <LargestScaleContext value={BAR_TEXT_SCALE}>
+      <Banner
+        icon={Lock}
+        tone="muted"
+        message={explain()}
+        action={refusal.code === 'you_blocked' && undo}
+        style={styles.banner}
+      />
+    </LargestScaleContext>
   );
 }
 

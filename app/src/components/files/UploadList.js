@@ -1,3 +1,5 @@
+import { BAR_TEXT_SCALE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { useActions, useStore } from '../../hooks/useStore.js';
 import { Button, Stack, Text } from '../kit/index.js';
 import UploadRow from './UploadRow.js';
@@ -14,23 +16,25 @@ export default function UploadList({ place, style }) {
   const failedLast = [...uploads].sort((a, b) => Boolean(a.failure) - Boolean(b.failure));
 
   return (
-    <Stack style={style}>
-      {failedLast.slice(0, MOST_SHOWN).map((upload) => (
-        <UploadRow key={upload.id} upload={upload} />
-      ))}
-      {uploads.length > MOST_SHOWN && (
-        <Stack row>
-          <Text variant="small" tone="muted" grow>
-            {uploads.length - MOST_SHOWN} more to upload
-          </Text>
-          <Button
-            compact
-            kind="quiet"
-            title="Cancel all"
-            onPress={() => uploads.forEach(({ id }) => cancel(id))}
-          />
-        </Stack>
-      )}
-    </Stack>
+    <LargestScaleContext value={BAR_TEXT_SCALE}>
+      <Stack style={style}>
+        {failedLast.slice(0, MOST_SHOWN).map((upload) => (
+          <UploadRow key={upload.id} upload={upload} />
+        ))}
+        {uploads.length > MOST_SHOWN && (
+          <Stack row>
+            <Text variant="small" tone="muted" grow>
+              {uploads.length - MOST_SHOWN} more to upload
+            </Text>
+            <Button
+              compact
+              kind="quiet"
+              title="Cancel all"
+              onPress={() => uploads.forEach(({ id }) => cancel(id))}
+            />
+          </Stack>
+        )}
+      </Stack>
+    </LargestScaleContext>
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { OverlayContext } from '../../contexts/OverlayContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import ModalLayer from './ModalLayer';
@@ -56,7 +57,8 @@ export default function Overlay({
               { transform: [{ translateY }] },
             ]}
           >
-            {children}
+            {/* A sheet may be opened from a footer, whose limit it must not inherit. */}
+            <LargestScaleContext value={Infinity}>{children}</LargestScaleContext>
           </Animated.View>
           {centred && <View style={styles.room} />}
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />

@@ -1,8 +1,11 @@
 import { useCallback, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { RevealFieldContext } from '../../contexts/OverlayContext.js';
 import { revealFocusedField } from './revealFocusedField';
+
+const FOOTER_TEXT_SCALE = 1.4;
 
 /**
  * A screen's or sheet's scrolling body. Its `footer` stays in sight, and when the keyboard shrinks
@@ -44,7 +47,11 @@ export default function Scroll({
         <RevealFieldContext value={reveal}>{children}</RevealFieldContext>
       </ScrollView>
       {notice}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <LargestScaleContext value={FOOTER_TEXT_SCALE}>{footer}</LargestScaleContext>
+        </View>
+      )}
     </>
   );
 }

@@ -4,7 +4,6 @@ import MonitorSmartphone from 'lucide-react-native/icons/monitor-smartphone';
 import { useState } from 'react';
 import { useCameToJoin } from '../../hooks/account/useCameToJoin.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
-import { useIsCramped } from '../../hooks/useLayout.js';
 import { Button, FormField } from '../kit/index.js';
 import LegalLinks from './LegalLinks.js';
 import SignInFrame from './SignInFrame.js';
@@ -12,7 +11,6 @@ import SignInFrame from './SignInFrame.js';
 /** Asks who is signing in, and whether by code or by approval. */
 export default function EmailStep({ email, onAskCode, onAskApproval }) {
   const cameToJoin = useCameToJoin();
-  const isCramped = useIsCramped();
   const [chosenWay, setChosenWay] = useState(null);
   const form = useDraftForm({
     schema: codeRequest,
@@ -27,18 +25,6 @@ export default function EmailStep({ email, onAskCode, onAskApproval }) {
     onPress: () => form.submit(way),
   });
 
-  const others = (
-    <>
-      <Button
-        kind="secondary"
-        icon={MonitorSmartphone}
-        title="Approve from another device"
-        {...choosing('approval')}
-      />
-      <LegalLinks />
-    </>
-  );
-
   return (
     <SignInFrame
       title="Wingcall"
@@ -50,7 +36,13 @@ export default function EmailStep({ email, onAskCode, onAskApproval }) {
       footer={
         <>
           <Button icon={Mail} title="Email me a code" {...choosing('code')} />
-          {!isCramped && others}
+          <Button
+            kind="secondary"
+            icon={MonitorSmartphone}
+            title="Approve from another device"
+            {...choosing('approval')}
+          />
+          <LegalLinks />
         </>
       }
     >
@@ -65,7 +57,6 @@ export default function EmailStep({ email, onAskCode, onAskApproval }) {
         autoCorrect={false}
         enterKeyHint="send"
       />
-      {isCramped && others}
     </SignInFrame>
   );
 }
