@@ -1,3 +1,4 @@
+import { createChatCompany } from '../support/chat.js';
 import { createCompany } from '../support/company.js';
 import { button, expect, field, sheet, test, words } from './fixtures.js';
 
@@ -40,4 +41,14 @@ test('above a keyboard, a toast covers no header or button, and an error shows b
   await button(page, 'Join production').click();
   await expect(words(page, 'No production has that invite code.')).toBeInViewport();
   await expect(field(page, 'Invite code')).toHaveAttribute('aria-invalid', 'true');
+});
+
+test('the last message stays in sight as the keyboard rises', async ({ server, openApp }) => {
+  const { admin, link, roomIds, say } = await createChatCompany(server, []);
+  await say(admin, 'A long note about the get-in. '.repeat(40));
+  await say(admin, 'Beginners, please');
+  const page = await openApp(admin, `${link}/chat/${roomIds.company}`);
+  await expect(words(page, 'Beginners, please')).toBeInViewport();
+  await page.setViewportSize(ABOVE_A_KEYBOARD);
+  await expect(words(page, 'Beginners, please')).toBeInViewport();
 });

@@ -50,6 +50,8 @@ export default function MessageList({ ref, conversation, ...rowProps }) {
   // header would upset this, which is why the notice of older messages floats.
   const [isOpening, setIsOpening] = useState(startIndex !== null);
 
+  const view = useRef({ height: 0, isAtEnd: startIndex === null });
+
   function showLatest() {
     if (hasNewer || leftAtId) conversation.showLatest();
     else list.current.scrollToEnd({ animated: false });
@@ -58,14 +60,23 @@ export default function MessageList({ ref, conversation, ...rowProps }) {
 
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const isAway = contentSize.height - contentOffset.y > layoutMeasurement.height * (1 + NEAR_END);
+    view.current.isAtEnd = !isAway;
     setIsAtTop(contentOffset.y < SIZE.target);
     setLeftAtId((id) => (isAway ? (id ?? rows.at(-1).id) : null));
+  }
+
+  // FlashList lets the keyboard cover the end if the list has only just moved.
+  function handleLayout({ nativeEvent: { layout } }) {
+    const { height, isAtEnd } = view.current;
+    view.current.height = layout.height;
+    if (isAtEnd && !hasNewer && layout.height < height)
+      list.current?.scrollToEnd({ animated: false });
   }
 
   const hasArrivals = !hasNewer && leftAtId !== rows.at(-1).id;
 
   return (
-    <View style={styles.frame}>
+    <View onLayout={handleLayout} style={styles.frame}>
       <List
         ref={list}
         data={isOpening ? rows.slice(startIndex) : rows}
