@@ -166,3 +166,15 @@ test('an invitation shows among the productions until it is declined', async () 
   await screen.findByRole('button', { name: 'Create' });
   await waitFor(() => expect(screen.queryByRole('button', { name: /^Winter Revue/ })).toBeNull());
 });
+
+test('a long roll shows its first dozen, and the rest when asked', async () => {
+  const chorus = [...'ABCDEFGHIJKLM'].map((letter) => {
+    const id = randomUUID();
+    return row('members', { id, userId: id, displayName: `Chorus ${letter}` });
+  });
+  await renderApp({ path: `calls/${call.id}`, rows: { ...rows, members: chorus } });
+  expect(await screen.findByText(/Chorus L/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Chorus M/)).toBeNull();
+  await press('Show all 14');
+  expect(screen.getByText(/Chorus M/)).toBeOnTheScreen();
+});

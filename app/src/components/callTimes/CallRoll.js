@@ -1,6 +1,6 @@
 import { useRoll } from '../../hooks/callTimes/useRoll.js';
 import { memberName } from '../../utils/wording.js';
-import { Avatar, Card, SectionLabel, Stack, Text } from '../kit/index.js';
+import { Avatar, Card, FirstFew, SectionLabel, Stack, Text } from '../kit/index.js';
 
 function Group({ title, tone, people }) {
   if (people.length === 0) return null;
@@ -9,15 +9,17 @@ function Group({ title, tone, people }) {
       <SectionLabel title={title} tone={tone} detail={people.length} />
       <Card>
         <Stack>
-          {people.map((member) => (
-            <Stack row gap="gap" key={member.userId}>
-              <Avatar name={member.displayName} size={32} />
-              <Text grow numberOfLines={2}>
-                {memberName(member)}
-                <Text variant="small" tone="muted">{`  ${member.title}`}</Text>
-              </Text>
-            </Stack>
-          ))}
+          <FirstFew items={people}>
+            {(member) => (
+              <Stack row gap="gap" key={member.userId}>
+                <Avatar name={member.displayName} size={32} />
+                <Text grow numberOfLines={2}>
+                  {memberName(member)}
+                  <Text variant="small" tone="muted">{`  ${member.title}`}</Text>
+                </Text>
+              </Stack>
+            )}
+          </FirstFew>
         </Stack>
       </Card>
     </Stack>

@@ -9,6 +9,7 @@ export { default as DateField } from './DateField';
 export { default as DragHandle } from './DragHandle.js';
 export { default as EmptyState } from './EmptyState.js';
 export { default as Field } from './Field.js';
+export { default as FirstFew } from './FirstFew.js';
 export { default as FormField } from './FormField.js';
 export { default as Header } from './Header.js';
 export { default as HeaderButton } from './HeaderButton.js';

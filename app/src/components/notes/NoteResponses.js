@@ -4,7 +4,7 @@ import { SPACE } from '../../constants/tokens.js';
 import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useRows } from '../../hooks/useProduction.js';
 import { memberName } from '../../utils/wording.js';
-import { Row, SectionLabel, Stack, Text } from '../kit/index.js';
+import { FirstFew, Row, SectionLabel, Stack, Text } from '../kit/index.js';
 import NoteStatusChip from './NoteStatusChip.js';
 
 /** For a note's author: where each recipient has got to. */
@@ -23,16 +23,18 @@ export default function NoteResponses({ note }) {
       {recipients.length === 0 && (
         <Text tone="muted">Nobody at present. Whoever joins its departments will see it.</Text>
       )}
-      {recipients.map(({ userId, ...member }) => (
-        <Row key={userId} avatar={member.displayName} title={memberName(member)}>
-          <Stack row wrap style={styles.answer}>
-            <NoteStatusChip status={note.responses[userId]?.status ?? 'open'} />
-            <Text variant="small" tone="muted">
-              {describe(note.responses[userId])}
-            </Text>
-          </Stack>
-        </Row>
-      ))}
+      <FirstFew items={recipients}>
+        {({ userId, ...member }) => (
+          <Row key={userId} avatar={member.displayName} title={memberName(member)}>
+            <Stack row wrap style={styles.answer}>
+              <NoteStatusChip status={note.responses[userId]?.status ?? 'open'} />
+              <Text variant="small" tone="muted">
+                {describe(note.responses[userId])}
+              </Text>
+            </Stack>
+          </Row>
+        )}
+      </FirstFew>
     </Stack>
   );
 }
