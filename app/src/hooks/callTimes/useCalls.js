@@ -11,6 +11,21 @@ import { useAbilities, useEditor, useTable, useViewer } from '../useProduction.j
 const byStart = (a, b) => ((a.at === b.at ? a.id < b.id : a.at < b.at) ? -1 : 1);
 const inTimeOrder = memoByIdentity((table) => [...table.values()].sort(byStart));
 
+const RUN_LENGTH = 100;
+const endOf = ({ at, endsAt }) => endsAt ?? at;
+const inRuns = memoByIdentity((calls) =>
+  Array.from({ length: Math.ceil(calls.length / RUN_LENGTH) }, (_, index) => {
+    const run = calls.slice(index * RUN_LENGTH, (index + 1) * RUN_LENGTH);
+    return { run, from: run[0].at, until: run.map(endOf).sort().at(-1) };
+  })
+);
+
+/** The calls that could overlap this one, so that a row need not read the whole season. */
+const callsAround = (call, calls) =>
+  inRuns(calls)
+    .filter(({ from, until }) => from <= endOf(call) && until >= call.at)
+    .flatMap(({ run }) => run);
+
 export const useCalls = () => inTimeOrder(useTable('call-times'));
 
 /** `outlookFor` the signed-in person, with the `now` that it holds for. An archive asks nothing. */
@@ -31,7 +46,8 @@ export function useOverlaps(call) {
   const members = useMembers();
   const calls = useCalls();
   return useMemo(
-    () => (call ? overlapsOf(call, calls, isEditor(viewer) ? members : [viewer]) : []),
+    () =>
+      call ? overlapsOf(call, callsAround(call, calls), isEditor(viewer) ? members : [viewer]) : [],
     [call, calls, members, viewer]
   );
 }
