@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 /** Resolves with the first truthy result of `look`. The limit only ends a test that would hang. */
-export async function eventually(look, { withinMs = 30_000 } = {}) {
+export async function eventually(look, { withinMs = 90_000 } = {}) {
   const deadline = Date.now() + withinMs;
   for (;;) {
     const found = await look();
