@@ -7,8 +7,6 @@ import { startReleaseServer } from '../support/releaseServer.js';
 import { prepareSite } from '../support/testServer.js';
 import { startDevice } from './headlessDevice.js';
 
-const PATIENTLY = { withinMs: 90_000 };
-
 describe('two release servers, when things break', () => {
   let site, first, second, company, sheet, session, caller, follower;
   let made = 0;
@@ -44,15 +42,13 @@ describe('two release servers, when things break', () => {
         .state('runs')
         .call(session.id, { type: 'next', kind: 'jump', beatId: sheet.beats[made % 2].id });
       if (made !== before + 20) continue;
-      await eventually(() => follower.rows('beats').length > before + 4, PATIENTLY);
+      await eventually(() => follower.rows('beats').length > before + 4);
       breaking = breakSomething();
     }
     await breaking;
 
     await eventually(
-      () =>
-        follower.rows('beats').length === made + 2 && caller.run(session.id).unsent.length === 0,
-      PATIENTLY
+      () => follower.rows('beats').length === made + 2 && caller.run(session.id).unsent.length === 0
     );
     await eventually(
       () => follower.run(session.id).show.revision === caller.run(session.id).show.revision

@@ -41,13 +41,10 @@ export async function startReleaseServer(site, { port, settings } = {}) {
   const exited = once(child, 'exit');
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
-  await eventually(
-    () => {
-      if (child.exitCode !== null) throw new Error(`The server did not start. ${output}`);
-      return output.includes('Wingcall is ready');
-    },
-    { withinMs: 90_000 }
-  );
+  await eventually(() => {
+    if (child.exitCode !== null) throw new Error(`The server did not start. ${output}`);
+    return output.includes('Wingcall is ready');
+  });
 
   async function stopWith(signal) {
     child.kill(signal);
