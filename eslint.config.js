@@ -1,4 +1,6 @@
+import js from '@eslint/js';
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
@@ -38,15 +40,22 @@ const REACT = ['contexts', 'hooks', ...UI];
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/dist-phones/', '**/.expo/', 'test-results/']),
-  expo,
+  js.configs.recommended,
+  imports.flatConfigs.recommended,
+  { files: ['{app,dev/app,test/screens}/**'], extends: [expo] },
   {
     languageOptions: { ecmaVersion: 'latest' },
     settings: { 'import/ignore': ['node_modules'] },
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      'no-empty-pattern': 'error',
+      'no-unused-expressions': ['error', { allowShortCircuit: true }],
+      'no-var': 'error',
       'prefer-const': 'error',
+      eqeqeq: ['error', 'smart'],
+      'import/first': 'error',
       'import/no-cycle': ['error', { ignoreExternal: true }],
+      // These publish only an export map, which the plugin's resolver cannot read.
+      'import/no-unresolved': ['error', { ignore: ['^(pdfkit|fontkit|music-metadata|eslint/)'] }],
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
       'import/namespace': 'off',
@@ -56,7 +65,15 @@ export default defineConfig([
     files: ['{backend,dev,test,bench}/**', 'app/{scripts,plugins}/**', '*.js'],
     languageOptions: { globals: globals.node },
   },
+  {
+    // Parts of these run in the page.
+    files: ['{bench,test/browser}/**', 'test/support/chromium.js'],
+    languageOptions: { globals: globals.browser },
+  },
+  { files: ['rules/**'], languageOptions: { globals: globals['shared-node-browser'] } },
   { files: ['test/screens/**'], languageOptions: { globals: globals.jest } },
+  // Nothing imports a test, so none can be part of a circle.
+  { files: ['**/*.{test,spec}.js'], rules: { 'import/no-cycle': 'off' } },
 
   mayNotImport(['rules/**'], {
     regex: `^(node:|react|expo)|${folders('app', 'backend')}`,
