@@ -16,6 +16,7 @@ import {
   words,
 } from './fixtures.js';
 
+const SMALL_PHONE = { width: 360, height: 640 };
 const TITLES = ['Preset', 'Overture', 'Storm', 'Lull', 'Wreck', 'Dawn', 'Rescue', 'Interval'];
 const PLOT = TITLES.map((title, index) => ({
   title,
@@ -85,6 +86,14 @@ test('Acceptance 6, following the caller: Next shows the new beat on the followe
   await sawGo;
   await expect(heading(follower, 'Preset')).toBeVisible();
   await expect(follower.getByLabel('Your cue')).toHaveText('SQ 1');
+
+  await caller.setViewportSize(SMALL_PHONE);
+  for (const name of ['Standby', 'Hold', 'Mark']) await button(caller, name).click();
+  for (const [part, cue] of [
+    ['Current cues', 'SQ 1'],
+    ['Next beat', 'LX 2'],
+  ])
+    await expect(caller.getByLabel(part).getByText(cue)).toBeInViewport({ ratio: 0.9 });
 });
 
 test('Acceptance 7, offline follower: Reconnecting, then straight to the caller’s beat', async ({

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { applyEvent, beatFrame, newShow } from '@wingcall/rules/show/showState.js';
 import * as Haptics from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
@@ -101,6 +101,28 @@ test.each([
     expect(await screen.findAllByText('Wash')).toHaveLength(length);
   }
 );
+
+test('the current cues shrink to lines, then numbers, as the desk fills', async () => {
+  Dimensions.set({ window: { ...usualWindow, fontScale: 1 } });
+  const rain = row('cards', { beatId: beats[0].id, type: 'video', cueNumber: '6', order: 1 });
+  await renderApp({ path: `show/${runsheet.id}`, rows: { ...rows, cards: [...cards, rain] } });
+  await press(/^Start performance/);
+  await nextArmed();
+  await press('Next');
+  const leaveRoom = (height) =>
+    fireEvent(screen.getByLabelText('Current cues'), 'layout', {
+      nativeEvent: { layout: { width: 328, height } },
+    });
+
+  await leaveRoom(150);
+  expect(screen.getAllByLabelText('Cue')).toHaveLength(2);
+  await leaveRoom(90);
+  expect(screen.getByText('Thunder')).toHaveProp('numberOfLines', 1);
+  await leaveRoom(44);
+  expect(screen.getByLabelText('Current cues')).toHaveTextContent('SQ 19AVQ 6');
+  await press(/^SQ 19A/);
+  expect(await screen.findByText('Thunder')).toBeOnTheScreen();
+});
 
 test('a follower is stood by, feels the GO once, and is told when the link goes', async () => {
   const { services } = await renderApp({

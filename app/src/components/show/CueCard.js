@@ -6,12 +6,12 @@ import CueLabel from '../runsheets/CueLabel.js';
 const SIZES = {
   own: { label: 'display', text: 'heading' },
   usual: { label: 'heading', text: 'body' },
-  other: { label: 'small', text: 'small', tone: 'soft' },
+  other: { label: 'small', text: 'small', tone: 'soft', mostLines: 2 },
 };
 
 /** A cue of the current beat. `emphasis` is `own` for the follower's departments, else `other`. */
 export default function CueCard({ card, emphasis = 'usual' }) {
-  const { label, text, tone } = SIZES[emphasis];
+  const { label, text, tone, mostLines } = SIZES[emphasis];
   return (
     <Card
       role="group"
@@ -25,7 +25,7 @@ export default function CueCard({ card, emphasis = 'usual' }) {
         {card.isFollowOn && <Chip title="Follows on" />}
       </Stack>
       {Boolean(card.text) && (
-        <Text variant={text} tone={tone} style={styles.words}>
+        <Text variant={text} tone={tone} numberOfLines={mostLines} style={styles.words}>
           {card.text}
         </Text>
       )}

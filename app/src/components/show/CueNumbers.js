@@ -6,13 +6,13 @@ import { Chip, Touch } from '../kit/index.js';
 import CueLabel from '../runsheets/CueLabel.js';
 
 /** The numbers to call on a beat, side by side, as a button for the rest. */
-export default function CueNumbers({ step, onPress }) {
+export default function CueNumbers({ step, variant, onPress }) {
   const called = calledCards(step);
   const followOnCount = shownCards(step).length - called.length;
   return (
     <Touch onPress={() => onPress()} style={styles.numbers}>
       {called.map((card, position) => (
-        <CueLabel key={position} card={card} style={styles.number} />
+        <CueLabel key={position} card={card} variant={variant} style={styles.number} />
       ))}
       {followOnCount > 0 && <Chip title={countOf(followOnCount, 'follow-on')} />}
     </Touch>

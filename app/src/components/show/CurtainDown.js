@@ -1,12 +1,12 @@
 import Hand from 'lucide-react-native/icons/hand';
+import { StyleSheet } from 'react-native';
 import { SHOW_ROUTES } from '../../constants/routes/show.js';
+import { SIZE } from '../../constants/tokens.js';
 import { useLiveSessions } from '../../hooks/show/useLivePlace.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useRow } from '../../hooks/useProduction.js';
 import { memberName } from '../../utils/wording.js';
 import { Button, EmptyState, Header, Stack } from '../kit/index.js';
-import { StyleSheet } from 'react-native';
-import { SIZE } from '../../constants/tokens.js';
 import RunTimings from './RunTimings.js';
 
 /** Performance mode once the show has ended: its timings, and the way to a show that is still on. */

@@ -3,9 +3,9 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SIZE, SPACE } from '../../constants/tokens.js';
 
 /**
- * A part of the desk that scrolls when room is short. By `kind`, `later` cues give way first, then
- * the `main` pane, which also takes any room to spare, then `notices`, and last what is `vital`.
- * A new `topic` starts at the top.
+ * A part of the desk that scrolls when room is short. By `kind`, what is for `later` gives way
+ * first, then the `main` pane, which also takes any room to spare, then `notices`, and last what is
+ * `vital`. A new `topic` starts at the top.
  */
 export default function Pane({ kind = 'vital', topic, children }) {
   const scroller = useRef(null);

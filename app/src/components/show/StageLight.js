@@ -8,7 +8,7 @@ import { useStageLight } from '../../hooks/show/useStageLight.js';
 import { useServices, useStores } from '../../hooks/useStore.js';
 import { Screen } from '../kit/index.js';
 
-const MAY_SLEEP = 'This device would not keep its screen on. Turn off auto-lock for the show.';
+const MAY_SLEEP = 'Turn off auto-lock for the show.';
 
 /** Performance mode's surroundings: a screen that stays lit, dark, dimmable and uninterrupted. */
 export default function StageLight({ children }) {

@@ -23,7 +23,7 @@ export default function CallerControls({
   function handleMark() {
     const markedAt = calls.mark()?.markedAt;
     if (!markedAt) return;
-    say('Marked for the report', {
+    say('Moment marked', {
       action: { label: 'Add words', run: () => setSheet({ name: 'mark', markedAt }) },
     });
   }

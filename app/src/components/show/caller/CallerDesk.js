@@ -9,16 +9,18 @@ import { useIsWithin } from '../../../hooks/show/useIsWithin.js';
 import { useIsOffline, useStore } from '../../../hooks/useStore.js';
 import { countOf } from '../../../utils/wording.js';
 import { Button } from '../../kit/index.js';
-import CompanyCallButtons from '../CompanyCallButtons.js';
-import CurrentBeat from '../CurrentBeat.js';
+import BeatTitle from '../BeatTitle.js';
 import DeskFrame from '../DeskFrame.js';
 import DeskNotice from '../DeskNotice.js';
+import IntervalClock from '../IntervalClock.js';
 import NextBeat from '../NextBeat.js';
 import Pane from '../Pane.js';
-import RestoreTo from '../RestoreTo.js';
+import RestoreTo, { wasRepositioned } from '../RestoreTo.js';
 import StatusStrip from '../StatusStrip.js';
 import CallerControls from './CallerControls.js';
 import CallerSheets from './CallerSheets.js';
+import DeskCompanyCalls from './DeskCompanyCalls.js';
+import FittedCues from './FittedCues.js';
 import NextButton from './NextButton.js';
 import StandbyBoard from './StandbyBoard.js';
 
@@ -40,8 +42,10 @@ export default function CallerDesk({ live }) {
   const handleNext = () => hasJustMoved() || calls.next();
   const nextButton = <NextButton place={place} isArmed={isArmed} onPress={handleNext} />;
 
-  function handlePressBeat({ id: beatId }) {
-    if (beatId !== place.next?.beat.id) setSheet({ name: 'jump', beatId });
+  const lookAt = (beat) => setSheet({ name: 'jump', beatId: beat.id });
+
+  function handlePressBeat(beat) {
+    if (beat.id !== place.next?.beat.id) lookAt(beat);
     else if (isArmed) calls.next();
   }
 
@@ -59,21 +63,31 @@ export default function CallerDesk({ live }) {
       )}
     </StatusStrip>
   );
+  const isInterval = place.step?.beat.isInterval;
+  const aids = [
+    isInterval && <IntervalClock key="clock" show={show} beat={place.step.beat} />,
+    place.step && wasRepositioned(show) && <RestoreTo key="restore" live={live} />,
+    (!show.currentBeatId || isInterval) && <DeskCompanyCalls key="calls" />,
+  ].filter(Boolean);
   const now = (
-    <CurrentBeat live={live} place={place} label="Now">
-      <RestoreTo live={live} />
-      {(!show.currentBeatId || place.step?.beat.isInterval) && (
-        <CompanyCallButtons label="Call the company" />
+    <>
+      <BeatTitle outline={outline} place={place} label="Now" />
+      {aids.length > 0 && (
+        <Pane kind="later" topic={show.currentBeatId}>
+          {aids}
+        </Pane>
       )}
-    </CurrentBeat>
+      <FittedCues step={place.step} onOpen={() => lookAt(place.step.beat)} />
+    </>
   );
   const next = (
     <Pane topic={show.currentBeatId}>
       <NextBeat
         outline={outline}
         step={place.next}
-        noticeCount={[isUnheard, show.hold, hasToast].filter(Boolean).length}
-        onOpen={() => setSheet({ name: 'jump', beatId: place.next.beat.id })}
+        noticeCount={[isUnheard, show.hold, hasToast, ...aids].filter(Boolean).length}
+        hasLamps={Boolean(show.standby)}
+        onOpen={() => lookAt(place.next.beat)}
       />
       {!place.next && !place.isUnknown && (
         <Button kind="danger" title="End the show" onPress={() => control.end(calls.end)} />

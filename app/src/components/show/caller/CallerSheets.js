@@ -1,3 +1,4 @@
+import { shortened } from '@wingcall/rules/cues/cueSheet.js';
 import { HOLD_REASON, MARK_TEXT } from '@wingcall/rules/show/calls.js';
 import Flag from 'lucide-react-native/icons/flag';
 import Repeat from 'lucide-react-native/icons/repeat';
@@ -66,7 +67,7 @@ export default function CallerSheets({ live, calls, sheet, setSheet }) {
   const items = [
     { label: 'Look ahead or jump', icon: Search, onPress: () => setSheet({ name: 'jump' }) },
     pickUp && {
-      label: `Again from ${pickUp.beat.title}`,
+      label: `Again from ${shortened(pickUp.beat.title, 30)}`,
       icon: Repeat,
       onPress: () => setSheet({ name: 'jump', beatId: pickUp.beat.id }),
     },

@@ -4,7 +4,6 @@ import { calledCards, closeRun, stepsOf } from '@wingcall/rules/show/place.js';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
-import Plus from 'lucide-react-native/icons/plus';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SIZE, SPACE } from '../../../constants/tokens.js';
@@ -14,20 +13,28 @@ import { useStore } from '../../../hooks/useStore.js';
 import { countOf } from '../../../utils/wording.js';
 import { Card, Icon, Stack, Text } from '../../kit/index.js';
 
+const MOST_WIDE_LAMPS = 4;
+
 const ANSWERS = {
   ready: { icon: Check, tone: 'live', status: 'Ready' },
   waiting: { icon: BellRing, tone: 'danger', status: 'Waiting' },
   offline: { icon: WifiOff, status: 'Offline' },
 };
 
-function Lamp({ name, icon, tone, status, ...props }) {
+function Lamp({ name, icon, tone, status, isNarrow, ...props }) {
   return (
-    <Card role="group" aria-label={`${name}: ${status}`} tint={tone} style={styles.lamp} {...props}>
+    <Card
+      role="group"
+      aria-label={`${name}: ${status}`}
+      tint={tone}
+      style={[styles.lamp, isNarrow && styles.narrow]}
+      {...props}
+    >
       <Text variant="small" bold numberOfLines={1} maxFontSizeMultiplier={DESK_TRIM_SCALE}>
         {name}
       </Text>
       <Stack row gap="xs">
-        <Icon icon={icon} tone={tone ?? 'muted'} size={13} />
+        {icon && !isNarrow && <Icon icon={icon} tone={tone ?? 'muted'} size={13} />}
         <Text variant="caption" bold tone={tone ?? 'muted'} maxFontSizeMultiplier={DESK_TRIM_SCALE}>
           {status}
         </Text>
@@ -64,19 +71,26 @@ export default function StandbyBoard({ live: { show, outline, isCurrent }, onSta
     after + Math.min(close || 1, MOST_STANDBY_BEATS - steps.length)
   );
   const offer = countOf(more.length, 'beat');
+  // A second row of lamps would push the next beat's numbers out of sight.
+  const isNarrow = keys.length + Math.min(1, more.length) > MOST_WIDE_LAMPS;
 
   return (
-    <Stack row wrap>
+    <Stack row wrap gap={isNarrow ? 'xs' : 'sm'}>
       {keys.map((key) => (
-        <Lamp key={key} name={departmentName(departments, key)} {...ANSWERS[answerOf(key)]} />
+        <Lamp
+          key={key}
+          name={departmentName(departments, key)}
+          isNarrow={isNarrow}
+          {...ANSWERS[answerOf(key)]}
+        />
       ))}
       {more.length > 0 && (
         <Lamp
           role="button"
           aria-label={`Stand by ${offer} more`}
           name={countOf(steps.length, 'beat')}
-          icon={Plus}
-          status={`${more.length} more`}
+          isNarrow={isNarrow}
+          status={`+${more.length} more`}
           onPress={() => onStandby([...steps, ...more])}
         />
       )}
@@ -87,7 +101,7 @@ export default function StandbyBoard({ live: { show, outline, isCurrent }, onSta
 const styles = StyleSheet.create({
   lamp: {
     flexGrow: 1,
-    flexBasis: 74,
+    flexBasis: 66,
     minHeight: SIZE.target,
     gap: 0,
     paddingLeft: SPACE.sm,
@@ -95,4 +109,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS.md,
   },
+  narrow: { flexBasis: 54, alignItems: 'center', paddingLeft: 0 },
 });

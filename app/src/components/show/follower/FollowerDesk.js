@@ -11,7 +11,6 @@ import { useDepartments } from '../../../hooks/useProduction.js';
 import { departmentOptions } from '../../../utils/options.js';
 import { Picker, Sheet, Stack } from '../../kit/index.js';
 import AfterPaint from '../AfterPaint.js';
-import CurrentBeat from '../CurrentBeat.js';
 import DeskButton from '../DeskButton.js';
 import DeskFrame from '../DeskFrame.js';
 import DeskNotice from '../DeskNotice.js';
@@ -22,6 +21,7 @@ import ShowMenu from '../ShowMenu.js';
 import StatusStrip from '../StatusStrip.js';
 import BeforeTheShow from './BeforeTheShow.js';
 import CueLight from './CueLight.js';
+import FollowedBeat from './FollowedBeat.js';
 import LinkNotices from './LinkNotices.js';
 import OwnNextCues from './OwnNextCues.js';
 
@@ -62,10 +62,16 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
     </StatusStrip>
   );
   const now = (
-    <CurrentBeat live={live} place={view.shown} label={labelOf(view, hearsCaller)} own={own}>
+    <FollowedBeat
+      live={live}
+      place={view.shown}
+      label={labelOf(view, hearsCaller)}
+      own={own}
+      isStoodBy={light.standing.length > 0}
+    >
       {!view.isAway && <RestoreTo live={live} own={own} />}
       {!view.isAway && !show.currentBeatId && <BeforeTheShow show={show} />}
-    </CurrentBeat>
+    </FollowedBeat>
   );
   const next = (
     <Pane kind="later" topic={view.shown.index}>
