@@ -8,6 +8,8 @@ export default defineConfig({
   workers: 2,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  // Node runs the server's code as it is, which is quicker than Playwright compiling it.
+  build: { external: ['**/{backend,rules,dev}/**'] },
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {
