@@ -20,7 +20,10 @@ async function printed(draw) {
 }
 
 it('has a glyph for every letter of these scripts, in every font', () => {
-  const text = '灯光渐暗 臺灣燈光 照明が消える 암전 الأَضواء שָׁלוֹם क्षत्रिय น้ำที่นี่ 🎭👏🏽❤️ ♪ Свет Việt';
+  const text = [
+    '灯光渐暗 臺灣燈光 照明が消える 암전 الأَضواء שָׁלוֹם क्षत्रिय น้ำที่นี่ 🎭👏🏽❤️ ♪ Свет Việt',
+    'দৃশ্য கொடி ٹھیک ہے۔ స్త్రీ કાર્ય ਰੌਸ਼ਨੀ ಯಕ್ಷಗಾನ കഥകളി ආලෝකය ល្ខោន መብራቱ ပြဇာတ် ଆଲୋକ',
+  ].join(' ');
   for (const font of ['sans', 'bold', 'italic', 'boldItalic', 'serif', 'serifItalic']) {
     const parts = linesOf(text, { font }).flatMap((line) => line.parts);
     const lacksOne = (part) => part.face.typeface.layout(part.text).glyphs.some(({ id }) => !id);
@@ -50,6 +53,10 @@ it('sets Arabic and Hebrew from the right, with numbers and brackets the right w
     ['٣', '٤', 'عند', 'LX 12', '(', 'חזק', ')', 'אור']
   );
   assert.equal(Math.round(line.parts[0].x + line.width), SETTING.width);
+});
+
+it('sets an Urdu word in one face, so that its letters join', () => {
+  assert.deepEqual(textsOf(linesOf('پہلے')[0]), ['پہلے']);
 });
 
 it('breaks a line with no spaces between its words, and not before a full stop', () => {

@@ -3,7 +3,7 @@ import { openSync } from 'fontkit';
 
 const require = createRequire(import.meta.url);
 
-// DejaVu has Latin, Greek, Cyrillic and music signs. Its upright sans adds Arabic and Hebrew.
+// DejaVu has Latin, Greek, Cyrillic and music signs. Its upright sans adds Hebrew.
 const FONTS = {
   sans: { file: 'DejaVuSansCondensed' },
   bold: { file: 'DejaVuSansCondensed-Bold', isBold: true },
@@ -12,7 +12,11 @@ const FONTS = {
   serif: { file: 'DejaVuSerifCondensed' },
   serifItalic: { file: 'DejaVuSerifCondensed-Italic', isItalic: true },
 };
-const NOTO = ['emoji', 'sans-thai', 'sans-devanagari'];
+const NOTO_SCRIPTS = [
+  ...['devanagari', 'bengali', 'ethiopic', 'gujarati', 'gurmukhi', 'kannada', 'khmer'],
+  ...['malayalam', 'myanmar', 'oriya', 'sinhala', 'tamil', 'telugu', 'thai'],
+];
+const NOTO = ['emoji', ...NOTO_SCRIPTS.map((script) => `sans-${script}`)];
 const NOTO_HAN = ['sans-sc', 'sans-tc', 'sans-jp', 'sans-kr'];
 
 function remembered(make) {
@@ -46,13 +50,19 @@ const slicesOf = remembered((family) => {
   }));
 });
 
-function* facesToTry(letter, font, han) {
-  yield ownFace(font);
-  yield borrowedFace(font);
-  for (const family of [...NOTO, han, ...NOTO_HAN]) {
+function* notoFaces(families, letter, font) {
+  for (const family of families) {
     for (const { file, characters } of slicesOf(family))
       if (characters.test(letter)) yield borrowedFace(font, file);
   }
+}
+
+function* facesToTry(letter, font, han) {
+  // DejaVu lacks some Urdu letters, and letters from two faces do not join.
+  if (/\p{scx=Arabic}/u.test(letter)) yield* notoFaces(['sans-arabic'], letter, font);
+  yield ownFace(font);
+  yield borrowedFace(font);
+  yield* notoFaces([...NOTO, han, ...NOTO_HAN], letter, font);
 }
 
 /** Chinese, Japanese and Korean share characters but shape them differently. Their neighbours tell. */

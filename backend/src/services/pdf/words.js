@@ -5,7 +5,8 @@ import { faceFor, hanFamilyOf, ownFace } from './faces.js';
 const PLAIN = /^[ -~\u00a0-\u017fΑ-Ρά-ώΣ-ΩЀ-џ–—‘’“”…•]*$/;
 // Shaping and segmenting slow down with the square of a stretch, so a long one is cut.
 const STRETCH = /[^ ]{1,200} ?| /gu;
-const UNSPACED = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}]/u;
+const UNSPACED =
+  /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}\p{sc=Khmer}\p{sc=Myanmar}]/u;
 const MAY_START_LINE = /^[\p{L}\p{N}\p{Ps}\p{Pi}]/u;
 const OPENS = /[\p{Ps}\p{Pi}]$/u;
 const RIGHT_TO_LEFT = /^[\p{sc=Arabic}\p{sc=Hebrew}\p{sc=Nko}\u0640]/u;
@@ -16,7 +17,7 @@ const byWord = new Intl.Segmenter('en', { granularity: 'word' });
 
 export const lettersOf = (text) => Array.from(byLetter.segment(text), ({ segment }) => segment);
 
-/** Chinese, Japanese and Thai put no spaces between words. Punctuation stays with its word. */
+/** Some languages put no spaces between words. Punctuation stays with its word. */
 function divide(stretch) {
   if (!UNSPACED.test(stretch)) return [stretch];
   const words = [];
