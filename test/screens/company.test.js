@@ -52,6 +52,7 @@ test('cast land on their next call and confirm it with no network', async () => 
   expect(screen.getByText('Moved from 18:30')).toBeOnTheScreen();
   await press('Confirm');
   expect(await screen.findByText('Confirmed')).toBeOnTheScreen();
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
   await waitFor(() =>
     expect(sentTo(requests, `PATCH …/call-times/${call.id}`)).toEqual({ confirmVersion: 2 })
   );
@@ -79,6 +80,14 @@ test('a stage manager sets a call past midnight with the native pickers', async 
   );
   await press(/Get-out/);
   expect(await screen.findByText('Not confirmed')).toBeOnTheScreen();
+});
+
+test('a call cancelled with no network says that nobody has been told', async () => {
+  await renderApp({ path: `calls/${call.id}`, rows });
+  await press('Call options');
+  await press('Cancel this call');
+  await press('Cancel call');
+  expect(await screen.findByText(/told when this device reconnects/)).toBeOnTheScreen();
 });
 
 test('the list shows one’s own calls or everyone’s, from the chosen week', async () => {

@@ -29,6 +29,8 @@ test('a note is acknowledged and another written with no network', async () => {
   await press(/New mic cable/);
   await press('Acknowledge');
   await waitFor(() => expect(requests.at(-1).body).toEqual({ status: 'acknowledged' }));
+  expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+
   await press('Back');
 
   await press('New note');
@@ -37,6 +39,7 @@ test('a note is acknowledged and another written with no network', async () => {
   expect(await screen.findByText(/Choose at least one/)).toBeOnTheScreen();
   await press('Sound', 'checkbox');
   await press('Send note');
+  expect(await screen.findByText(/Nobody is told until/)).toBeOnTheScreen();
   expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
 });
 
@@ -66,6 +69,7 @@ test('a new draft keeps an injury back, and offers last time’s recipients', as
   await press('Injury', 'radio');
   await type('What happened', 'A graze');
   await press('Save incident');
+  expect(await screen.findByText('Draft · Saved on this device')).toBeOnTheScreen();
 
   await press('Publish…');
   expect(await screen.findByText('Kofi Asante')).toBeOnTheScreen();

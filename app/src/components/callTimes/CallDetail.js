@@ -3,14 +3,16 @@ import { formatDay, nearDayName } from '@wingcall/rules/company/dayWording.js';
 import { isEditor } from '@wingcall/rules/roles.js';
 import { MINUTE_MS } from '@wingcall/rules/time.js';
 import { dateInZone, zoneNameIfForeign } from '@wingcall/rules/zones.js';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
+import { useIsUnsent } from '../../hooks/company/useUnsent.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useAbilities, useProduction, useTable, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
-import { Card, Chip, HeroCard, Icon, Page, Spread, Stack, Text } from '../kit/index.js';
+import { Banner, Card, Chip, HeroCard, Icon, Page, Spread, Stack, Text } from '../kit/index.js';
 import CallActions from './CallActions.js';
 import { callAudience } from './callAudience.js';
 import CallRoll from './CallRoll.js';
@@ -37,6 +39,7 @@ export default function CallDetail({ call, onDeleted }) {
   const members = useTable('members');
   const { canEdit } = useAbilities();
   const now = useNow(MINUTE_MS);
+  const isUnsent = useIsUnsent(({ rowId, body }) => rowId === call.id && !body?.confirmVersion);
 
   const [date, today] = [dateInZone(call.at, timeZone), dateInZone(now, timeZone)];
   const flag = call.isCancelled ? 'Cancelled' : movedLabel(call, timeZone);
@@ -47,6 +50,13 @@ export default function CallDetail({ call, onDeleted }) {
 
   return (
     <Page footer={canEdit && <CallActions call={call} onDeleted={onDeleted} />}>
+      {isUnsent && (
+        <Banner
+          icon={CloudOff}
+          title="Not sent yet"
+          message="Those called are told when this device reconnects."
+        />
+      )}
       <HeroCard>
         <Spread>
           <Text variant="label" tone="soft">

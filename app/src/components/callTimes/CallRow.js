@@ -12,6 +12,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
 import { useOverlaps } from '../../hooks/callTimes/useCalls.js';
 import { useRoll } from '../../hooks/callTimes/useRoll.js';
+import { useIsUnsent } from '../../hooks/company/useUnsent.js';
 import { useIsCramped } from '../../hooks/useLayout.js';
 import { useProduction, useTable, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
@@ -23,9 +24,11 @@ function useChips(call, now) {
   const { timeZone, archived } = useProduction();
   const overlaps = useOverlaps(call);
   const { confirmed, waiting } = useRoll(call);
+  const isUnsent = useIsUnsent(({ rowId }) => rowId === call.id) || call.seq === 0;
+  const unsent = isUnsent && { title: 'Not sent yet', tone: 'warning' };
 
-  if (call.isCancelled) return [{ title: 'Cancelled', tone: 'danger' }];
-  if (isOver(call, now)) return [];
+  if (call.isCancelled) return [{ title: 'Cancelled', tone: 'danger' }, unsent];
+  if (isOver(call, now)) return [unsent];
   const isMine = isCalled(call, viewer);
   const moved = movedLabel(call, timeZone);
   const count = `${confirmed.length} of ${confirmed.length + waiting.length} confirmed`;
@@ -33,20 +36,20 @@ function useChips(call, now) {
     ? { title: count, tone: waiting.length > 0 ? 'soft' : 'live' }
     : isMine && hasConfirmed(call, viewer) && { title: 'Confirmed', tone: 'live', icon: Check };
   return [
-    call.seq === 0 && { title: 'Not sent yet', tone: 'warning' },
+    unsent,
     !archived &&
       awaitsConfirmation(call, viewer, now) && { title: 'Please confirm', tone: 'sound' },
     standing,
     moved && { title: moved, tone: 'warning' },
     overlaps.length > 0 && { title: 'Overlap', tone: 'danger', icon: TriangleAlert },
-  ].filter(Boolean);
+  ];
 }
 
 /** One call in the calendar list. */
 export default function CallRow({ call, now, isSelected, onPress }) {
   const { timeZone, departments } = useProduction();
   const members = useTable('members');
-  const chips = useChips(call, now);
+  const chips = useChips(call, now).filter(Boolean);
   const isSpent = call.isCancelled || isOver(call, now);
 
   const isCramped = useIsCramped();

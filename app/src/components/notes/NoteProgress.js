@@ -1,4 +1,5 @@
 import { isAuthor, recipientsOf } from '@wingcall/rules/notes/responses.js';
+import { useIsUnsent } from '../../hooks/company/useUnsent.js';
 import { useRows, useViewer } from '../../hooks/useProduction.js';
 import { countOf, dotted, memberName } from '../../utils/wording.js';
 import { Stack, Text } from '../kit/index.js';
@@ -18,7 +19,8 @@ export default function NoteProgress({ note, hideStatus }) {
     doers.length === 1 && `Done by ${memberName(doers[0])}`,
     doers.length > 1 && `Done by ${countOf(doers.length, 'person', 'people')}`
   );
-  const isUnsent = note.seq === 0;
+  const isUnsent =
+    useIsUnsent(({ rowId, body }) => rowId === note.id && !body?.isRead) || note.seq === 0;
 
   if (hideStatus && !isUnsent && !progress) return null;
   return (

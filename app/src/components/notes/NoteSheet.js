@@ -5,10 +5,11 @@ import { CHOOSE_SOMEONE, notes, QUOTE_CHARS } from '@wingcall/rules/notes/resour
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
 import { z } from 'zod';
+import { useSaySent } from '../../hooks/company/useUnsent.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useDraftKey } from '../../hooks/useKept.js';
 import { useDepartments, useEditor, useTable } from '../../hooks/useProduction.js';
-import { useActions, useFeedback, useIsOffline } from '../../hooks/useStore.js';
+import { useActions } from '../../hooks/useStore.js';
 import { Button, FormField, Labelled, Sheet } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
 import NoteTieField, { NO_TIE } from './NoteTieField.js';
@@ -24,8 +25,7 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
   const editor = useEditor();
   const cards = useTable('cards');
   const departments = useDepartments();
-  const isOffline = useIsOffline();
-  const { say } = useFeedback();
+  const saySent = useSaySent();
   const card = cards.get(cardId);
   const line = excerpt(quote ?? '', QUOTE_CHARS);
   // Beats share a draft, so that a note put aside to call a cue is still there a beat later.
@@ -61,7 +61,7 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
       const values = { text, toUserIds: to.userIds, toDepartments: to.departments, ...tie };
       if (opened) return editor.update('notes', opened, values).then(onClose);
       const sent = await editor.create('notes', values);
-      say(isOffline ? 'Note saved. It goes when you are back online.' : 'Note sent');
+      saySent('Note sent');
       onClose();
       onSent?.(sent);
     },

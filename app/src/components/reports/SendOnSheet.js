@@ -3,9 +3,9 @@ import { MOST_ENTRIES } from '@wingcall/rules/reports/resources.js';
 import { pointsOf } from '@wingcall/rules/reports/richText.js';
 import Send from 'lucide-react-native/icons/send';
 import { useState } from 'react';
+import { useSaySent } from '../../hooks/company/useUnsent.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useDepartments, useEditor, useRowsWhere } from '../../hooks/useProduction.js';
-import { useFeedback } from '../../hooks/useStore.js';
 import { countOf } from '../../utils/wording.js';
 import { Button, SectionLabel, Sheet, Stack, Text, Toggle } from '../kit/index.js';
 
@@ -14,7 +14,7 @@ export default function SendOnSheet({ report, onClose }) {
   const editor = useEditor();
   const departments = useDepartments();
   const sections = useRowsWhere('report-sections', 'reportId', report.id);
-  const { say } = useFeedback();
+  const saySent = useSaySent();
   const [choices, setChoices] = useState({});
 
   function describe(section, name) {
@@ -39,7 +39,7 @@ export default function SendOnSheet({ report, onClose }) {
       await editor.update('report-sections', section, { sentPoints });
     }
     onClose();
-    say(`${countOf(count, 'note')} sent`);
+    saySent(`${countOf(count, 'note')} sent`);
   });
 
   return (

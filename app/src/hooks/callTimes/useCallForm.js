@@ -8,9 +8,10 @@ import {
 } from '@wingcall/rules/company/callForm.js';
 import { callStart } from '@wingcall/rules/company/callWording.js';
 import { useEffect } from 'react';
+import { useSaySent } from '../company/useUnsent.js';
 import { useDraftForm } from '../useDraftForm.js';
 import { useEditor, useProduction } from '../useProduction.js';
-import { useFeedback, useServices } from '../useStore.js';
+import { useServices } from '../useStore.js';
 import { useLaterWeeks } from './useCalls.js';
 
 /** The form that edits `call`, copies `original`, or with neither makes a new call on `day`. */
@@ -18,7 +19,7 @@ export function useCallForm({ call, original, day, onSaved }) {
   const editor = useEditor();
   const { timeZone, endDate, departments } = useProduction();
   const { newId, clock } = useServices();
-  const { say } = useFeedback();
+  const saySent = useSaySent();
   const laterWeeks = useLaterWeeks(call);
 
   function startingValues() {
@@ -31,7 +32,7 @@ export function useCallForm({ call, original, day, onSaved }) {
     const seriesId = calls.length > 1 ? newId() : null;
     for (const each of calls) await editor.create('call-times', { ...each, seriesId });
     const start = callStart(calls[0], timeZone, clock.now());
-    say(seriesId ? `Added ${calls.length} weekly calls` : `Call added: ${start}`);
+    saySent(seriesId ? `Added ${calls.length} weekly calls` : `Call added: ${start}`);
   }
 
   async function revise(saved, row) {

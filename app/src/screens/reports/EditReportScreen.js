@@ -1,3 +1,4 @@
+import { PART_KINDS } from '@wingcall/rules/reports/resources.js';
 import { TEMPLATES } from '@wingcall/rules/reports/templates.js';
 import Eye from 'lucide-react-native/icons/eye';
 import Send from 'lucide-react-native/icons/send';
@@ -7,6 +8,7 @@ import PublishSheet from '../../components/reports/PublishSheet.js';
 import ReportEditor from '../../components/reports/ReportEditor.js';
 import ReportMenu from '../../components/reports/ReportMenu.js';
 import { REPORT_ROUTES } from '../../constants/routes/reports.js';
+import { useIsUnsent } from '../../hooks/company/useUnsent.js';
 import { useSelfSaving } from '../../hooks/reports/useSelfSaving.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
@@ -18,7 +20,11 @@ function Writing({ report }) {
   const navigator = useNavigator();
   const { bind, saveNow, problem, isSaved } = useSelfSaving(`report:${report.id}`);
   const [isPublishing, setIsPublishing] = useState(false);
+  const isUnsent = useIsUnsent(
+    ({ rowId, kind }) => rowId === report.id || PART_KINDS.includes(kind)
+  );
   const isDraft = report.status === 'draft';
+  const savedState = isUnsent ? 'Saved on this device' : 'Saved';
   const unsavedState = problem ? 'Not saved' : 'Saving…';
 
   const [handleFinish] = useAction(async () => {
@@ -33,7 +39,7 @@ function Writing({ report }) {
     <Screen>
       <Header
         title={`${TEMPLATES[report.template].name} report`}
-        subtitle={dotted(isDraft ? 'Draft' : 'Published', isSaved ? 'Saved' : unsavedState)}
+        subtitle={dotted(isDraft ? 'Draft' : 'Published', isSaved ? savedState : unsavedState)}
         onBack={navigator.back}
       >
         <ReportMenu
