@@ -11,10 +11,10 @@ import CallDetail from '../../components/callTimes/CallDetail.js';
 import CallList from '../../components/callTimes/CallList.js';
 import CallSheet from '../../components/callTimes/CallSheet.js';
 import WeekStrip from '../../components/callTimes/WeekStrip.js';
+import CompanyHeader from '../../components/company/CompanyHeader.js';
 import {
   Button,
   EmptyState,
-  Header,
   HeaderButton,
   IconButton,
   Screen,
@@ -38,7 +38,7 @@ const SCOPES = [
 export default function CallTimesScreen({ route, navigation }) {
   const navigator = useNavigator();
   const viewer = useViewer();
-  const { timeZone } = useProduction();
+  const { timeZone, archived } = useProduction();
   const { canEdit } = useAbilities();
   const { isWide } = useLayout();
   const { now, unconfirmed } = useOutlook();
@@ -99,6 +99,9 @@ export default function CallTimesScreen({ route, navigation }) {
       )}
     </Stack>
   );
+  const whyNone = archived
+    ? 'Go back through the weeks to see past calls.'
+    : 'You will be told when your stage manager sets one.';
   const empty = (
     <EmptyState
       icon={CalendarClock}
@@ -106,7 +109,7 @@ export default function CallTimesScreen({ route, navigation }) {
       message={
         canEdit
           ? 'Say who is needed, when and where. They are told, and asked to confirm.'
-          : 'You will be told when your stage manager sets one.'
+          : whyNone
       }
     >
       {canEdit && <Button icon={Plus} title="Add a call" onPress={() => setSheet('new')} />}
@@ -115,12 +118,12 @@ export default function CallTimesScreen({ route, navigation }) {
 
   return (
     <Screen fullWidth={Boolean(chosen)}>
-      <Header title="Call times" onBack={navigator.back}>
+      <CompanyHeader title="Call times">
         <IconButton icon={CalendarSync} label="Calendar feed" onPress={() => setSheet('feed')} />
         {canEdit && (
           <HeaderButton icon={Plus} title="Call" label="New call" onPress={() => setSheet('new')} />
         )}
-      </Header>
+      </CompanyHeader>
       <TwoPane detail={chosen && <CallDetail key={chosen.id} call={chosen} />}>
         <CallList
           calls={calls}

@@ -48,7 +48,7 @@ export default function CompanyScreen() {
             message="Nothing can be changed until an admin reopens this production."
           />
         )}
-        <NextCallCard call={next} now={now} />
+        {(next || !archived) && <NextCallCard call={next} now={now} />}
         {cancelled.length > 0 && (
           <Banner
             icon={CalendarX}

@@ -4,9 +4,9 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import CompanyHeader from '../../components/company/CompanyHeader.js';
 import {
   EmptyState,
-  Header,
   HeaderButton,
   IconButton,
   List,
@@ -53,11 +53,7 @@ export default function MembersScreen() {
 
   return (
     <Screen>
-      <Header
-        title="Members"
-        subtitle={countOf(members.length, 'person', 'people')}
-        onBack={navigator.back}
-      >
+      <CompanyHeader title="Members" detail={countOf(members.length, 'person', 'people')}>
         {canAdminister && (
           <IconButton
             icon={Shapes}
@@ -72,7 +68,7 @@ export default function MembersScreen() {
             onPress={() => navigator.open(MEMBER_ROUTES.invite)}
           />
         )}
-      </Header>
+      </CompanyHeader>
       <SearchField label="Search members" value={query} onChange={setQuery} style={styles.search} />
       <List
         tabIndex={0}

@@ -3,10 +3,10 @@ import Search from 'lucide-react-native/icons/search';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import CompanyHeader from '../../components/company/CompanyHeader.js';
 import {
   Button,
   EmptyState,
-  Header,
   HeaderButton,
   IconButton,
   Screen,
@@ -24,7 +24,7 @@ import { useNotes } from '../../hooks/notes/useNotes.js';
 import { useWaitingNotes } from '../../hooks/notes/useWaitingNotes.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useAbilities, useProduction, useRow } from '../../hooks/useProduction.js';
+import { useAbilities, useRow } from '../../hooks/useProduction.js';
 
 const NONE_YET = {
   received: {
@@ -41,7 +41,6 @@ const NONE_YET = {
 export default function NotesScreen({ route, navigation }) {
   const box = route.params?.box === 'sent' ? 'sent' : 'received';
   const navigator = useNavigator();
-  const production = useProduction();
   const notes = useNotes()[box];
   const waiting = useWaitingNotes();
   const chosen = useRow('notes', route.params?.noteId);
@@ -69,7 +68,7 @@ export default function NotesScreen({ route, navigation }) {
 
   return (
     <Screen fullWidth={notes.length > 0}>
-      <Header title="Notes" subtitle={production.name} onBack={navigator.back}>
+      <CompanyHeader title="Notes">
         <IconButton
           icon={Search}
           label="Search"
@@ -79,7 +78,7 @@ export default function NotesScreen({ route, navigation }) {
         {canWrite && (
           <HeaderButton icon={Plus} title="Note" label="New note" onPress={handleWrite} />
         )}
-      </Header>
+      </CompanyHeader>
       <TwoPane detail={notes.length > 0 && detail}>
         <Stack style={styles.top}>
           <Segments

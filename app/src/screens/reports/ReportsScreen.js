@@ -1,14 +1,8 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import {
-  Button,
-  EmptyState,
-  Header,
-  HeaderButton,
-  Screen,
-  TwoPane,
-} from '../../components/kit/index.js';
+import CompanyHeader from '../../components/company/CompanyHeader.js';
+import { Button, EmptyState, HeaderButton, Screen, TwoPane } from '../../components/kit/index.js';
 import NewReportMenu from '../../components/reports/NewReportMenu.js';
 import ReportDetail from '../../components/reports/ReportDetail.js';
 import ReportList from '../../components/reports/ReportList.js';
@@ -16,12 +10,11 @@ import { REPORT_ROUTES } from '../../constants/routes/reports.js';
 import { useReports } from '../../hooks/reports/useReports.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useAbilities, useProduction, useRow } from '../../hooks/useProduction.js';
+import { useAbilities, useRow } from '../../hooks/useProduction.js';
 
 /** A production's reports, with the chosen one beside them on a wide screen. */
 export default function ReportsScreen({ route, navigation }) {
   const navigator = useNavigator();
-  const production = useProduction();
   const reports = useReports();
   const chosen = useRow('reports', route.params?.reportId) ?? reports[0];
   const { canEdit } = useAbilities();
@@ -38,11 +31,11 @@ export default function ReportsScreen({ route, navigation }) {
 
   return (
     <Screen fullWidth={Boolean(chosen)}>
-      <Header title="Reports" subtitle={production.name} onBack={navigator.back}>
+      <CompanyHeader title="Reports">
         {canEdit && chosen && (
           <HeaderButton icon={Plus} title="Report" label="New report" onPress={handleStart} />
         )}
-      </Header>
+      </CompanyHeader>
       {chosen ? (
         <TwoPane detail={<ReportDetail key={chosen.id} report={chosen} />}>
           <ReportList reports={reports} selectedId={isWide && chosen.id} onOpen={handleOpen} />
