@@ -82,12 +82,19 @@ test('an owner changes the settings, hands over and leaves, and the heir deletes
   await field(page, 'Name').fill('Flys');
   await field(page, 'Cue prefix').fill('FLY');
   await button(page, 'Add department').click();
+  await button(heir, /^Departments/).click();
+  await button(heir, /^Video/).click();
   await button(page, /^Video/).click();
   await button(page, 'Remove department').click();
   await button(page, 'Remove').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await expect(button(page, /^(Flys|Video)/)).toHaveText(/Flys0 peopleFLY/);
   await expectAccessible(page);
+  await expect(heir.getByText('Video', { exact: true })).toHaveCount(0);
+  await button(heir, 'Save').click();
+  await expect(words(heir, 'Someone has just removed this department.')).toBeVisible();
+  await button(heir, 'Close').click();
+  await button(heir, 'Back').click();
 
   await page.goBack();
   await button(page, /^Archive production/).click();

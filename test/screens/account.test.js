@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '@wingcall/rules/errors.js';
 import * as Notifications from 'expo-notifications';
 import { Linking, Platform } from 'react-native';
 import { createLocalPushReceiver } from '../../dev/app/localPushReceiver.js';
@@ -32,6 +33,19 @@ describe('Account', () => {
     await type('Device name', 'Prompt corner');
     await press('Save');
     expect(await screen.findByRole('button', { name: /^Prompt corner/ })).toBeOnTheScreen();
+  });
+
+  test('counts a device that has already gone as revoked', async () => {
+    const devices = [{ id: 'old', name: 'Old tablet', platform: 'ios', trusted: true }];
+    const api = {
+      'GET /devices': () => devices.splice(0),
+      'DELETE /devices/old': () => new Refusal('not_found'),
+    };
+    await renderApp({ path: '/account/devices', api });
+    await press(/^Old tablet/);
+    await press('Revoke this device');
+    await press('Revoke');
+    expect(await screen.findByText('Revoked “Old tablet”')).toBeOnTheScreen();
   });
 
   test('says that push is not set up, and puts back a switch that could not be saved', async () => {

@@ -1,5 +1,6 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Refusal } from '@wingcall/rules/errors.js';
 import { DAY_MS } from '@wingcall/rules/time.js';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform, Share } from 'react-native';
@@ -113,9 +114,13 @@ test('the list shows one’s own calls or everyone’s, from the chosen week', a
 
 test('Subscribe hands the feed to the phone’s calendar', async () => {
   const open = jest.spyOn(Linking, 'openURL').mockResolvedValue();
-  const api = { 'GET …/calendar-feed': () => ({ url: `${API_URL}/calendars/a/b.ics` }) };
+  const api = {
+    'GET …/calendar-feed': () => ({ url: null }),
+    'POST …/calendar-feed': () => ({ url: `${API_URL}/calendars/a/b.ics` }),
+  };
   await renderApp({ path: 'company/calls', role: 'musician', api });
   await press('Calendar feed');
+  await press('Make my private address');
   await press('Subscribe');
   expect(open).toHaveBeenCalledWith('webcal://wingcall.test/calendars/a/b.ics');
 });
@@ -155,7 +160,7 @@ test('settings offer time zones on an engine that cannot list them', async () =>
   expect(await screen.findByDisplayValue('Wardrobe')).toBeOnTheScreen();
 });
 
-test('an invitation shows among the productions until it is declined', async () => {
+test('an invitation that failed to load shows after Refresh, until it is declined', async () => {
   const invitation = {
     id: randomUUID(),
     productionId: PRODUCTION_ID,
@@ -165,11 +170,16 @@ test('an invitation shows among the productions until it is declined', async () 
     endDate: '2027-12-20',
     role: 'crew',
   };
+  let isAnswering = false;
   const api = {
-    'GET /invitations': () => [invitation],
+    'GET /invitations': () =>
+      isAnswering ? [invitation] : new Refusal('unreachable', { status: 503 }),
     [`POST /invitations/${invitation.id}/decline`]: () => void (invitation.isDeclined = true),
   };
   await renderApp({ path: '/', api });
+  await screen.findByText(/may be out of date/);
+  isAnswering = true;
+  await press('Refresh');
   await press(/^Winter Revue/);
   await press('Decline');
   await screen.findByRole('button', { name: 'Create' });

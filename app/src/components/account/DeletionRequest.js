@@ -46,7 +46,11 @@ export default function DeletionRequest() {
             <SectionLabel tone="warning" title="First, hand over what you own" />
           )}
           {ownedProductions.map((production) => (
-            <OwnedProduction key={production.id} production={production} onFreed={request.reload} />
+            <OwnedProduction
+              key={production.id}
+              production={production}
+              onChanged={request.reload}
+            />
           ))}
           <DeletionTerms />
           {codeWait && (

@@ -7,6 +7,11 @@ import { useFeedback, useServices } from '../../hooks/useStore.js';
 import OnlineButton from '../shell/OnlineButton.js';
 import { FormField, Sheet, Toggle } from '../kit/index.js';
 
+// It may have signed out meanwhile, or the answer to an earlier try may have been lost.
+function unlessAlreadyGone(error) {
+  if (error.code !== 'not_found') throw error;
+}
+
 /** Renames a device, sets whether it may approve sign-ins, or revokes it. */
 export default function DeviceSheet({ device, onChanged, onClose }) {
   const { api } = useServices();
@@ -38,7 +43,7 @@ export default function DeviceSheet({ device, onChanged, onClose }) {
       confirmLabel: 'Revoke',
     };
     ask(question, async () => {
-      await api.delete(path);
+      await api.delete(path).catch(unlessAlreadyGone);
       finish();
       say(`Revoked “${device.name}”`);
     });

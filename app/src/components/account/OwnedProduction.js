@@ -1,3 +1,4 @@
+import { GRACE_DAYS } from '@wingcall/rules/account/deletion.js';
 import { isAdmin } from '@wingcall/rules/roles.js';
 import Drama from 'lucide-react-native/icons/drama';
 import { useState } from 'react';
@@ -10,7 +11,7 @@ import { Row } from '../kit/index.js';
 import SuccessorSheet from './SuccessorSheet.js';
 
 /** A production that stands in the way of a deletion, with the step that frees it. */
-export default function OwnedProduction({ production, onFreed }) {
+export default function OwnedProduction({ production, onChanged }) {
   const { id, name, successors, isAlone, archived } = production;
   const navigator = useNavigator();
   const { api } = useServices();
@@ -20,10 +21,10 @@ export default function OwnedProduction({ production, onFreed }) {
   function handleDelete() {
     const question = {
       title: `Delete “${name}”?`,
-      message: 'Its runsheets, Book and files go now, not in 14 days. This cannot be undone.',
+      message: `Its runsheets, Book and files go now, not in ${GRACE_DAYS} days. This cannot be undone.`,
       confirmLabel: 'Delete',
     };
-    ask(question, () => api.delete(`/productions/${id}`).then(onFreed));
+    ask(question, () => api.delete(`/productions/${id}`).finally(onChanged));
   }
 
   function nextStep() {
@@ -48,7 +49,7 @@ export default function OwnedProduction({ production, onFreed }) {
       {isTransferring && (
         <SuccessorSheet
           production={production}
-          onTransferred={onFreed}
+          onChanged={onChanged}
           onClose={() => setIsTransferring(false)}
         />
       )}

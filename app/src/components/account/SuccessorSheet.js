@@ -10,7 +10,7 @@ import { Picker, Sheet } from '../kit/index.js';
 /** Hands a production to another admin or, if there is none, to a member who becomes one. */
 export default function SuccessorSheet({
   production: { id, name, successors },
-  onTransferred,
+  onChanged,
   onClose,
 }) {
   const { api } = useServices();
@@ -20,8 +20,8 @@ export default function SuccessorSheet({
 
   const [transfer, isTransferring] = useAction(async () => {
     if (!hasAdmin) await api.patch(`/productions/${id}/members/${userId}`, { role: 'admin' });
-    await api.post(`/productions/${id}/transfer`, { userId });
-    onTransferred();
+    // A transfer whose answer was lost has still happened, and a second try is refused.
+    await api.post(`/productions/${id}/transfer`, { userId }).finally(onChanged);
     onClose();
   });
 

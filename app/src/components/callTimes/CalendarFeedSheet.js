@@ -1,5 +1,6 @@
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Copy from 'lucide-react-native/icons/copy';
+import { useState } from 'react';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useCopy } from '../../hooks/useCopy.js';
 import { useAction } from '../../hooks/useAction.js';
@@ -25,7 +26,8 @@ export default function CalendarFeedSheet({ onClose }) {
   const ask = useConfirmedAction();
   const copy = useCopy();
   const feed = useRequest(() => api.get(PATH));
-  const [create, isCreating] = useAction(() => api.post(PATH).then(feed.reload));
+  const [changed, setChanged] = useState(null);
+  const [create, isCreating] = useAction(() => api.post(PATH).then(setChanged));
 
   const handleSubscribe = (url) =>
     links
@@ -54,7 +56,7 @@ export default function CalendarFeedSheet({ onClose }) {
       <OnlineButton
         kind="danger"
         title="Revoke address"
-        onPress={() => ask(REVOKE, () => api.delete(PATH).then(feed.reload))}
+        onPress={() => ask(REVOKE, () => api.delete(PATH).then(() => setChanged({ url: null })))}
       />
     </>
   );
@@ -65,7 +67,7 @@ export default function CalendarFeedSheet({ onClose }) {
         See your calls in your own calendar. Calendars can take hours to catch up, so check Wingcall
         for late changes.
       </Text>
-      <Loaded request={feed}>
+      <Loaded request={changed ? { data: changed } : feed}>
         {({ url }) =>
           url ? (
             renderAddress(url)

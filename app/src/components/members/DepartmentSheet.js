@@ -1,4 +1,4 @@
-import { newDepartmentKey } from '@wingcall/rules/departments.js';
+import { findDepartment, newDepartmentKey } from '@wingcall/rules/departments.js';
 import { refuseField } from '@wingcall/rules/errors.js';
 import { department as schema, productions } from '@wingcall/rules/productions/resources.js';
 import Trash from 'lucide-react-native/icons/trash';
@@ -19,6 +19,8 @@ export default function DepartmentSheet({ department, onClose }) {
   const ask = useConfirmedAction();
 
   async function save(departments) {
+    if (department && !findDepartment(all, department.key))
+      throw refuseField('name', 'Someone has just removed this department.');
     const { error } = productions.fields.departments.safeParse(departments);
     if (error) throw refuseField('name', error.issues[0].message);
     await api.patch('', { departments });

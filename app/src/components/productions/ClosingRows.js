@@ -38,14 +38,14 @@ export default function ClosingRows() {
   const ask = useConfirmedAction();
   const exit = useExit();
   const [sheet, setSheet] = useState(null);
-  const [reopen] = useAction(() => api.patch('', { archived: false }));
+  const [reopen, isReopening] = useAction(() => api.patch('', { archived: false }));
   const isOwner = viewer.userId === ownerId;
 
   const archiving = archived
     ? {
         icon: ArchiveRestore,
         title: 'Reopen production',
-        subtitle: 'Allow changes again',
+        subtitle: isReopening ? 'Reopening…' : 'Allow changes again',
         onPress: reopen,
       }
     : {

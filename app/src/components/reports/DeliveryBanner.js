@@ -15,7 +15,7 @@ export default function DeliveryBanner({ report }) {
   const api = useProductionApi();
   const { canEdit } = useAbilities();
   const namesOf = useNamesOf();
-  const [retry] = useAction(() => api.post(`/reports/${report.id}/retry-mail`));
+  const [retry, isAsking] = useAction(() => api.post(`/reports/${report.id}/retry-mail`));
 
   if (isRetrying) {
     const message = `${countOf(waiting, 'email has', 'emails have')} not gone yet. Wingcall keeps trying, and the report can already be read in the app.`;
@@ -30,7 +30,7 @@ export default function DeliveryBanner({ report }) {
         tone="danger"
         title={`Emailed to ${sent} of ${people(sent + failedIds.length)}`}
         message={`The mail server did not take it for ${namesOf(failedIds)}.`}
-        action={canEdit && { label: 'Try again', run: retry }}
+        action={canEdit && { label: isAsking ? 'Trying…' : 'Try again', run: retry }}
       />
     );
   }

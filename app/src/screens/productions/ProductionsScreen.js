@@ -7,19 +7,21 @@ import MailOpen from 'lucide-react-native/icons/mail-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
 import {
+  Banner,
   Button,
   EmptyState,
   Header,
+  Loaded,
   Page,
   Row,
   Screen,
-  Skeleton,
   Stack,
   Text,
 } from '../../components/kit/index.js';
 import AccountButton from '../../components/shell/AccountButton.js';
 import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
 import { useInvitations } from '../../hooks/members/useInvitations.js';
+import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useStore } from '../../hooks/useStore.js';
 import { dateRange, dotted } from '../../utils/wording.js';
@@ -48,8 +50,16 @@ function ProductionRow({ listed }) {
 export default function ProductionsScreen() {
   const navigator = useNavigator();
   const { productions, failure, refresh } = useStore('directory');
-  const invitations = useInvitations();
-  const rowCount = productions && productions.length + invitations.length;
+  const { invitations, failure: invitationsFailure } = useInvitations();
+  const [reload, isReloading] = useAction(refresh);
+
+  const staleness = (failure || invitationsFailure) && (
+    <Banner
+      icon={CloudOff}
+      message="The server did not answer, so this may be out of date."
+      action={{ label: isReloading ? 'Trying…' : 'Refresh', run: reload }}
+    />
+  );
   const actions = (
     <>
       <Button
@@ -73,50 +83,46 @@ export default function ProductionsScreen() {
       <Header title="Productions">
         <AccountButton />
       </Header>
-      {!productions && !failure && <Skeleton />}
-      {!productions && failure && (
-        <EmptyState
-          icon={CloudOff}
-          tone="warning"
-          title="Your productions did not load"
-          message={failure.message}
-        >
-          <Button title="Retry" onPress={refresh} />
-        </EmptyState>
-      )}
-      {rowCount === 0 && (
-        <EmptyState
-          icon={Drama}
-          title="Create or join a production"
-          message="Start your own show, or enter the invite code from your stage manager."
-        >
-          {actions}
-        </EmptyState>
-      )}
-      {rowCount > 0 && (
-        <Page gap="sm" footer={<Stack row>{actions}</Stack>}>
-          {invitations.map(({ id, name, role }) => (
-            <Row
-              key={id}
-              isSelected
-              icon={MailOpen}
-              tone="accent"
-              title={name}
-              onPress={() => navigator.open(PRODUCTION_ROUTES.invitation, { invitationId: id })}
+      <Loaded
+        request={{ data: productions ?? undefined, failure: !isReloading && failure, reload }}
+      >
+        {() =>
+          productions.length + invitations.length === 0 ? (
+            <EmptyState
+              icon={Drama}
+              title="Create or join a production"
+              message="Start your own show, or enter the invite code from your stage manager."
             >
-              <Text variant="small" tone="soft">
-                {dotted('You are invited', ROLE_NAMES[role])}
-              </Text>
-            </Row>
-          ))}
-          {[...productions]
-            .reverse()
-            .sort((a, b) => a.archived - b.archived)
-            .map((listed) => (
-              <ProductionRow key={listed.id} listed={listed} />
-            ))}
-        </Page>
-      )}
+              {actions}
+              {staleness}
+            </EmptyState>
+          ) : (
+            <Page gap="sm" footer={<Stack row>{actions}</Stack>}>
+              {invitations.map(({ id, name, role }) => (
+                <Row
+                  key={id}
+                  isSelected
+                  icon={MailOpen}
+                  tone="accent"
+                  title={name}
+                  onPress={() => navigator.open(PRODUCTION_ROUTES.invitation, { invitationId: id })}
+                >
+                  <Text variant="small" tone="soft">
+                    {dotted('You are invited', ROLE_NAMES[role])}
+                  </Text>
+                </Row>
+              ))}
+              {[...productions]
+                .reverse()
+                .sort((a, b) => a.archived - b.archived)
+                .map((listed) => (
+                  <ProductionRow key={listed.id} listed={listed} />
+                ))}
+              {staleness}
+            </Page>
+          )
+        }
+      </Loaded>
     </Screen>
   );
 }
