@@ -1,3 +1,5 @@
+import { departmentNames } from '../departments.js';
+import { ROLE_NAMES } from '../roles.js';
 import { holdsWords, searchWords } from '../searchWords.js';
 
 export const MOST_INVITATIONS = 500;
@@ -14,6 +16,12 @@ export const usualDepartments = (role, departments) =>
 export function departmentsAs(role, member, departments) {
   const isUnchosen = member.departments.every((key) => key === USUAL_DEPARTMENTS[member.role]);
   return isUnchosen && role !== 'admin' ? usualDepartments(role, departments) : member.departments;
+}
+
+/** What an invitation offers, like "Crew · Sound · No. 2". */
+export function invitedAs({ role, departments: keys, title }, departments) {
+  const parts = new Set([ROLE_NAMES[role], ...departmentNames(departments, keys), title]);
+  return [...parts].filter(Boolean).join(' · ');
 }
 
 /** The members whose name or title holds every word typed, whatever its case and accents. */

@@ -40,7 +40,10 @@ describe('invitations', () => {
     );
     const nia = await signIn(server, 'Nia New', { email });
     assert.equal(await refusalOf(nia, 'GET', at), 'not_found');
-    assert.equal((await nia.get('/invitations'))[0].name, 'The Test Piece');
+    const [{ name, invitedAs }] = await nia.get('/invitations');
+    assert.equal(name, 'The Test Piece');
+    assert.match(invitedAs, /^Crew · Sound · /);
+    assert.ok(mail.text.includes(invitedAs));
     assert.equal((await nia.post(accept)).id, productionId);
 
     const [, member, ...others] = await admin.get(`${at}/members`);

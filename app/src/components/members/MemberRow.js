@@ -1,4 +1,4 @@
-import { isInvited } from '@wingcall/rules/company/members.js';
+import { invitedAs, isInvited } from '@wingcall/rules/company/members.js';
 import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import Mail from 'lucide-react-native/icons/mail';
 import { useProduction, useViewer } from '../../hooks/useProduction.js';
@@ -7,17 +7,24 @@ import { Chip, Row, Text } from '../kit/index.js';
 
 /** A member, or an invitation. Only editors, and a person themself, are sent an address. */
 export default function MemberRow({ member, onPress }) {
-  const { ownerId } = useProduction();
+  const { ownerId, departments } = useProduction();
   const viewer = useViewer();
-  const part = dotted(member.title, ROLE_NAMES[member.role], member.userId === ownerId && 'Owner');
 
   if (isInvited(member))
-    return <Row icon={Mail} tone="muted" title={member.email} subtitle={part} onPress={onPress} />;
+    return (
+      <Row
+        icon={Mail}
+        tone="muted"
+        title={member.email}
+        subtitle={invitedAs(member, departments)}
+        onPress={onPress}
+      />
+    );
   return (
     <Row
       avatar={member.displayName}
       title={memberName(member)}
-      subtitle={part}
+      subtitle={dotted(member.title, ROLE_NAMES[member.role], member.userId === ownerId && 'Owner')}
       trailing={member.userId === viewer.userId && <Chip title="You" />}
       onPress={onPress}
     >

@@ -1,11 +1,9 @@
-import { ROLE_NAMES } from '@wingcall/rules/roles.js';
 import { z } from 'zod';
 import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useEntryForm } from '../../hooks/useEntryForm.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useActions, useServices } from '../../hooks/useStore.js';
-import { dotted } from '../../utils/wording.js';
 import { Button, Text } from '../kit/index.js';
 import EntryScreen from './EntryScreen.js';
 import ProductionCard from './ProductionCard.js';
@@ -34,7 +32,7 @@ export default function InvitationForm({ invitation }) {
     <EntryScreen title="Invitation" submitTitle="Join production" form={form}>
       <ProductionCard production={invitation} label="You are invited to">
         <Text bold tone="accent">
-          {dotted(ROLE_NAMES[invitation.role], invitation.title)}
+          {invitation.invitedAs}
         </Text>
       </ProductionCard>
       <Button kind="quiet" title="Decline" isBusy={isDeclining} onPress={decline} />

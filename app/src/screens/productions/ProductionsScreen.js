@@ -98,7 +98,7 @@ export default function ProductionsScreen() {
             </EmptyState>
           ) : (
             <Page gap="sm" footer={<Stack row>{actions}</Stack>}>
-              {invitations.map(({ id, name, role }) => (
+              {invitations.map(({ id, name, invitedAs }) => (
                 <Row
                   key={id}
                   isSelected
@@ -108,7 +108,7 @@ export default function ProductionsScreen() {
                   onPress={() => navigator.open(PRODUCTION_ROUTES.invitation, { invitationId: id })}
                 >
                   <Text variant="small" tone="soft">
-                    {dotted('You are invited', ROLE_NAMES[role])}
+                    {dotted('You are invited', invitedAs)}
                   </Text>
                 </Row>
               ))}

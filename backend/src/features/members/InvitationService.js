@@ -1,5 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { isActive, isInvited, MOST_INVITATIONS } from '@wingcall/rules/company/members.js';
+import {
+  invitedAs,
+  isActive,
+  isInvited,
+  MOST_INVITATIONS,
+} from '@wingcall/rules/company/members.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { members as resource } from '@wingcall/rules/productions/resources.js';
 import { retryUnlessFinal } from '../../services/SmtpMailSender.js';
@@ -38,9 +43,10 @@ export function createInvitationService(context) {
   }
   jobs.define('send-invitation', send);
 
-  const addressedTo = ({ userId }) =>
-    database.sql(
-      `SELECT m.id, m."productionId", m.role, m.title, p.name, p.genre,
+  async function addressedTo({ userId }) {
+    const rows = await database.sql(
+      `SELECT m.id, m."productionId", m.role, m.departments, m.title,
+              p.name, p.genre, p.departments AS "allDepartments",
               p."startDate"::text, p."endDate"::text, declined.id IS NOT NULL AS "isDeclined"
        FROM users JOIN memberships m ON m.email = users.email AND m.status = 'invited'
        JOIN productions p ON p.id = m."productionId" AND NOT p.archived
@@ -48,6 +54,11 @@ export function createInvitationService(context) {
        WHERE users.id = $1 ORDER BY m."createdAt"`,
       [userId]
     );
+    return rows.map(({ allDepartments, ...row }) => ({
+      ...row,
+      invitedAs: invitedAs(row, allDepartments),
+    }));
+  }
 
   async function find(actor, id) {
     const found = (await addressedTo(actor)).find((invitation) => invitation.id === id);

@@ -1,17 +1,11 @@
-import { departmentNames } from '@wingcall/rules/departments.js';
-import { ROLE_NAMES } from '@wingcall/rules/roles.js';
+import { invitedAs } from '@wingcall/rules/company/members.js';
 import { html, mailPage } from '../../services/mailLayout.js';
 import { linkButton } from '../../services/mailParts.js';
 
 /** The same words go to every address, whether or not it has an account. */
 export function invitationMail({ production, invited, inviterName, link }) {
   const lead = `${inviterName || 'An admin'} has invited you to join ${production.name} on Wingcall, where the company keeps its calls, notes, script and cues.`;
-  const parts = [
-    ROLE_NAMES[invited.role],
-    ...departmentNames(production.departments, invited.departments),
-    invited.title,
-  ];
-  const part = `You would join as: ${[...new Set(parts)].filter(Boolean).join(' · ')}`;
+  const part = `You would join as: ${invitedAs(invited, production.departments)}`;
   const advice = `Sign in with ${invited.email} to accept. If you did not expect this, ignore it.`;
 
   const body = html`<p>${lead}</p>
