@@ -88,7 +88,7 @@ test('an owner changes the settings, hands over and leaves, and the heir deletes
   await button(page, 'Remove department').click();
   await button(page, 'Remove').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(button(page, /^(Flys|Video)/)).toHaveText(/Flys0 peopleFLY/);
+  await expect(button(page, /^(Flys|Video)/)).toHaveText(/Flys0 people · FLY cues/);
   await expectAccessible(page);
   await expect(heir.getByText('Video', { exact: true })).toHaveCount(0);
   await button(heir, 'Save').click();

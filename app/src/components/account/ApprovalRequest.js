@@ -44,8 +44,8 @@ export default function ApprovalRequest({ approval }) {
       {!obstacle && (
         <Button
           grow
-          icon={LockKeyhole}
-          title="Approve"
+          icon={number !== null && LockKeyhole}
+          title={number === null ? 'Pick the number' : 'Approve'}
           disabled={number === null}
           isBusy={isApproving}
           onPress={approve}

@@ -14,7 +14,7 @@ export default function ProfileCard() {
     <HeroCard style={styles.card}>
       <Avatar name={displayName} tone="title" size={76} />
       <Stack gap="none" style={styles.names}>
-        <Text variant="heading" centred>
+        <Text variant="heading" centred maxFontSizeMultiplier={1.5}>
           {displayName || 'No name yet'}
         </Text>
         <Text variant="small" tone="soft" centred>

@@ -57,7 +57,7 @@ export default function NextCallCard({ call, now }) {
         )}
       </Touch>
       <Stack row wrap style={styles.foot}>
-        <Text tone="soft" numberOfLines={4} style={isCramped ? styles.wholeLine : styles.what}>
+        <Text tone="soft" style={isCramped ? styles.wholeLine : styles.what}>
           {dotted(call.title, call.place)}
         </Text>
         <ConfirmButton compact call={call} now={now} />

@@ -35,14 +35,16 @@ export default function MemberFields({ form }) {
         options={optionsFrom(ROLE_NAMES)}
         onChange={handleRole}
       />
-      <FormField
-        multiple
-        form={form}
-        name="departments"
-        as={Picker}
-        label="Departments"
-        options={departmentOptions(departments)}
-      />
+      {departments.length > 0 && (
+        <FormField
+          multiple
+          form={form}
+          name="departments"
+          as={Picker}
+          label="Departments"
+          options={departmentOptions(departments)}
+        />
+      )}
       <FormField form={form} name="title" label="Title or character" hint="Optional" />
     </>
   );

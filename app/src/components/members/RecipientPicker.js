@@ -18,13 +18,15 @@ export default function RecipientPicker({ label, value, onChange, error }) {
   return (
     <Labelled error={error}>
       <Stack>
-        <Picker
-          multiple
-          label={label}
-          options={departmentOptions(departments)}
-          value={value.departments}
-          onChange={(keys) => onChange({ ...value, departments: keys })}
-        />
+        {departments.length > 0 && (
+          <Picker
+            multiple
+            label={label}
+            options={departmentOptions(departments)}
+            value={value.departments}
+            onChange={(keys) => onChange({ ...value, departments: keys })}
+          />
+        )}
         {value.userIds.length > 0 && (
           <Picker
             multiple

@@ -17,7 +17,7 @@ const passes = (filter, { status }) =>
   filter === 'all' || (filter === 'toDo' ? status !== 'done' : status === filter);
 
 /** Received or sent notes, narrowed by state and by a search. */
-export default function NoteList({ notes, isSent, query, selectedId, onOpen }) {
+export default function NoteList({ notes, isSent, query, hidesFilters, selectedId, onOpen }) {
   const cards = useTable('cards');
   const members = useTable('members');
   const departments = useDepartments();
@@ -38,9 +38,11 @@ export default function NoteList({ notes, isSent, query, selectedId, onOpen }) {
 
   return (
     <>
-      <View style={styles.filters}>
-        <Picker asFilter label="Show" options={filters} value={filter} onChange={setFilter} />
-      </View>
+      {!hidesFilters && (
+        <View style={styles.filters}>
+          <Picker asFilter label="Show" options={filters} value={filter} onChange={setFilter} />
+        </View>
+      )}
       <List
         key={filter}
         data={shown}

@@ -60,6 +60,9 @@ export default function ReportDetail({ report, onDeleted }) {
           <Totals totals={page.totals} />
         </Stack>
       </HeroCard>
+      {page.timings.length + page.incidents.length + page.sections.length === 0 && (
+        <Text tone="soft">It has no timings, incidents or notes.</Text>
+      )}
       {page.timings.length > 0 && (
         <Stack>
           <TimingsLabel report={report} />

@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Shapes from 'lucide-react-native/icons/shapes';
 import { useState } from 'react';
-import { Button, Chip, EmptyState, Header, Page, Row, Screen } from '../../components/kit/index.js';
+import { Button, EmptyState, Header, Page, Row, Screen } from '../../components/kit/index.js';
 import DepartmentSheet from '../../components/members/DepartmentSheet.js';
 import { useMembers } from '../../hooks/members/useMembers.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useDepartments } from '../../hooks/useProduction.js';
-import { countOf } from '../../utils/wording.js';
+import { countOf, dotted } from '../../utils/wording.js';
 
 /** A production's departments, which admins add, rename and remove. */
 export default function DepartmentsScreen() {
@@ -31,8 +31,10 @@ export default function DepartmentsScreen() {
               key={department.key}
               avatar={department.name}
               title={department.name}
-              subtitle={countOf(sizeOf(department), 'person', 'people')}
-              trailing={Boolean(department.prefix) && <Chip title={department.prefix} />}
+              subtitle={dotted(
+                countOf(sizeOf(department), 'person', 'people'),
+                department.prefix && `${department.prefix} cues`
+              )}
               onPress={canAdminister ? () => setEditing({ department }) : undefined}
             />
           ))}

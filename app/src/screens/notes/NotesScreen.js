@@ -45,9 +45,13 @@ export default function NotesScreen({ route, navigation }) {
   const waiting = useWaitingNotes();
   const chosen = useRow('notes', route.params?.noteId);
   const { canWrite } = useAbilities();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const [query, setQuery] = useState(null);
   const [isWriting, setIsWriting] = useState(false);
+
+  const isSearching = query !== null && notes.length > 0;
+  // Above a keyboard there is room for the tabs and filters, or for what was found.
+  const hidesFilters = isSearching && isShort;
 
   const handleWrite = () => setIsWriting(true);
   const handleBox = (next) => navigation.setParams({ box: next, noteId: undefined });
@@ -69,27 +73,31 @@ export default function NotesScreen({ route, navigation }) {
   return (
     <Screen fullWidth={notes.length > 0}>
       <CompanyHeader title="Notes">
-        <IconButton
-          icon={Search}
-          label="Search"
-          isActive={query !== null}
-          onPress={() => setQuery(query === null ? '' : null)}
-        />
+        {notes.length > 0 && (
+          <IconButton
+            icon={Search}
+            label="Search"
+            isActive={isSearching}
+            onPress={() => setQuery(isSearching ? null : '')}
+          />
+        )}
         {canWrite && (
           <HeaderButton icon={Plus} title="Note" label="New note" onPress={handleWrite} />
         )}
       </CompanyHeader>
       <TwoPane detail={notes.length > 0 && detail}>
         <Stack style={styles.top}>
-          <Segments
-            options={[
-              { value: 'received', label: 'For me', count: waiting },
-              { value: 'sent', label: 'Sent' },
-            ]}
-            value={box}
-            onChange={handleBox}
-          />
-          {query !== null && (
+          {!hidesFilters && (
+            <Segments
+              options={[
+                { value: 'received', label: 'For me', count: waiting },
+                { value: 'sent', label: 'Sent' },
+              ]}
+              value={box}
+              onChange={handleBox}
+            />
+          )}
+          {isSearching && (
             <SearchField
               autoFocus
               label="Words, cue, person or department"
@@ -104,6 +112,7 @@ export default function NotesScreen({ route, navigation }) {
             notes={notes}
             isSent={box === 'sent'}
             query={query ?? ''}
+            hidesFilters={hidesFilters}
             selectedId={isWide ? chosen?.id : null}
             onOpen={handleOpen}
           />
