@@ -13,8 +13,8 @@ export const deletionDate = ({ deletionRequestedAt }) =>
 export const WHAT_GOES = [
   'Your name, email address and settings',
   'Your devices, and your place in every production',
-  'Your private notes and annotations in the Book',
-  'Your chat messages and their photos, also where they were quoted or reported',
+  'Your private marks in the Book, and notes that you wrote only to yourself',
+  'Your chat messages, their photos and your reactions, also where they were quoted or reported',
 ];
 
 export const WHAT_STAYS = [

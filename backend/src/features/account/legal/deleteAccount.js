@@ -22,7 +22,8 @@ export const deleteAccount = ({ appUrl }) => html`
   <h2>What stays with the company</h2>
   ${bullets(WHAT_STAYS)}
   <p>
-    Your work is then credited to “Former member”. Wingcall cannot recall email that was already
-    sent, or change the operator’s backups: ask the operator how long those are kept.
+    Your work is then credited to “Former member”. Reports that you made about messages stay for the
+    admins, without your name or comment. Wingcall cannot recall email that was already sent, or
+    change the operator’s backups: ask the operator how long those are kept.
   </p>
 `;

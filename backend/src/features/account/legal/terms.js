@@ -23,7 +23,8 @@ export const terms = () => html`
   <h2>Conduct</h2>
   <p>
     Abuse, harassment, spam and unlawful content are not allowed. You can report a message or block
-    its sender. A production’s admins review reports, and can remove messages and members.
+    its sender. A production’s admins review reports, and can remove a message, silence its sender
+    for a time, or remove them from the production.
   </p>
   <h2>The service</h2>
   <p>
