@@ -136,6 +136,7 @@ test('an owner hands over, asks for deletion by code, and cancels', async ({ ser
   await expectAccessible(page);
   await button(page, /^Solo Sketches/).click();
   await button(question(page), 'Delete').click();
+  await expect(page.getByText('Solo Sketches')).toHaveCount(0);
   await button(page, /^The Test Piece/).click();
   await page.getByRole('radio', { name: 'Sam Stage' }).click();
   await button(sheet(page), 'Transfer').click();
