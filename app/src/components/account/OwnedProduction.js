@@ -34,7 +34,7 @@ export default function OwnedProduction({ production, onChanged }) {
       return { subtitle: 'Transfer it to another admin.', onPress: () => setIsTransferring(true) };
     return {
       subtitle: archived
-        ? 'It has no other admin. Reopen it first.'
+        ? 'It has no other admin. Reopen it, make one, and archive it again.'
         : 'Everyone else in it is leaving too. Remove them, or invite someone.',
       onPress: () =>
         navigator.open(archived ? PRODUCTION_ROUTES.settings : MEMBER_ROUTES.list, {

@@ -16,7 +16,7 @@ export default function NextCallCard({ call, now }) {
   const navigator = useNavigator();
   const { timeZone } = useProduction();
   const viewer = useViewer();
-  const { canEdit } = useAbilities();
+  const { canEdit, canWrite } = useAbilities();
   const isCramped = useIsCramped();
   const label = (
     <Text variant="label" tone="soft">
@@ -56,7 +56,7 @@ export default function NextCallCard({ call, now }) {
           </Text>
         )}
       </Touch>
-      <Stack row wrap style={styles.foot}>
+      <Stack row wrap style={canWrite && styles.foot}>
         <Text tone="soft" style={isCramped ? styles.wholeLine : styles.what}>
           {dotted(call.title, call.place)}
         </Text>
