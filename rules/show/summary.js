@@ -14,6 +14,15 @@ export const plotOf = ({ steps }) =>
     ])
   );
 
+/** A mark moves nobody, so it stands even if its device had lost the call by then. */
+export const counts = ({ type, ignored }) => !ignored || type === 'mark';
+
+// Calls that were ignored reach the log late, so the place then is not the latest one.
+function placeAt(log, plot, moment) {
+  const { beatId = null } = log.findLast(({ type, at }) => type === 'next' && at <= moment) ?? {};
+  return { beatId, beatTitle: plot[beatId]?.title ?? '' };
+}
+
 function replay(log, plot, until) {
   let stays = [];
   const holds = [];
@@ -21,7 +30,7 @@ function replay(log, plot, until) {
   const closeHold = (at) =>
     holds.at(-1)?.isOpen && Object.assign(holds.at(-1), { endedAt: at, isOpen: false });
 
-  for (const { type, at, ...event } of log.filter(({ ignored }) => !ignored)) {
+  for (const { type, at, ...event } of log.filter(counts)) {
     const { beatId = null, title: beatTitle = '', act = '', isInterval } = stays.at(-1) ?? {};
     if (type === 'next') {
       if (stays.length > 0) stays.at(-1).endedAt = at;
@@ -41,10 +50,11 @@ function replay(log, plot, until) {
     if (type === 'resume') closeHold(at);
     if (type === 'mark') {
       const key = event.markedAt ?? at;
-      marks.set(key, { at, beatId, beatTitle, ...marks.get(key), text: event.text });
+      const place = event.ignored ? placeAt(log, plot, at) : { beatId, beatTitle };
+      marks.set(key, { at, ...place, ...marks.get(key), text: event.text });
     }
   }
-  return { stays, holds, marks: [...marks.values()] };
+  return { stays, holds, marks: [...marks.values()].sort((a, b) => secondsBetween(b.at, a.at)) };
 }
 
 const totals = (stays, keyOf, titleOf) =>

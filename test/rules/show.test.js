@@ -115,6 +115,27 @@ describe('places and times', () => {
     assert.deepEqual(marks, [{ at: at(620), beatId: 'a', beatTitle: 'a', text: 'Stuck' }]);
   });
 
+  it('keeps the marks of a caller who lost the call while offline', () => {
+    const mark = (seconds, text) => ({
+      type: 'mark',
+      text,
+      markedAt: at(seconds),
+      at: at(seconds),
+    });
+    const late = [mark(10, 'Slip'), go('b', 20), mark(30, ''), mark(30, 'Fall')];
+    const log = [
+      go('a', 0),
+      go('c', 40),
+      mark(50, 'Took over'),
+      ...late.map((call) => ({ ...call, ignored: true })),
+    ];
+    const { marks } = summariseRun(log, plotOf(outline), at(60));
+    assert.deepEqual(
+      marks.map(({ text, beatId }) => `${text} on ${beatId}`),
+      ['Slip on a', 'Fall on b', 'Took over on c']
+    );
+  });
+
   it('reads back every duration that it writes', () => {
     fc.assert(
       fc.property(fc.nat(86_400), (seconds) => parseDuration(formatDuration(seconds)) === seconds),

@@ -1,4 +1,5 @@
 import { departmentName } from '@wingcall/rules/departments.js';
+import { counts } from '@wingcall/rules/show/summary.js';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';
@@ -63,7 +64,7 @@ export default function RunLog({ session }) {
 
   function renderEvent({ item: event }) {
     const look = LOOKS[event.type === 'next' ? event.kind : event.type];
-    const tone = event.ignored ? 'muted' : look.tone;
+    const tone = counts(event) ? look.tone : 'muted';
     return (
       <Stack row={!isCramped} gap={isCramped ? 'none' : 'gap'}>
         <Stack row gap="gap">
@@ -73,7 +74,7 @@ export default function RunLog({ session }) {
           <IconDisc icon={look.icon} tone={tone} size={30} />
         </Stack>
         <Text grow={!isCramped} tone={tone === 'muted' ? 'muted' : 'text'}>
-          {dotted(WORDING[event.type](event, names), event.ignored && 'moved nobody')}
+          {dotted(WORDING[event.type](event, names), !counts(event) && 'moved nobody')}
         </Text>
       </Stack>
     );

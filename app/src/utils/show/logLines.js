@@ -1,9 +1,11 @@
+import { counts } from '@wingcall/rules/show/summary.js';
+
 /** A run's log in order of time. Words given later to a hold or a mark join the tap that made it. */
 export function logLines(log) {
   const lines = [];
   const open = new Map();
   for (const event of log) {
-    const subject = !event.ignored && { hold: 'hold', mark: event.markedAt }[event.type];
+    const subject = counts(event) && { hold: 'hold', mark: event.markedAt }[event.type];
     if (event.type === 'resume') open.delete('hold');
     const begun = open.get(subject);
     if (begun) Object.assign(begun, event, { at: begun.at });
