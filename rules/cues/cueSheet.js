@@ -1,3 +1,4 @@
+import { markedLine, triggerOf } from '../book/trigger.js';
 import { departmentName } from '../departments.js';
 import { LIMITS } from '../limits.js';
 import { CARD_TYPES, cueLabel, usualType } from '../runsheets/cardTypes.js';
@@ -11,6 +12,13 @@ export const cueSheetLines = (steps, { department, type } = {}) =>
       .filter((card) => !type || card.type === type)
       .map((card) => ({ ...step, card, cards: [card] }))
   );
+
+/** A beat's trigger for an operator, who needs the lead-in as well as the words marked on `page`. */
+export function triggerInLine(beat, anchor, page) {
+  if (!page) return triggerOf(beat, anchor);
+  const { lead, words, stop } = markedLine(page.text, anchor);
+  return triggerOf(beat, { ...anchor, quote: lead + words + stop });
+}
 
 /** "Lighting cues", "Stage cues (Preset)" or "All cues". */
 export function cueSheetName({ department, type }, departments) {

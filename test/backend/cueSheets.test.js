@@ -203,7 +203,7 @@ test('changing LX 5 to LX 50 keeps its place in the Book and its notes', async (
   assert.deepEqual(await ties(), Array(2).fill({ beatId: card.beatId, cardId: card.id }));
   assert.match(
     (await printed(`${at}/runsheets/${runsheetId}/cue-sheet.pdf`)).pages[0],
-    /LX 50.*“the light”/s
+    /LX 50 “Put out the light\.”/
   );
 });
 

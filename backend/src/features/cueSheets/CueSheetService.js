@@ -1,6 +1,5 @@
-import { triggerOf } from '@wingcall/rules/book/trigger.js';
 import { groupBy } from '@wingcall/rules/collections.js';
-import { cueSheetName, exportName } from '@wingcall/rules/cues/cueSheet.js';
+import { cueSheetName, exportName, triggerInLine } from '@wingcall/rules/cues/cueSheet.js';
 import { exportTable, FORMULA } from '@wingcall/rules/cues/exportTable.js';
 import { withDepartmentKey } from '@wingcall/rules/departments.js';
 import { outlineRunsheet } from '@wingcall/rules/runsheets/outline.js';
@@ -27,12 +26,15 @@ export function createCueSheetService({ sync, clock }) {
       sync.list(viewer, 'cards', { beatId: beats.map(({ id }) => id) }),
       sync.list(viewer, 'anchors', { id: beats.flatMap(({ bookAnchorId }) => bookAnchorId ?? []) }),
     ]);
-    const anchorById = new Map(anchors.map((anchor) => [anchor.id, anchor]));
+    const pages = await sync.list(viewer, 'pages', {
+      id: anchors.flatMap(({ pageId }) => pageId ?? []),
+    });
+    const byId = new Map([...anchors, ...pages].map((row) => [row.id, row]));
     const cardsByBeat = groupBy(cards, ({ beatId }) => beatId);
-    const steps = outlineRunsheet(beats, cardsByBeat).steps.map((step) => ({
-      ...step,
-      calledOn: triggerOf(step.beat, anchorById.get(step.beat.bookAnchorId)),
-    }));
+    const steps = outlineRunsheet(beats, cardsByBeat).steps.map((step) => {
+      const anchor = byId.get(step.beat.bookAnchorId);
+      return { ...step, calledOn: triggerInLine(step.beat, anchor, byId.get(anchor?.pageId)) };
+    });
     return { production, runsheet, steps, departments: production.departments };
   }
 
