@@ -4,7 +4,8 @@ import { countOf } from '../../../utils/wording.js';
 import { Button, EmptyState, List, Picker, Stack, Text } from '../../kit/index.js';
 import DifferenceRow from './DifferenceRow.js';
 
-const KINDS = { added: 'New', changed: 'Changed', missing: 'Missing from the file' };
+// What would overwrite someone's work comes first, where it cannot be missed.
+const KINDS = { changed: 'Changed', missing: 'Missing from the file', added: 'New' };
 const FATES = optionsFrom({ cut: 'Cut the ticked ones', delete: 'Delete them' });
 
 function KindHeading({ kind, choices }) {
@@ -25,6 +26,11 @@ function KindHeading({ kind, choices }) {
           onPress={() => choices.choose(entries, !hasAll)}
         />
       </Stack>
+      {kind === 'changed' && (
+        <Text variant="small" tone="soft">
+          The file’s words replace yours, which History does not keep.
+        </Text>
+      )}
       {kind === 'missing' && (
         <Picker
           asFilter
