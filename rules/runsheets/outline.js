@@ -2,7 +2,7 @@ const NO_CARDS = [];
 
 /**
  * A runsheet in show order. Each step is `{ beat, cards, index, section, startsAtSec }`. A section is a run of
- * beats under one heading: `{ act, scene, title, durationSec }`.
+ * beats under one heading: `{ act, scene, title, durationSec }`, whose length leaves out intervals.
  *
  * @param beats The runsheet's beats, in order.
  * @param {Map} cardsByBeat Each beat's cards, in order, cut ones included.
@@ -22,7 +22,7 @@ export function outlineRunsheet(beats, cardsByBeat) {
     }
     const cards = cardsByBeat.get(beat.id) ?? NO_CARDS;
     const step = { beat, cards, index, section, startsAtSec: durationSec };
-    section.durationSec += beat.durationSec ?? 0;
+    if (!beat.isInterval) section.durationSec += beat.durationSec ?? 0;
     durationSec += beat.durationSec ?? 0;
     cueCount += cards.filter((card) => !card.isCut).length;
     return step;

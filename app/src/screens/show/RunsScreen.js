@@ -32,7 +32,7 @@ export default function RunsScreen({ route }) {
       )}
       trailing={
         <Text tone="soft" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
-          {formatDuration(elapsedSec(run), { withHours: true })}
+          {formatDuration(Math.round(elapsedSec(run)), { withHours: true })}
         </Text>
       }
       onPress={() => navigator.open(SHOW_ROUTES.run, { sessionId: run.id })}
