@@ -51,7 +51,6 @@ test('a stage manager calls and ends a show with no network, on a screen that st
   await type('What happened', 'Late on the tabs');
   for (const name of ['Save', 'Show options', 'End the show', 'End']) await press(name);
   expect(screen.getByText('Late on the tabs')).toBeOnTheScreen();
-  await press('Back');
   expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.calls[0][0]);
 });
 
@@ -156,6 +155,24 @@ test('a follower is stood by, feels the GO once, and is told when the link goes'
 
   await settle(() => services.socket.emit('link', 'stale'));
   expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
+});
+
+test('a phone left on the last show’s timings hears the next half-hour call', async () => {
+  const at = '2020-01-01T22:00:00.000Z';
+  const call = row('company-calls', {
+    text: 'Half hour',
+    authorId: 'someone',
+    createdAt: new Date().toISOString(),
+  });
+  const { services } = await renderApp({
+    path: `live/${session.id}`,
+    role: 'cast',
+    rows: { ...rows, sessions: [session], 'company-calls': [call] },
+  });
+  const show = applyEvent(newShow({ userId: 'someone', deviceId: 'theirs' }), { type: 'end', at });
+  await settle(() => services.socket.emit('beat', beatFrame(session.id, show)));
+  expect(screen.getByRole('heading', { name: /has ended$/ })).toBeOnTheScreen();
+  expect(screen.getByText('Half hour')).toBeOnTheScreen();
 });
 
 test('a past run shows its timings and its log', async () => {

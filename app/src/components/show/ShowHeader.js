@@ -25,15 +25,16 @@ function againstPlan(seconds) {
     : `${formatDuration(Math.abs(seconds))} ${seconds > 0 ? 'over' : 'under'} plan`;
 }
 
-function Clock({ live: { show, session, outline, isCurrent }, detail }) {
+function Clock({ live: { show, session, outline, isCurrent, knowsPlace }, detail }) {
   const now = useNow(1000, Date.parse(show.startedAt) || 0);
+  const knowsState = isCurrent && (knowsPlace || show.state === 'paused');
   return (
     <Stack grow gap="none">
       <Stack row wrap gap="xs">
         <Text role="timer" aria-label="Show clock" variant="heading">
           {formatDuration(elapsedSec(show, now), { withHours: true })}
         </Text>
-        {isCurrent && <Chip {...STATES[show.state]} />}
+        {knowsState && <Chip {...STATES[show.state]} />}
       </Stack>
       <Text variant="caption" tone="muted" numberOfLines={1}>
         {dotted(againstPlan(secondsOverPlan({ show, kind: session.kind, outline, now })), detail)}

@@ -10,15 +10,15 @@ import { Screen } from '../kit/index.js';
 
 const MAY_SLEEP = 'Turn off auto-lock for the show.';
 
-/** Performance mode's surroundings: a screen that stays lit, dark, dimmable and uninterrupted. */
-export default function StageLight({ children }) {
+/** Performance mode's surroundings: dark and dimmable, and lit and uninterrupted till it `isOver`. */
+export default function StageLight({ isOver, children }) {
   const { screenLight } = useServices();
   const { feedback } = useStores();
   const { isRed, brightness } = useStageLight();
-  const isFocused = useIsFocused();
+  const isPerforming = useIsFocused() && !isOver;
 
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (!isPerforming) return undefined;
     feedback.setState({ isPerforming: true, toast: null });
     const release = screenLight.keepOn(() =>
       feedback.getState().say(MAY_SLEEP, { tone: 'warning' })
@@ -27,7 +27,7 @@ export default function StageLight({ children }) {
       feedback.setState({ isPerforming: false, toast: null });
       release();
     };
-  }, [isFocused, screenLight, feedback]);
+  }, [isPerforming, screenLight, feedback]);
 
   const overlay = useMemo(
     () => ({

@@ -47,6 +47,7 @@ export default function PerformanceScreen({ route }) {
   const { wish } = useActions('seat');
   const row = useRow('sessions', sessionId);
   const session = useStore('runs', ({ runs }) => runs[sessionId]?.session) ?? row;
+  const isOver = useStore('runs', ({ runs }) => Boolean(runs[sessionId]?.show?.endedAt));
   const [departments, setDepartments] = useDraft('followed-departments', useViewer().departments);
 
   // Under another screen no standby is seen, so the caller must not count this person.
@@ -57,7 +58,7 @@ export default function PerformanceScreen({ route }) {
 
   if (!session) return <MissingScreen noun="show" />;
   return (
-    <StageLight>
+    <StageLight isOver={isOver}>
       <Run key={sessionId} session={session} following={{ departments, setDepartments }} />
     </StageLight>
   );

@@ -101,7 +101,7 @@ export default function StandbyCard({ live, cards, isDocked }) {
         <Stack style={answerStyle}>
           {!isDocked && <Icon icon={hearsCaller ? Check : WifiOff} tone="danger" size={24} />}
           <Text variant={isDocked ? 'small' : 'body'} bold tone="danger" style={styles.status}>
-            {hearsCaller ? 'Ready. Wait for GO.' : 'Reconnecting. Go on the voice.'}
+            {hearsCaller ? 'Ready. Wait for GO.' : 'No link. Listen for the cue.'}
           </Text>
         </Stack>
       )}
