@@ -2,6 +2,21 @@ import which from 'which';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const FEATURES_OFF = [
+  // Each new window would start three processes that no page uses.
+  ...['WebUIOmniboxPopup', 'WebUIOmniboxAimPopup', 'SpareRendererForSitePerProcess'],
+  // This list replaces Playwright's, which turns off what calls home or hides a page's events.
+  ...['AimEnabled', 'LensOverlay', 'MediaRouter', 'NetworkTimeServiceQuerying'],
+  ...[
+    'OptimizationHints',
+    'PreconnectToSearch',
+    'HttpsUpgrades',
+    'HttpsFirstBalancedModeAutoEnable',
+  ],
+  ...['AvoidUnnecessaryBeforeUnloadCheckSync', 'AvoidCorsURLLoaderRestartOnRedirect'],
+  ...['DestroyProfileOnBrowserClose', 'PaintHolding'],
+];
+
 function findChromium() {
   const found =
     process.env.CHROMIUM_PATH ??
@@ -12,7 +27,7 @@ function findChromium() {
 
 export const launchOptions = () => ({
   executablePath: findChromium(),
-  args: ['--disable-gpu', '--disable-quic'],
+  args: ['--disable-gpu', '--disable-quic', `--disable-features=${FEATURES_OFF}`],
 });
 
 export const PHONE = { width: 390, height: 844 };

@@ -5,7 +5,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 // Each file has a server of its own, and PostgreSQL allows 100 connections by default.
-const concurrency = Math.min(4, availableParallelism());
+const concurrency = Math.min(4, availableParallelism() + 1);
 
 const files = process.argv
   .slice(2)
