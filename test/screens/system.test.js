@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { Refusal } from '@wingcall/rules/errors.js';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import * as SecureStore from 'expo-secure-store';
@@ -44,6 +45,20 @@ it('takes the audio session back when a track resumes', async () => {
   setAudioModeAsync.mockClear();
   audio.play();
   expect(setAudioModeAsync.mock.lastCall[0].interruptionMode).toBe('doNotMix');
+});
+
+it('says that a confirmed action is waiting, and retries it without asking again', async () => {
+  const pending = [];
+  const api = { 'POST …/invite-code': () => new Promise((answer) => pending.push(answer)) };
+  await renderApp({ path: 'invite', role: 'admin', api });
+  await press('Renew code');
+  await press('Renew');
+  await screen.findByText('Waiting for the server…');
+  await settle(() => pending[0](new Refusal('server_error')));
+  await press('Retry');
+  await screen.findByText('Waiting for the server…');
+  await settle(() => pending[1]({}));
+  expect(screen.queryByText('Waiting for the server…')).toBeNull();
 });
 
 on('ios')('stores no head over a part that could not be written', async () => {

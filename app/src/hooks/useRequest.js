@@ -22,5 +22,9 @@ export function useRequest(load, key) {
     return () => void (isWanted = false);
   }, [key, attempt, isOffline]);
 
-  return { ...outcome, reload: () => setAttempt((count) => count + 1) };
+  function reload() {
+    setOutcome(({ data }) => ({ data }));
+    setAttempt((count) => count + 1);
+  }
+  return { ...outcome, reload };
 }

@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+const FEELS_SLOW_MS = 700;
+
 /** The toast and the confirmation dialog. The topmost open sheet hosts them. */
 export const createFeedbackStore = () =>
   createStore((set, get) => ({
@@ -9,7 +11,7 @@ export const createFeedbackStore = () =>
     /** In performance mode nothing may cover Next, so its status strip shows the toast instead. */
     isPerforming: false,
 
-    /** Options are `tone` and `action: { label, run }`. */
+    /** Options are `tone`, `stays` and `action: { label, run }`. */
     say: (message, options) => set({ toast: { message, tone: 'live', ...options } }),
 
     /** Shows a failure, with Retry if trying again may help. */
@@ -21,6 +23,18 @@ export const createFeedbackStore = () =>
         tone: 'danger',
         action,
       });
+    },
+
+    /** Settles as `work` does, and says meanwhile if it is slow. For work with no button to spin. */
+    async waitFor(work) {
+      const toast = { message: 'Waiting for the server…', tone: 'warning', stays: true };
+      const timer = setTimeout(set, FEELS_SLOW_MS, { toast });
+      try {
+        return await work;
+      } finally {
+        clearTimeout(timer);
+        get().dismiss(toast);
+      }
     },
 
     dismiss: (toast = get().toast) => get().toast === toast && set({ toast: null }),

@@ -1,8 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles, usePalette } from '../../contexts/PaletteContext.js';
 import { useFeedback } from '../../hooks/useStore.js';
@@ -10,9 +9,7 @@ import Button from './Button.js';
 import Icon from './Icon.js';
 import IconButton from './IconButton.js';
 import Text from './Text.js';
-
-const GOOD_NEWS_MS = 3_000;
-const NEEDS_READING_MS = 8_000;
+import { isGoodNews } from './useToastLife.js';
 
 /** A passing message. Show one with `useFeedback().say` or `fail`. */
 export default function Toast({ toast, floats }) {
@@ -20,17 +17,7 @@ export default function Toast({ toast, floats }) {
   const { dismiss } = useFeedback();
   const { message, tone, action } = toast;
   const borderColor = usePalette()[tone];
-  const isPassing = tone === 'live' && !action;
-
-  useEffect(() => {
-    const timer = setTimeout(dismiss, isPassing ? GOOD_NEWS_MS : NEEDS_READING_MS, toast);
-    return () => clearTimeout(timer);
-  }, [dismiss, toast, isPassing]);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.message);
-  }, [toast]);
+  const isPassing = isGoodNews(toast);
 
   function handleAction() {
     dismiss(toast);
