@@ -112,6 +112,13 @@ test('the list shows one’s own calls or everyone’s, from the chosen week', a
   expect(screen.queryByRole('button', { name: 'New call' })).toBeNull();
 });
 
+test('an archive says so, and promises no calls', async () => {
+  const archive = row('productions', { id: PRODUCTION_ID, name: 'Old Times', archived: true });
+  await renderApp({ path: 'company/calls', rows: { productions: [archive] } });
+  expect(await screen.findByText('Archived · Old Times')).toBeOnTheScreen();
+  expect(screen.getByText(/to see past calls/)).toBeOnTheScreen();
+});
+
 test('Subscribe hands the feed to the phone’s calendar', async () => {
   const open = jest.spyOn(Linking, 'openURL').mockResolvedValue();
   const api = {

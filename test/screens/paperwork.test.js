@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
-import { press, renderApp, row, type, USER } from './support/renderApp.js';
+import { Dimensions } from 'react-native';
+import { press, renderApp, row, settle, type, USER } from './support/renderApp.js';
 
 const kofiId = randomUUID();
 const kofi = row('members', {
@@ -41,6 +42,16 @@ test('a note is acknowledged and another written with no network', async () => {
   await press('Send note');
   expect(await screen.findByText(/Nobody is told until/)).toBeOnTheScreen();
   expect(await screen.findByText('Not sent yet')).toBeOnTheScreen();
+});
+
+test('a search of notes takes the filters’ room on a short screen', async () => {
+  const window = Dimensions.get('window');
+  await renderApp({ path: 'notes', rows });
+  await press('Search');
+  await settle(() => Dimensions.set({ window: { ...window, height: 340 } }));
+  expect(screen.queryByRole('radio', { name: 'To do' })).toBeNull();
+  await settle(() => Dimensions.set({ window }));
+  expect(screen.getByRole('radio', { name: 'To do' })).toBeOnTheScreen();
 });
 
 test('a report shows its times, its bold words and its delayed mail', async () => {
