@@ -6,7 +6,7 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
-import { useExit } from '../../hooks/company/useExit.js';
+import { useExit } from '../../hooks/productions/useExit.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProduction, useProductionApi, useViewer } from '../../hooks/useProduction.js';
 import { useIsOffline } from '../../hooks/useStore.js';

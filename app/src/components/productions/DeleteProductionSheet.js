@@ -1,6 +1,6 @@
 import { fold } from '@wingcall/rules/runsheets/search.js';
 import { z } from 'zod';
-import { useExit } from '../../hooks/company/useExit.js';
+import { useExit } from '../../hooks/productions/useExit.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
 import { useProduction } from '../../hooks/useProduction.js';
 import OnlineButton from '../shell/OnlineButton.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useEntryForm } from '../../hooks/useEntryForm.js';
+import { useEntryForm } from '../../hooks/productions/useEntryForm.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useActions, useServices } from '../../hooks/useStore.js';
 import { Button, Text } from '../kit/index.js';

@@ -4,7 +4,7 @@ import dayjs from 'dayjs';
 import { useState } from 'react';
 import EntryScreen from '../../components/productions/EntryScreen.js';
 import ProductionFields from '../../components/productions/ProductionFields.js';
-import { useEntryForm } from '../../hooks/useEntryForm.js';
+import { useEntryForm } from '../../hooks/productions/useEntryForm.js';
 import { useServices } from '../../hooks/useStore.js';
 
 const inWeeks = (weeks) => dayjs().add(weeks, 'week').format('YYYY-MM-DD');

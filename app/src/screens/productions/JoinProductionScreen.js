@@ -3,7 +3,7 @@ import { inviteCode } from '@wingcall/rules/productions/inviteCode.js';
 import { z } from 'zod';
 import { FormField } from '../../components/kit/index.js';
 import EntryScreen from '../../components/productions/EntryScreen.js';
-import { useEntryForm } from '../../hooks/useEntryForm.js';
+import { useEntryForm } from '../../hooks/productions/useEntryForm.js';
 import { useServices } from '../../hooks/useStore.js';
 
 const schema = z.object({ inviteCode });

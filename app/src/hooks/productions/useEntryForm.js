@@ -1,9 +1,9 @@
 import { displayName } from '@wingcall/rules/schemas.js';
 import { useState } from 'react';
-import { PRODUCTION_ROUTES } from '../constants/routes/productions.js';
-import { useDraftForm } from './useDraftForm.js';
-import { useNavigator } from './useNavigator.js';
-import { useActions, useServices, useUser } from './useStore.js';
+import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
+import { useDraftForm } from '../useDraftForm.js';
+import { useNavigator } from '../useNavigator.js';
+import { useActions, useServices, useUser } from '../useStore.js';
 
 /** The form of Create and Join: it asks a newcomer's name, then opens the production `enter` gives. */
 export function useEntryForm({ name, schema, defaultValues, enter }) {
