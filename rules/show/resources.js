@@ -15,9 +15,9 @@ export const sessions = defineResource({
 
 export const USUAL_COMPANY_CALLS = ['Half hour', 'Quarter', 'Five minutes', 'Beginners'];
 
-/** A call means nothing once a show has ended since, nor does a usual one once a show has gone up. */
-export const isOvertaken = ({ text, createdAt }, { startedAt, endedAt }) =>
-  endedAt > createdAt || (USUAL_COMPANY_CALLS.includes(text) && startedAt > createdAt);
+/** A call means nothing once a show has ended since, nor does a usual one once an act has gone up. */
+export const isOvertaken = ({ text, createdAt }, { startedAt, movedAt, endedAt }) =>
+  endedAt > createdAt || (USUAL_COMPANY_CALLS.includes(text) && (movedAt ?? startedAt) > createdAt);
 
 /** A production keeps only its latest. */
 export const companyCalls = defineResource({

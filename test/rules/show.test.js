@@ -5,6 +5,7 @@ import { outlineRunsheet } from '../../rules/runsheets/outline.js';
 import { beats, cards } from '../../rules/runsheets/resources.js';
 import { judgeCalls } from '../../rules/show/judgeCalls.js';
 import { closeRun, comingCues, cuesToRestore, placeOf } from '../../rules/show/place.js';
+import { isOvertaken } from '../../rules/show/resources.js';
 import { applyEvent, newShow } from '../../rules/show/showState.js';
 import { plotOf, summariseRun } from '../../rules/show/summary.js';
 import { intervalLeftSec, secondsOverPlan } from '../../rules/show/timing.js';
@@ -134,6 +135,17 @@ describe('places and times', () => {
       marks.map(({ text, beatId }) => `${text} on ${beatId}`),
       ['Slip on a', 'Fall on b', 'Took over on c']
     );
+  });
+
+  it('lets the interval’s five-minute call stand until the next act goes up', () => {
+    const call = { text: 'Five minutes', createdAt: at(100) };
+    const interval = after(go('a', 0), go('interval', 50));
+    assert.equal(isOvertaken(call, interval), false);
+    assert.equal(isOvertaken(call, applyEvent(interval, go('c', 400))), true);
+  });
+
+  it('leaves the interval out of its act’s planned length', () => {
+    assert.deepEqual([outline.steps[0].section.durationSec, outline.durationSec], [70, 1330]);
   });
 
   it('reads back every duration that it writes', () => {
