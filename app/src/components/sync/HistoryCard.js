@@ -19,6 +19,7 @@ export default function HistoryCard({ entry, onRestored }) {
   const row = useRow(entry.kind, entry.rowId) ?? (wasDeleted && entry.values);
   const author = useRow('members', entry.authorId);
   const values = useReadableValues(entry.kind, entry.values, wasDeleted);
+  const label = row && describe(row);
 
   const [restore, isRestoring] = useAction(async () => {
     await api.post(`/history/${entry.id}/restore`);
@@ -28,10 +29,8 @@ export default function HistoryCard({ entry, onRestored }) {
 
   return (
     <Card edge={wasDeleted ? 'danger' : 'warning'}>
-      <Text bold>
-        {dotted(`${wasDeleted ? 'Deleted' : 'Replaced in'} ${noun}`, row && describe(row))}
-      </Text>
-      <ValueList values={values} />
+      <Text bold>{dotted(`${wasDeleted ? 'Deleted' : 'Replaced in'} ${noun}`, label)}</Text>
+      <ValueList values={values.filter(([, words]) => !wasDeleted || words !== label)} />
       <Spread>
         <Text variant="caption" tone="muted">
           {dotted(entry.authorId && memberName(author), dayAndTime(entry.at))}

@@ -26,7 +26,7 @@ export default function HistoryScreen({ route, navigation }) {
     <Screen>
       <Header
         title="History"
-        subtitle={isWhole ? 'The whole production' : 'Deleted or replaced here'}
+        subtitle={isWhole ? 'Runsheets, scenes, calls and more' : 'Deleted or replaced here'}
         onBack={navigator.back}
       >
         {!isWhole && (
@@ -49,8 +49,8 @@ export default function HistoryScreen({ route, navigation }) {
             empty={
               <EmptyState
                 icon={RotateCcw}
-                title="Nothing has been lost"
-                message="Whatever is deleted here, or replaced when two people edit at once, is kept for you to restore."
+                title="Nothing to restore here"
+                message="What is deleted, or replaced when two people edit at once, is kept. Look for a beat in its runsheet’s history, and a cue in its beat’s."
               />
             }
           />
