@@ -42,7 +42,8 @@ test('the Show tab gives a runsheet’s acts, interval and cues, and leads to pa
   expect(await screen.findByRole('button', { name: /^Full show/ })).toHaveAccessibleName(
     /Act 1.?30 min.?Interval.?15 min.?Act 2.?40 min.?2 light$/
   );
-  await press(/^Past runs/);
+  for (const name of [/^Full show/, 'Runsheet options', 'All runsheets', /^Past runs/])
+    await press(name);
   expect(await screen.findByText('No runs yet')).toBeOnTheScreen();
 });
 

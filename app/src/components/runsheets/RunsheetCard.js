@@ -45,7 +45,12 @@ export default function RunsheetCard({ runsheet, onPress }) {
         <Stack row gap="gap">
           {!isCramped && <IconDisc icon={ListOrdered} />}
           <Stack grow gap="none">
-            <Text variant={isCramped ? 'body' : 'heading'} bold style={styles.title}>
+            <Text
+              variant={isCramped ? 'body' : 'heading'}
+              bold
+              numberOfLines={3}
+              style={styles.title}
+            >
               {runsheet.title}
             </Text>
             <Text variant="small" tone="muted">

@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Printer from 'lucide-react-native/icons/printer';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
@@ -25,20 +26,20 @@ import RunsheetTitleSheet from './RunsheetTitleSheet.js';
  * What can be done with a whole runsheet. `children(open)` draws the button that opens it, and
  * `asked` is the view on screen, which printing starts from.
  */
-export default function RunsheetMenu({ runsheet, asked, onDeleted, children }) {
+export default function RunsheetMenu({ runsheet, asked, onLeave, children }) {
   const navigator = useNavigator();
   const editor = useEditor();
   const api = useProductionApi();
   const isOffline = useIsOffline();
   const { canEdit } = useAbilities();
-  const { say } = useFeedback();
+  const { say, waitFor } = useFeedback();
   const ask = useConfirmedAction();
   const { steps, cueCount } = useOutline(runsheet.id);
   const isRunning = useIsRunning(runsheet.id);
   const [sheet, setSheet] = useState(null);
 
   const [duplicate] = useAction(async () => {
-    const copy = await api.post(`/runsheets/${runsheet.id}/duplicate`, {});
+    const copy = await waitFor(api.post(`/runsheets/${runsheet.id}/duplicate`, {}));
     say(`Made “${copy.title}”`);
   });
 
@@ -46,13 +47,14 @@ export default function RunsheetMenu({ runsheet, asked, onDeleted, children }) {
     const message = `Its ${countOf(steps.length, 'beat')} and ${countOf(cueCount, 'cue')} go with it, for everyone.`;
     ask({ title: `Delete “${runsheet.title}”?`, message, confirmLabel: 'Delete' }, async () => {
       await editor.remove('runsheets', runsheet);
-      onDeleted?.();
+      onLeave?.();
     });
   }
 
   const unlessLive = { disabled: isRunning, hint: isRunning && 'End its live show first.' };
   const whenOnline = { disabled: isOffline, hint: isOffline && NEEDS_CONNECTION };
   const items = [
+    onLeave && { label: 'All runsheets', icon: ListOrdered, onPress: onLeave },
     canEdit && {
       label: 'Import a cue sheet',
       icon: FileSpreadsheet,

@@ -102,7 +102,7 @@ export default function RunsheetScreen({ route, navigation }) {
         <RunsheetMenu
           runsheet={runsheet}
           asked={{ view, department, type }}
-          onDeleted={navigator.back}
+          onLeave={() => navigator.open(RUNSHEET_ROUTES.tab)}
         >
           {(open) => <IconButton icon={Ellipsis} label="Runsheet options" onPress={open} />}
         </RunsheetMenu>
@@ -145,7 +145,11 @@ export default function RunsheetScreen({ route, navigation }) {
         <EmptyState
           icon={ListPlus}
           title="No beats yet"
-          message="A beat is one GO: a moment in the show, with every cue that goes on it."
+          message={
+            canEdit
+              ? 'A beat is one GO: a moment in the show, with every cue that goes on it.'
+              : 'Your stage manager has not plotted this runsheet.'
+          }
         >
           {canEdit && <Button icon={Plus} title="Add the first beat" onPress={handleAdd} />}
           {canEdit && (
