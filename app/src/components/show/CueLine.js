@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { comingCueText } from '../../utils/show/comingCueText.js';
 import { Stack, Text } from '../kit/index.js';
 import CueLabel from '../runsheets/CueLabel.js';
 
@@ -14,7 +15,7 @@ export default function CueLine({ card, numberOfLines }) {
         numberOfLines={numberOfLines}
         style={styles.words}
       >
-        {card.isFollowOn ? `Follows on. ${card.text}` : card.text}
+        {comingCueText(card)}
       </Text>
     </Stack>
   );

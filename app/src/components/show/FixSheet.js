@@ -32,7 +32,7 @@ export default function FixSheet({ live: { session, show, place }, onClose }) {
             <SectionLabel title={`${when} · ${beat.title}`} />
             {cards.map((card) => (
               <Card key={card.id} onPress={() => setEditing({ beat, card })}>
-                <CueLine card={card} />
+                <CueLine card={card} numberOfLines={2} />
               </Card>
             ))}
             <Button

@@ -1,7 +1,7 @@
 import { isEditor, ROLE_NAMES } from '@wingcall/rules/roles.js';
 import { useRowsWhere, useViewer } from '../../hooks/useProduction.js';
 import { memberName } from '../../utils/wording.js';
-import { Avatar, Row, Sheet, Text } from '../kit/index.js';
+import { Row, Sheet, Text } from '../kit/index.js';
 
 /** Chooses the admin or stage manager who calls from here on. */
 export default function HandoverSheet({ show, onChoose, onClose }) {
@@ -23,7 +23,7 @@ export default function HandoverSheet({ show, onChoose, onClose }) {
       {heirs.map((member) => (
         <Row
           key={member.id}
-          leading={<Avatar name={member.displayName} />}
+          avatar={member.displayName}
           title={memberName(member)}
           subtitle={ROLE_NAMES[member.role]}
           onPress={() => handleChoose(member)}

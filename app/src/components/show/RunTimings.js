@@ -79,13 +79,9 @@ export default function RunTimings({ session, children }) {
             .map(renderSpan)}
           {marks.length > 0 && <SectionLabel title="Marks" />}
           {marks.map(({ at, text, beatTitle }, index) => (
-            <Row
-              key={index}
-              icon={Flag}
-              tone="blocking"
-              title={text || 'Marked'}
-              subtitle={dotted(exactTime(at), beatTitle)}
-            />
+            <Row key={index} icon={Flag} tone="blocking" title={dotted(exactTime(at), beatTitle)}>
+              {Boolean(text) && <Text tone="soft">{text}</Text>}
+            </Row>
           ))}
         </Scroll>
       )}

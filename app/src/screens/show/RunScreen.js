@@ -27,8 +27,8 @@ export default function RunScreen({ route }) {
       <Header
         title={SESSION_KINDS[session.kind]}
         subtitle={dotted(
-          session.title,
-          venueTime.dayAndTime(session.startedAt ?? session.createdAt)
+          venueTime.dayAndTime(session.startedAt ?? session.createdAt),
+          session.title
         )}
         onBack={navigator.back}
       />

@@ -3,7 +3,7 @@ import Users from 'lucide-react-native/icons/users';
 import { useDepartments, useRows } from '../../../hooks/useProduction.js';
 import { useStore } from '../../../hooks/useStore.js';
 import { dotted, memberName } from '../../../utils/wording.js';
-import { Avatar, EmptyState, List, Row, Sheet } from '../../kit/index.js';
+import { EmptyState, List, Row, Sheet } from '../../kit/index.js';
 
 /** Who has this show on screen now, and for which departments. */
 export default function FollowersSheet({ onClose }) {
@@ -18,11 +18,7 @@ export default function FollowersSheet({ onClose }) {
       <List
         data={members}
         renderItem={({ item }) => (
-          <Row
-            leading={<Avatar name={item.displayName} />}
-            title={memberName(item)}
-            subtitle={followed(item)}
-          />
+          <Row avatar={item.displayName} title={memberName(item)} subtitle={followed(item)} />
         )}
         empty={
           <EmptyState

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../../constants/tokens.js';
 import { useDeskText } from '../../../hooks/show/useDeskText.js';
+import { comingCueText } from '../../../utils/show/comingCueText.js';
 import { Card, SectionLabel, Text } from '../../kit/index.js';
 import CueChip from '../../runsheets/CueChip.js';
 import { beatsAway } from './beatsAway.js';
@@ -32,7 +33,7 @@ function OwnNextCues({ outline, place, own }) {
             numberOfLines={2}
             style={[styles.words, isBrief && styles.wholeLine]}
           >
-            {card.isFollowOn ? `Follows on. ${card.text}` : card.text}
+            {comingCueText(card)}
           </Text>
           {!isBrief && distance(away)}
         </Card>
