@@ -51,6 +51,7 @@ export default function CallerDesk({ live }) {
 
   const strip = (
     <StatusStrip
+      isCalling
       hold={show.hold}
       holdAction={{ label: 'Reason', run: () => setSheet({ name: 'reason' }) }}
     >
