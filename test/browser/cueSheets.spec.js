@@ -165,6 +165,7 @@ test('a workbook is imported after a broken file, corrected, then revised by pas
   await button(page, 'Read the pasted rows').click();
   await button(page, 'Compare with the runsheet').click();
   await expect(heading(page, 'Changed · 2')).toBeVisible();
+  await expect(page.getByRole('checkbox').first()).toContainText('Heavy rain');
   await page.getByRole('checkbox', { name: /Gale/ }).click();
   await page.getByRole('checkbox', { name: /Owl/ }).click();
   await expectAccessible(page);
