@@ -196,6 +196,17 @@ export function createChange({ database, tables, hooksOf }, scope) {
           audience: pick(row, RESOURCES[kind].audience),
         }))
       ),
+
+    /** Keeps in history what `[row, patch]` pairs are about to overwrite. */
+    rememberReplaced: (kind, pairs) =>
+      change.remember(
+        kind,
+        pairs.flatMap(([row, patch]) => {
+          const fields = Object.keys(patch).filter((field) => !sameValue(row[field], patch[field]));
+          const values = pick(row, fields);
+          return fields.length > 0 ? { row, values, reason: 'conflict', authorId: null } : [];
+        })
+      ),
   };
 
   /** Logs the renumberings, and sums the change up for this process's live feed. */

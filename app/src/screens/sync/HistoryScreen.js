@@ -50,7 +50,7 @@ export default function HistoryScreen({ route, navigation }) {
               <EmptyState
                 icon={RotateCcw}
                 title="Nothing to restore here"
-                message="What is deleted, or replaced when two people edit at once, is kept. Look for a beat in its runsheet’s history, and a cue in its beat’s."
+                message="What is deleted, or replaced by an import or a clashing edit, is kept. Look for a beat in its runsheet’s history, and a cue in its beat’s."
               />
             }
           />

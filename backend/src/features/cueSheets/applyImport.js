@@ -77,9 +77,12 @@ export async function applyImport(change, runsheetId, plan) {
   );
   const removed = [...new Set(plan.removedCardIds)].map(finderOf(cards, oldCards));
   const changedCards = patchPairs(cards, oldCards, plan.changedCards.map(keyed));
+  const changedBeats = patchPairs(beats, oldBeats, plan.changedBeats);
 
-  await change.updateMany('beats', patchPairs(beats, oldBeats, plan.changedBeats));
-  await change.updateMany('cards', changedCards);
+  for (const [kind, pairs] of Object.entries({ beats: changedBeats, cards: changedCards })) {
+    await change.rememberReplaced(kind, pairs);
+    await change.updateMany(kind, pairs);
+  }
   await change.remove('cards', removed);
   await change.remove('beats', [...removedBeats]);
   await change.insertMany(

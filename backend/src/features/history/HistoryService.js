@@ -97,9 +97,7 @@ export function createHistoryService({ database, sync }) {
       const { kind, rowId, values } = entry;
       const patch = parseOrRefuse(RESOURCES[kind].patchSchema, values);
       // What a restore replaces can be restored in turn.
-      const row = await change.load(kind, rowId);
-      const replaced = Object.fromEntries(Object.keys(patch).map((field) => [field, row[field]]));
-      await change.remember(kind, [{ row, values: replaced, reason: 'conflict', authorId: null }]);
+      await change.rememberReplaced(kind, [[await change.load(kind, rowId), patch]]);
       await sync.edits.update(change, kind, rowId, patch);
     },
   };

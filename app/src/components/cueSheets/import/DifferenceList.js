@@ -28,7 +28,7 @@ function KindHeading({ kind, choices }) {
       </Stack>
       {kind === 'changed' && (
         <Text variant="small" tone="soft">
-          The file’s words replace yours, which History does not keep.
+          The file’s words replace yours, which stay in each cue’s History.
         </Text>
       )}
       {kind === 'missing' && (
