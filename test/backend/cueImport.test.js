@@ -145,17 +145,17 @@ test('a revised sheet is compared, and only what is chosen applies', async () =>
 });
 
 test('words that an import replaces can be restored', async () => {
-  const { at, stageManager } = company;
+  const { at, admin } = company;
   const desk = await newDesk();
   const firstCard = async () => (await desk.outline()).steps[0].cards[0];
   await desk.import(sheet('1,House to half'));
   await desk.import(sheet('1,Preset'));
-  const entries = await stageManager.get(`${at}/history?rowId=${(await firstCard()).id}`);
+  const entries = await admin.get(`${at}/history?rowId=${(await firstCard()).id}`);
   assert.deepEqual(
     entries.map(({ values }) => values),
     [{ text: 'House to half' }]
   );
-  await stageManager.post(`${at}/history/${entries[0].id}/restore`);
+  await admin.post(`${at}/history/${entries[0].id}/restore`);
   assert.equal((await firstCard()).text, 'House to half');
 });
 
