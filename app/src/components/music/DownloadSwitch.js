@@ -4,6 +4,7 @@ import { useAction } from '../../hooks/useAction.js';
 import { useAbilities, useProductionApi } from '../../hooks/useProduction.js';
 import { useActions, useIsOffline, useStore } from '../../hooks/useStore.js';
 import { Button, Progress, Stack, Text, Toggle } from '../kit/index.js';
+import OnlineButton from '../shell/OnlineButton.js';
 
 function stateOf({ isWanted, isUnderWay, heldBytes, wantedBytes, totalBytes }, isOffline) {
   const held = formatBytes(heldBytes);
@@ -34,11 +35,10 @@ export default function DownloadSwitch({ numberId = null }) {
         disabled={!canWrite}
       />
       {!canWrite && download.wantedBytes > 0 && (
-        <Button
+        <OnlineButton
           compact
           kind="secondary"
-          title={isOffline ? 'Removing downloads needs a connection' : 'Remove all downloads'}
-          disabled={isOffline}
+          title="Remove all downloads"
           isBusy={isRemoving}
           onPress={removeAll}
         />

@@ -6,9 +6,9 @@ import { useOpenTrack } from '../../hooks/music/usePlayback.js';
 import { useTrackAudio } from '../../hooks/music/useTrackAudio.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useAbilities, useRowsWhere } from '../../hooks/useProduction.js';
-import { useIsOffline } from '../../hooks/useStore.js';
 import UploadList from '../files/UploadList.js';
-import { Button, Card, EmptyState, Scroll, SectionLabel } from '../kit/index.js';
+import { Card, EmptyState, Scroll, SectionLabel } from '../kit/index.js';
+import OnlineButton from '../shell/OnlineButton.js';
 import DownloadSwitch from './DownloadSwitch.js';
 import PlayerCard from './PlayerCard.js';
 import TrackRow from './TrackRow.js';
@@ -19,18 +19,16 @@ export default function NumberDetail({ number }) {
   const tracks = sortTracks(useRowsWhere('tracks', 'numberId', number.id));
   const openTrack = useOpenTrack();
   const audio = useTrackAudio(number.id);
-  const isOffline = useIsOffline();
   const { canEdit } = useAbilities();
   const [picked, setPicked] = useState(null);
   const [pick] = useAction(async () => setPicked(await audio.pick()));
   const shown = tracks.find(({ id }) => id === openTrack?.id) ?? closestTrack(tracks, openTrack);
 
   const addButton = canEdit && (
-    <Button
+    <OnlineButton
       kind={shown ? 'secondary' : 'primary'}
       icon={Plus}
-      title={isOffline ? 'Adding a track needs a connection' : 'Add a track'}
-      disabled={isOffline}
+      title="Add a track"
       onPress={pick}
     />
   );

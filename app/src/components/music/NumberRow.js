@@ -32,7 +32,7 @@ export default function NumberRow({ number, isSelected, onPress, trailing }) {
   }
 
   return (
-    <Card tint={isSelected && 'accent'} style={styles.card}>
+    <Card split tint={isSelected && 'accent'} style={styles.card}>
       <PlayButton
         of={number.title}
         isActive={isOpen}
@@ -73,14 +73,7 @@ export default function NumberRow({ number, isSelected, onPress, trailing }) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: SPACE.gap,
-    paddingRight: 0,
-    paddingVertical: 0,
-    gap: 0,
-  },
+  card: { alignItems: 'center', paddingLeft: SPACE.gap },
   main: {
     flex: 1,
     flexDirection: 'row',

@@ -6,6 +6,7 @@ import PreviewStep from '../../components/scripts/import/PreviewStep.js';
 import SendingSheet from '../../components/scripts/import/SendingSheet.js';
 import SourceStep from '../../components/scripts/import/SourceStep.js';
 import ReadOnlyBook from '../../components/scripts/ReadOnlyBook.js';
+import OnlineButton from '../../components/shell/OnlineButton.js';
 import { BOOK_ROUTES } from '../../constants/routes/book.js';
 import { usePreview } from '../../hooks/scripts/usePreview.js';
 import { useScriptUploads } from '../../hooks/scripts/useScriptUploads.js';
@@ -14,7 +15,7 @@ import { useLongDraft } from '../../hooks/useLongDraft.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useTable } from '../../hooks/useProduction.js';
 import { useFeedback, useIsOffline } from '../../hooks/useStore.js';
-import { countOf, dotted, NEEDS_CONNECTION } from '../../utils/wording.js';
+import { countOf, dotted } from '../../utils/wording.js';
 
 /** Imports the script or a new draft of it: choose a source, check the scenes, then save. */
 export default function ImportScriptScreen() {
@@ -96,12 +97,7 @@ export default function ImportScriptScreen() {
           title="Keep it as a PDF"
           message={`${warnings.join(' ')} Once it is attached, everyone can open it from the Book, also offline.`}
         >
-          <Button
-            icon={Paperclip}
-            title={isOffline ? NEEDS_CONNECTION : 'Attach the PDF'}
-            disabled={isOffline}
-            onPress={attach}
-          />
+          <OnlineButton icon={Paperclip} title="Attach the PDF" onPress={attach} />
           <Button kind="quiet" title="Choose another file" onPress={draft.close} />
         </EmptyState>
       )}

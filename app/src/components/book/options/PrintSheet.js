@@ -5,9 +5,9 @@ import { useMarginRunsheet, useMarkFilter } from '../../../hooks/book/useBookSet
 import { useAction } from '../../../hooks/useAction.js';
 import { usePreference } from '../../../hooks/useKept.js';
 import { useProduction } from '../../../hooks/useProduction.js';
-import { useActions, useIsOffline, useServices } from '../../../hooks/useStore.js';
-import { NEEDS_CONNECTION } from '../../../utils/wording.js';
-import { Button, Picker, Sheet, Text } from '../../kit/index.js';
+import { useActions, useServices } from '../../../hooks/useStore.js';
+import { Picker, Sheet, Text } from '../../kit/index.js';
+import OnlineButton from '../../shell/OnlineButton.js';
 import FilterFields from './FilterFields.js';
 import RunsheetChoice from './RunsheetChoice.js';
 
@@ -18,7 +18,6 @@ export default function PrintSheet({ onClose }) {
   const { transfers } = useServices();
   const { flush } = useActions('outbox');
   const production = useProduction();
-  const isOffline = useIsOffline();
   const [runsheetId] = useMarginRunsheet();
   const [filter, setFilter] = useState(useMarkFilter()[0]);
   const [paper, setPaper] = usePreference('paper', PAPERS[0]);
@@ -51,15 +50,7 @@ export default function PrintSheet({ onClose }) {
       title="Print the prompt book"
 
       onClose={handleClose}
-      footer={
-        <Button
-          icon={Printer}
-          title={isOffline ? NEEDS_CONNECTION : 'Make the PDF'}
-          disabled={isOffline}
-          isBusy={isBusy}
-          onPress={print}
-        />
-      }
+      footer={<OnlineButton icon={Printer} title="Make the PDF" isBusy={isBusy} onPress={print} />}
     >
       <Text variant="small" tone="soft">
         Where nothing is chosen, every mark that you can see is printed, your private ones too.

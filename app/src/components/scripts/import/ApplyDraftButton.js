@@ -2,16 +2,15 @@ import { pick } from '@wingcall/rules/collections.js';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction.js';
 import { useProductionApi } from '../../../hooks/useProduction.js';
-import { useFeedback, useIsOffline } from '../../../hooks/useStore.js';
+import { useFeedback } from '../../../hooks/useStore.js';
 import { revisionSummary } from '../../../utils/scripts/wording.js';
-import { countOf, NEEDS_CONNECTION } from '../../../utils/wording.js';
-import { Button } from '../../kit/index.js';
+import { countOf } from '../../../utils/wording.js';
+import OnlineButton from '../../shell/OnlineButton.js';
 import RevisionSheet, { WHOLE_BOOK } from './RevisionSheet.js';
 
 /** Puts a preview's scenes into the Book. Replacing a Book shows first what will happen. */
 export default function ApplyDraftButton({ scenes, hasBook, onApplied }) {
   const api = useProductionApi();
-  const isOffline = useIsOffline();
   const { say } = useFeedback();
   const [isReviewing, setIsReviewing] = useState(false);
 
@@ -43,9 +42,9 @@ export default function ApplyDraftButton({ scenes, hasBook, onApplied }) {
   const title = hasBook ? 'See what will change' : `Import ${countOf(kept.length, 'scene')}`;
   return (
     <>
-      <Button
-        title={isOffline ? NEEDS_CONNECTION : title}
-        disabled={isOffline || kept.length === 0}
+      <OnlineButton
+        title={title}
+        disabled={kept.length === 0}
         isBusy={isBusy}
         onPress={handlePress}
       />

@@ -2,9 +2,9 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useAction } from '../../../hooks/useAction.js';
 import { useRequest } from '../../../hooks/useRequest.js';
-import { useActions, useIsOffline } from '../../../hooks/useStore.js';
-import { NEEDS_CONNECTION } from '../../../utils/wording.js';
-import { Banner, Button, Loaded, Sheet } from '../../kit/index.js';
+import { useActions } from '../../../hooks/useStore.js';
+import { Banner, Loaded, Sheet } from '../../kit/index.js';
+import OnlineButton from '../../shell/OnlineButton.js';
 import RevisionOutcome from './RevisionOutcome.js';
 
 /** A whole script over a venue's Wi-Fi takes longer than most requests may. */
@@ -15,7 +15,6 @@ export const WHOLE_BOOK = { timeoutMs: 180_000 };
  * request, first as a dry run.
  */
 export default function RevisionSheet({ isUndo, caution, send, onDone, onClose }) {
-  const isOffline = useIsOffline();
   const { flush } = useActions('outbox');
   const request = useRequest(() => flush().then(() => send({ dryRun: true }, WHOLE_BOOK)));
   const [outdated, setOutdated] = useState(null);
@@ -35,9 +34,9 @@ export default function RevisionSheet({ isUndo, caution, send, onDone, onClose }
 
   const outcome = request.data === outdated ? undefined : request.data;
   const footer = (
-    <Button
-      title={isOffline ? NEEDS_CONNECTION : confirmLabel}
-      disabled={isOffline || !outcome}
+    <OnlineButton
+      title={confirmLabel}
+      disabled={!outcome}
       isBusy={isBusy}
       onPress={handleConfirm}
     />

@@ -7,7 +7,8 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useIsOffline, useServices } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
 import ChooseFileCard from '../../imports/ChooseFileCard.js';
-import { Banner, Button, Field, Scroll } from '../../kit/index.js';
+import { Banner, Field, Scroll } from '../../kit/index.js';
+import OnlineButton from '../../shell/OnlineButton.js';
 import LastDraft from './LastDraft.js';
 
 /** Asks for a script, as a file or pasted. `onRead(picked, name)` rejects if it cannot be read. */
@@ -31,11 +32,7 @@ export default function SourceStep({ hasBook, pasted, onPaste, onRead }) {
   );
 
   const footer = pasted.trim() !== '' && (
-    <Button
-      title={isOffline ? NEEDS_CONNECTION : 'Find the scenes'}
-      disabled={isOffline}
-      onPress={handlePasted}
-    />
+    <OnlineButton title="Find the scenes" onPress={handlePasted} />
   );
 
   return (
