@@ -1,4 +1,5 @@
-// What a device shows while frames wait in its queue. An entry is `{ frame, roomId, at, problem? }`.
+// What a device shows while frames wait in its queue. An entry is
+// `{ frame, roomId, at, problem?, isRefused? }`.
 import { mergeMarks } from './kept.js';
 import { isVisible, NO_CONTENT, quoteOf, withReaction } from './messages.js';
 
@@ -12,22 +13,28 @@ const EFFECTS = {
 
 function unsentMessage(entry, authorId, answered) {
   const { frame, at: createdAt } = entry;
-  const { id, roomId, text, fileId } = frame;
+  const { id = `edit:${frame.messageId}`, roomId = entry.roomId, text, fileId = null } = frame;
   const content = { ...NO_CONTENT, text, fileId, quote: answered ? quoteOf(answered) : null };
   return { ...content, id, roomId, authorId, createdAt, state: 'visible', queued: entry };
 }
 
-/** A stretch's messages with its room's entries applied. Unsent words carry their entry as `queued`. */
+/**
+ * A stretch's messages with its room's entries applied. Unsent words carry their entry as `queued`.
+ * A refused edit with no message to sit on goes last, where it can still be copied or discarded.
+ */
 export function messagesWithQueued({ messages, hasNewer }, entries, userId) {
   if (entries.length === 0) return messages;
   const byId = new Map(messages.map((message) => [message.id, message]));
   for (const entry of entries) {
     const { type, id, messageId, replyToId } = entry.frame;
     const target = byId.get(messageId);
-    if (type === 'message' && !hasNewer && !byId.has(id))
-      byId.set(id, unsentMessage(entry, userId, byId.get(replyToId)));
-    else if (EFFECTS[type] && target && isVisible(target))
+    const standsAlone = type === 'message' ? !byId.has(id) : entry.isRefused;
+    if (EFFECTS[type] && target && isVisible(target)) {
       byId.set(messageId, { ...target, ...EFFECTS[type](entry, target, userId) });
+    } else if (standsAlone && !hasNewer) {
+      const unsent = unsentMessage(entry, userId, byId.get(replyToId));
+      byId.set(unsent.id, unsent);
+    }
   }
   return [...byId.values()];
 }

@@ -121,6 +121,20 @@ describe('what a device keeps', () => {
     assert.deepEqual(unreadIn(messages, { userId: 'me', readPosition: 1 }), [messages[3]]);
   });
 
+  it('keeps a refused edit in sight when its message is withdrawn or far back', () => {
+    const entries = ['m1', 'long ago'].map((messageId) => ({
+      frame: { type: 'edit-message', messageId, text: `Instead of ${messageId}` },
+      isRefused: true,
+    }));
+    const removed = message(1, { state: 'removed' });
+    const [first, ...unsent] = messagesWithQueued({ messages: [removed] }, entries, 'me');
+    assert.equal(first, removed);
+    assert.deepEqual(
+      unsent.map(({ text, queued }) => [text, queued]),
+      entries.map((entry) => [entry.frame.text, entry])
+    );
+  });
+
   it('shows queued frames at once, and a confirmed message only once', () => {
     const entries = [
       { type: 'message', id: 'm1', text: 'Confirmed meanwhile' },
