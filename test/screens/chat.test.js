@@ -36,6 +36,7 @@ const openChat = (path, { rows, api, ...options } = {}) =>
     rows: { rooms: [room], members: [kofi], ...rows },
     api: {
       'GET …/chat': () => ({ cursor: 'a.1', reset: true, messages: [message], marks: [] }),
+      'GET /blocks': () => [],
       ...api,
     },
     ...options,
@@ -48,7 +49,14 @@ test('a member reads a room, follows a link, opens a photo, and keeps a refused 
   await press('www.example.com/mics', 'link');
   expect(services.links.openOutside).toHaveBeenCalledWith('https://www.example.com/mics');
   await press('Open photo');
-  expect(await screen.findByText(/Save or share|Needs a connection/)).toBeOnTheScreen();
+  await screen.findByText('This photo did not load');
+  answerRequests({
+    'POST /files/addresses': () => [{ fileId: message.fileId, content: '/set.jpg' }],
+  });
+  await press('Retry');
+  await waitFor(() =>
+    expect(screen.getByLabelText('Photo from Kofi Asante').props.source).toMatch(/set\.jpg$/)
+  );
   await press('Close');
 
   services.socket.request = async (frame) => {
@@ -75,6 +83,14 @@ test('a long press reports and blocks with no network, and the list offers Unblo
   await press('Blocked people (1)');
   await press('Unblock Kofi Asante');
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
+test('Blocked people does not pass off a failed load as an empty list', async () => {
+  await renderApp({ path: '/account/blocked' });
+  await screen.findByText('This did not load');
+  answerRequests({ 'GET /blocks': () => [{ blockedId: kofiId, displayName: 'Kofi Asante' }] });
+  await press('Retry');
+  expect(await screen.findByText('Kofi Asante')).toBeOnTheScreen();
 });
 
 test('an admin upholds a report from the queue', async () => {

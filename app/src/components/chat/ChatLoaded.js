@@ -6,11 +6,11 @@ import { Loaded } from '../kit/index.js';
 /** Shows its children once this production's chat is on the device. */
 export default function ChatLoaded({ children }) {
   const productionId = useProductionId();
-  const { catchUp } = useActions('chat');
+  const { retry } = useActions('chat');
   const request = {
     data: useChat(({ cursor }) => (cursor ? true : undefined)),
     failure: useStore('chat', ({ failures }) => failures[productionId]),
-    reload: () => catchUp(productionId),
+    reload: () => retry(productionId),
   };
   return <Loaded request={request}>{() => children}</Loaded>;
 }

@@ -5,6 +5,7 @@ import { RADIUS, SIZE, SPACE, TYPE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useComposer } from '../../hooks/chat/useComposer.js';
 import { usePhotoUploads } from '../../hooks/chat/usePhotoUploads.js';
+import { useLayout } from '../../hooks/useLayout.js';
 import { IconButton, Stack, Text } from '../kit/index.js';
 import AddPhotoButton from './AddPhotoButton.js';
 import ComposerField from './ComposerField';
@@ -18,6 +19,7 @@ export default function Composer({ room, messages, onSent }) {
   const composer = useComposer(room.id);
   const { draft, text, problem } = composer;
   const photos = usePhotoUploads(composer);
+  const { isShort } = useLayout();
   const input = useRef(null);
   /** Counted from the end, which typing does not change and a late selection event cannot upset. */
   const [afterCaret, setAfterCaret] = useState(0);
@@ -77,7 +79,7 @@ export default function Composer({ room, messages, onSent }) {
             setAfterCaret(Math.max(0, text.length - nativeEvent.selection.end))
           }
           style={styles.field}
-          inputStyle={styles.input}
+          inputStyle={[styles.input, isShort && styles.shortInput]}
           onEnter={handleSend}
         />
         <IconButton
@@ -108,4 +110,5 @@ const useStyles = createStyles((palette) => ({
     paddingVertical: 10,
     borderRadius: RADIUS.xl,
   },
+  shortInput: { maxHeight: 4 * TYPE.body.lineHeight },
 }));

@@ -16,7 +16,7 @@ import { Badge, Banner, Row } from '../kit/index.js';
 
 function Outcome({ report }) {
   const api = useProductionApi();
-  const sent = `Sent by ${useNameOf(report.authorId)} (${useDayTimes().full(report.sentAt)}).`;
+  const about = `You reported a message from ${useNameOf(report.authorId)} (${useDayTimes().full(report.sentAt)}).`;
   const [acknowledge] = useAction(() => api.post(`/content-reports/${report.id}/seen`));
   const { title, body } = OUTCOMES[report.status];
   return (
@@ -24,7 +24,7 @@ function Outcome({ report }) {
       icon={ShieldCheck}
       tone="live"
       title={title}
-      message={`${sent} ${body}`}
+      message={`${about} ${body}`}
       action={{ label: 'Got it', run: acknowledge }}
       style={styles.notice}
     />

@@ -5,16 +5,19 @@ import { StyleSheet, View } from 'react-native';
 import { fade, RADIUS } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { usePhotoSource } from '../../hooks/chat/usePhotoSource.js';
-import { Icon } from '../kit/index.js';
+import { Button, Icon } from '../kit/index.js';
 
 /** A chat photo in a frame of fixed size. It is never cached on disk, where a removal could not reach it. */
 export default function Photo({ fileId, thumbnail = false, style }) {
   const styles = useStyles();
-  const { address, hasFailed, onError } = usePhotoSource(fileId, { thumbnail });
+  const { address, hasFailed, onError, retry } = usePhotoSource(fileId, { thumbnail });
 
   return (
     <View style={[styles.frame, style]}>
       <Icon icon={hasFailed ? ImageOff : Picture} tone="muted" size={28} />
+      {hasFailed && !thumbnail && (
+        <Button compact kind="quiet" title="The photo did not load. Retry" onPress={retry} />
+      )}
       {address && (
         <Image
           source={{ uri: address }}

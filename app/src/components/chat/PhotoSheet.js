@@ -1,6 +1,6 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import Share from 'lucide-react-native/icons/share-2';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SPACE } from '../../constants/tokens.js';
 import { usePhotoSource } from '../../hooks/chat/usePhotoSource.js';
@@ -8,9 +8,9 @@ import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useShareFile } from '../../hooks/files/useShareFile.js';
 import { useNameOf } from '../../hooks/members/useNames.js';
 import { useIsOffline } from '../../hooks/useStore.js';
-import { NEEDS_CONNECTION } from '../../utils/wording.js';
 import PictureView from '../files/PictureView.js';
 import { Button, EmptyState, Sheet } from '../kit/index.js';
+import OnlineButton from '../shell/OnlineButton.js';
 
 /** A message's photo, whole. Gestures in a sheet need a root of their own on Android. */
 export default function PhotoSheet({ message, onClose }) {
@@ -18,7 +18,7 @@ export default function PhotoSheet({ message, onClose }) {
   const author = useNameOf(authorId);
   const times = useDayTimes();
   const isOffline = useIsOffline();
-  const { address, hasFailed, onError } = usePhotoSource(id);
+  const { address, hasFailed, onError, retry } = usePhotoSource(id);
   const [share, isBusy] = useShareFile({
     id,
     mime,
@@ -28,10 +28,7 @@ export default function PhotoSheet({ message, onClose }) {
   return (
     <Sheet tall title={author} subtitle={times.full(createdAt)} onClose={onClose}>
       <GestureHandlerRootView style={styles.photo}>
-        {address && (
-          <PictureView address={address} name={`Photo from ${author}`} onError={onError} />
-        )}
-        {hasFailed && (
+        {hasFailed ? (
           <EmptyState
             icon={ImageOff}
             tone="warning"
@@ -39,22 +36,26 @@ export default function PhotoSheet({ message, onClose }) {
             message={
               isOffline
                 ? 'It will show when you are back online.'
-                : 'Save it to open it in another app.'
+                : 'Try again, or save it to open it in another app.'
             }
-          />
+          >
+            {!isOffline && <Button title="Retry" onPress={retry} />}
+          </EmptyState>
+        ) : (
+          <PictureView address={address} name={`Photo from ${author}`} onError={onError} />
         )}
       </GestureHandlerRootView>
       {mime && (
-        <Button
-          compact
-          kind="secondary"
-          icon={Share}
-          title={isOffline ? NEEDS_CONNECTION : 'Save or share'}
-          disabled={isOffline}
-          isBusy={isBusy}
-          onPress={share}
-          style={styles.share}
-        />
+        <View style={styles.share}>
+          <OnlineButton
+            compact
+            kind="secondary"
+            icon={Share}
+            title="Save or share"
+            isBusy={isBusy}
+            onPress={share}
+          />
+        </View>
       )}
     </Sheet>
   );

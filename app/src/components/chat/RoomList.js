@@ -7,6 +7,7 @@ import { useBlocks } from '../../hooks/chat/useBlocks.js';
 import { useRoomSummaries } from '../../hooks/chat/useRoomSummaries.js';
 import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
+import { useAbilities } from '../../hooks/useProduction.js';
 import { Button, List, Row, SectionLabel, Stack } from '../kit/index.js';
 import ModerationNotices from './ModerationNotices.js';
 import RoomRow from './RoomRow.js';
@@ -25,6 +26,7 @@ const QUIET_LABEL = { id: 'quiet', label: 'Quiet so far' };
 export default function RoomList({ selectedId, onNewDirect }) {
   const navigator = useNavigator();
   const times = useDayTimes();
+  const { canWrite } = useAbilities();
   const blocks = useBlocks();
   const summaries = [...useRoomSummaries()].sort(inListOrder);
 
@@ -47,7 +49,7 @@ export default function RoomList({ selectedId, onNewDirect }) {
       ListHeaderComponent={ModerationNotices}
       ListFooterComponent={
         <Stack style={styles.footer}>
-          {!underWay.some(isDirect) && (
+          {canWrite && !underWay.some(isDirect) && (
             <Row
               icon={SquarePen}
               tone="accent"

@@ -4,7 +4,8 @@ import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, SPACE } from '../../constants/tokens.js';
+import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { useMessageSearch } from '../../hooks/chat/useMessageSearch.js';
 import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useTable } from '../../hooks/useProduction.js';
@@ -36,7 +37,11 @@ export default function SearchSheet({ room, onChoose, onClose }) {
   );
 
   const nothingFound = (
-    <EmptyState icon={SearchX} title="No messages found" message="Try fewer words." />
+    <EmptyState
+      icon={SearchX}
+      title={failure ? 'Not in recent messages' : 'No messages found'}
+      message="Try fewer words."
+    />
   );
 
   return (
@@ -50,12 +55,14 @@ export default function SearchSheet({ room, onChoose, onClose }) {
         style={styles.inset}
       />
       {failure && (
-        <Banner
-          icon={CloudOff}
-          message="Older messages could not be searched without a connection."
-          action={{ label: 'Retry', run: retry }}
-          style={styles.inset}
-        />
+        <LargestScaleContext value={BAR_TEXT_SCALE}>
+          <Banner
+            icon={CloudOff}
+            message="Older messages could not be searched."
+            action={{ label: 'Retry', run: retry }}
+            style={[styles.inset, styles.slim]}
+          />
+        </LargestScaleContext>
       )}
       {results ? (
         <List
@@ -76,4 +83,7 @@ export default function SearchSheet({ room, onChoose, onClose }) {
   );
 }
 
-const styles = StyleSheet.create({ inset: { marginHorizontal: SPACE.md, marginTop: SPACE.gap } });
+const styles = StyleSheet.create({
+  inset: { marginHorizontal: SPACE.md, marginTop: SPACE.gap },
+  slim: { paddingVertical: SPACE.xs },
+});

@@ -8,7 +8,7 @@ import { useQueuedIn } from './useChat.js';
 export function useBlocks() {
   const confirmed = useStore('chat', (state) => state.blocks);
   const outsideRooms = useQueuedIn(undefined);
-  return useMemo(() => blocksWithQueued(confirmed, outsideRooms), [confirmed, outsideRooms]);
+  return useMemo(() => blocksWithQueued(confirmed ?? [], outsideRooms), [confirmed, outsideRooms]);
 }
 
 export function useBlockedIds() {

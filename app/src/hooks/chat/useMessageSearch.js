@@ -28,6 +28,7 @@ export function useMessageSearch(query, roomId) {
   const { found, hasMore, failure } = answers[path] ?? {};
 
   async function fetchMore() {
+    setAnswers((known) => ({ ...known, [path]: { found } }));
     const outcome = await api.get(found ? `${path}&before=${found.at(-1).position}` : path).then(
       (page) => ({
         found: [...(found ?? []), ...page],

@@ -2,16 +2,16 @@ import { mediaKindOf } from '@wingcall/rules/files/media.js';
 import { useRequest } from '../useRequest.js';
 import { useActions } from '../useStore.js';
 
-/** Null until loaded for this very key, so that a recycled row never shows its former picture. */
+/** A `useRequest` with no `data` but this very key's, so a recycled row never shows its former picture. */
 function useLoadedFor(key, load) {
-  const { data } = useRequest(async () => ({ key, value: await load() }), key);
-  return (data?.key === key && data.value) || null;
+  const { data, ...request } = useRequest(async () => ({ key, value: await load() }), key);
+  return { ...request, data: (data?.key === key && data.value) || null };
 }
 
-/** An address for an image or a player to read, or null until there is one. */
+/** The request for an address that an image can read. */
 export function useMediaAddress(fileId, { thumbnail = false } = {}) {
   const { addressOf } = useActions('addresses');
-  return useLoadedFor(`${fileId}/${thumbnail}`, () => fileId && addressOf(fileId, { thumbnail }));
+  return useLoadedFor(`${fileId}/${thumbnail}`, () => addressOf(fileId, { thumbnail }));
 }
 
 /** A small image source for a picture or a video, or null. */
@@ -21,5 +21,5 @@ export function useThumbnail(file) {
     file.hasThumbnail
       ? addressOf(file.id, { thumbnail: true })
       : mediaKindOf(file) === 'video' && stillOf(file.id)
-  );
+  ).data;
 }

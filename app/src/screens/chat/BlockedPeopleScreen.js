@@ -4,6 +4,7 @@ import {
   Button,
   EmptyState,
   Header,
+  Loaded,
   Row,
   Screen,
   Scroll,
@@ -11,6 +12,8 @@ import {
 } from '../../components/kit/index.js';
 import { useBlocking, useBlocks } from '../../hooks/chat/useBlocks.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
+import { useRequest } from '../../hooks/useRequest.js';
+import { useActions, useStore } from '../../hooks/useStore.js';
 import { memberName } from '../../utils/wording.js';
 
 function BlockedRow({ block }) {
@@ -34,30 +37,41 @@ function BlockedRow({ block }) {
   );
 }
 
+function BlockedList({ blocks }) {
+  if (blocks.length === 0) {
+    return (
+      <EmptyState
+        icon={UserCheck}
+        title="Nobody is blocked"
+        message="To block someone, press and hold one of their messages in chat."
+      />
+    );
+  }
+  return (
+    <Scroll>
+      <Text variant="small" tone="muted">
+        They have not been told. Unblocking someone brings back all their messages.
+      </Text>
+      {blocks.map((block) => (
+        <BlockedRow key={block.blockedId} block={block} />
+      ))}
+    </Scroll>
+  );
+}
+
 /** Everyone whom this person has blocked, in any production. */
 export default function BlockedPeopleScreen() {
   const navigator = useNavigator();
   const blocks = useBlocks();
+  const request = useRequest(useActions('chat').refreshBlocks);
+  const isKnown = useStore('chat', (state) => state.blocks !== null) || blocks.length > 0;
 
   return (
     <Screen>
       <Header title="Blocked people" onBack={navigator.back} />
-      {blocks.length === 0 ? (
-        <EmptyState
-          icon={UserCheck}
-          title="Nobody is blocked"
-          message="To block someone, press and hold one of their messages in chat."
-        />
-      ) : (
-        <Scroll>
-          <Text variant="small" tone="muted">
-            They have not been told. Unblocking someone brings back all their messages.
-          </Text>
-          {blocks.map((block) => (
-            <BlockedRow key={block.blockedId} block={block} />
-          ))}
-        </Scroll>
-      )}
+      <Loaded request={{ ...request, data: isKnown ? blocks : undefined }}>
+        {() => <BlockedList blocks={blocks} />}
+      </Loaded>
     </Screen>
   );
 }

@@ -11,12 +11,13 @@ import AccountButton from '../../components/shell/AccountButton.js';
 import TabHeader from '../../components/shell/TabHeader.js';
 import { useOpenRoom } from '../../hooks/chat/useOpenRoom.js';
 import { useLayout } from '../../hooks/useLayout.js';
-import { useRow, useRowsWhere } from '../../hooks/useProduction.js';
+import { useAbilities, useRow, useRowsWhere } from '../../hooks/useProduction.js';
 
 /** The Chat tab: the rooms, with the chosen one beside them on a wide screen. */
 export default function ChatScreen({ route }) {
   const { roomId, at } = route.params ?? {};
   const { isWide } = useLayout();
+  const { canWrite } = useAbilities();
   const openRoom = useOpenRoom();
   const [companyRoom] = useRowsWhere('rooms', 'kind', 'company');
   const chosen = useRow('rooms', roomId) ?? companyRoom;
@@ -28,11 +29,13 @@ export default function ChatScreen({ route }) {
     <Screen fullWidth>
       <TabHeader title="Chat">
         <IconButton icon={Search} label="Search all messages" onPress={() => setSheet('search')} />
-        <IconButton
-          icon={SquarePen}
-          label="New direct message"
-          onPress={() => setSheet('people')}
-        />
+        {canWrite && (
+          <IconButton
+            icon={SquarePen}
+            label="New direct message"
+            onPress={() => setSheet('people')}
+          />
+        )}
         <AccountButton />
       </TabHeader>
       <ChatLoaded>

@@ -39,6 +39,8 @@ export function createChatStore({ services: { api, socket }, stores, storage, us
       return { answers: await Promise.all(requests).finally(stop), meanwhile };
     }
 
+    const clearFailure = (productionId) => set({ failures: omit(get().failures, [productionId]) });
+
     async function catchUp(productionId) {
       const entry = followed.get(productionId);
       if (!entry) return;
@@ -51,7 +53,7 @@ export function createChatStore({ services: { api, socket }, stores, storage, us
         const since = get().chats[productionId]?.cursor ?? '';
         const { answers, meanwhile } = await fetchWithNews(productionId, [`/chat?since=${since}`]);
         if (!isLatest()) return;
-        set({ failures: omit(get().failures, [productionId]) });
+        clearFailure(productionId);
         for (const news of [...answers, ...meanwhile]) apply(productionId, news);
       } catch (failure) {
         if (!isLatest()) return;
@@ -67,7 +69,7 @@ export function createChatStore({ services: { api, socket }, stores, storage, us
 
     async function refreshBlocks() {
       const known = get().blocks;
-      const blocks = await api.get('/blocks').catch(() => known);
+      const blocks = await api.get('/blocks');
       if (get().blocks === known) takeBlocks(blocks);
     }
 
@@ -99,20 +101,21 @@ export function createChatStore({ services: { api, socket }, stores, storage, us
     return {
       chats: {},
       failures: {},
-      blocks: [],
-      catchUp,
+      /** Null until the server has first been heard. */
+      blocks: null,
+      refreshBlocks,
       fetchWithNews,
       onNews: events.on,
 
       load: async () =>
-        set({ chats: await cache.read(), blocks: (await storage.get('blocks')) ?? [] }),
+        set({ chats: await cache.read(), blocks: (await storage.get('blocks')) ?? null }),
 
       start: () =>
         together(
           stores.replicas.subscribe(followReplicas),
           stores.directory.subscribe(followDirectory),
           socket.on('open', catchUpEverywhere),
-          socket.on('open', refreshBlocks),
+          socket.on('open', () => refreshBlocks().catch(() => {})),
           socket.on('message', takeMessage),
           socket.on('message-changed', takeMessage),
           socket.on('room-mark', takeMark),
@@ -121,6 +124,11 @@ export function createChatStore({ services: { api, socket }, stores, storage, us
           () => followed.forEach((entry) => clearTimeout(entry.retry)),
           () => followed.clear()
         ),
+
+      retry(productionId) {
+        clearFailure(productionId);
+        catchUp(productionId);
+      },
 
       /** Takes the result that an `ack` carries, and resolves once it is on disk. */
       confirm: ({ message, mark, blocks }) =>
