@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Margin from '../../app/src/components/book/Margin.js';
 import { placeOfWords } from '../support/markedScenes.js';
+import { deleteElsewhere } from './support/deleteElsewhere.js';
 import { press, renderApp, row, settle, type } from './support/renderApp.js';
 
 const page = row('pages', { scene: 'The attic', text: 'IDA\nWho left the window open all night?' });
@@ -44,6 +45,34 @@ test('an actor presses a speech, taps its first and last word, and queues a priv
       visibility: 'private',
     })
   );
+});
+
+describe('a note that someone else deletes', () => {
+  const place = placeOfWords(page, 'window');
+  const note = row('anchors', { ...place, kind: 'note', body: 'It sticks' });
+
+  async function begin(action) {
+    const app = await renderApp({ path: 'book', rows: { pages: [page], anchors: [note] } });
+    await press('Note on “window”');
+    await press(action);
+    await deleteElsewhere(app.services, 'anchors', note);
+    return app;
+  }
+
+  test('while it is being edited is saved as a new one', async () => {
+    const { requests } = await begin('Edit');
+    await screen.findByText(/Saving adds it as your own/);
+    await type('Note', 'It sticks in the wet');
+    await press('Save');
+    const sent = () => requests.find(({ route }) => route === 'POST …/anchors')?.body;
+    await waitFor(() => expect(sent()).toMatchObject({ ...place, body: 'It sticks in the wet' }));
+  });
+
+  test('while it is being moved cannot be placed', async () => {
+    await begin('Move');
+    await screen.findByText(/^It was deleted/);
+    expect(screen.queryByRole('button', { name: 'Place here' })).toBeNull();
+  });
 });
 
 test('a cue drops to the line on which the phone has set its word', async () => {

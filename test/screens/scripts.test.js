@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { press, renderApp, row, type, USER } from './support/renderApp.js';
+import { Dimensions } from 'react-native';
+import { deleteElsewhere } from './support/deleteElsewhere.js';
+import { answerRequests, press, renderApp, row, type, USER } from './support/renderApp.js';
 
 const page = row('pages', { scene: 'The harbour', text: 'WREN. Row me over.' });
 const rows = { pages: [page] };
+
+const usualWindow = Dimensions.get('window');
+beforeEach(() => Dimensions.set({ window: usualWindow }));
 
 test('an editor pastes a new draft, sees what it will do, and uses it', async () => {
   const scenes = [{ scene: 'Scene 1', text: 'Fog.\n\nOSKAR. No.' }];
@@ -47,6 +52,24 @@ test('an editor restores an earlier version of a scene', async () => {
 
   expect(await screen.findByDisplayValue('Fog.')).toBeOnTheScreen();
   await waitFor(() => expect(requests.at(-1).body).toEqual({ text: 'Fog.' }));
+});
+
+test('a last draft that did not load can be asked for again', async () => {
+  await renderApp({ path: 'script/import', rows });
+  await screen.findByText(/^The last draft did not load/);
+  answerRequests({ 'GET …/book': () => ({ lastDraft: { createdAt: page.createdAt } }) });
+  await press(/Retry$/);
+  expect(await screen.findByText('Undo the last draft')).toBeOnTheScreen();
+});
+
+test('on a tablet, typing stays in the editor when someone deletes its scene', async () => {
+  Dimensions.set({ window: { ...usualWindow, width: 1024 } });
+  const island = row('pages', { scene: 'The island', order: 1 });
+  const { services } = await renderApp({ path: 'script/scenes', rows: { pages: [page, island] } });
+  await type('Text', 'Half a line');
+  await deleteElsewhere(services, 'pages', page);
+  await screen.findByText(/^This scene was deleted/);
+  expect(screen.getByDisplayValue('Half a line')).toBeOnTheScreen();
 });
 
 test('crew are told who may change the text', async () => {

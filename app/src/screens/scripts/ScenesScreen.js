@@ -22,6 +22,7 @@ import SceneEditor from '../../components/scripts/scenes/SceneEditor.js';
 import OnlineButton from '../../components/shell/OnlineButton.js';
 import { SCRIPT_ROUTES } from '../../constants/routes/scripts.js';
 import { SYNC_ROUTES } from '../../constants/routes/sync.js';
+import { useSceneBeside } from '../../hooks/scripts/useSceneBeside.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useEditor, useRows } from '../../hooks/useProduction.js';
@@ -35,10 +36,10 @@ export default function ScenesScreen({ route, navigation }) {
   const { canEdit } = useAbilities();
   const { isWide } = useLayout();
   const { fail } = useFeedback();
+  const besideId = useSceneBeside({ route, navigation });
   const [menuId, setMenuId] = useState(null);
 
   if (!canEdit) return <ReadOnlyBook title="Scenes" />;
-  const chosen = pages.find(({ id }) => id === route.params.pageId) ?? pages[0];
   const menuPage = pages.find(({ id }) => id === menuId);
 
   const handleAdd = () => navigator.open(SCRIPT_ROUTES.scene);
@@ -52,7 +53,7 @@ export default function ScenesScreen({ route, navigation }) {
     <SceneRow
       scene={page}
       number={index + 1}
-      isSelected={isWide && page === chosen}
+      isSelected={page.id === besideId}
       onPress={() => handleOpen(page.id)}
       actions={
         <DragHandle label={`Move or change ${page.scene}`} onPress={() => setMenuId(page.id)} />
@@ -64,7 +65,7 @@ export default function ScenesScreen({ route, navigation }) {
     <Screen fullWidth>
       <Header
         title="Scenes"
-        subtitle={chosen && `${formatCount(pages.length)} in the Book`}
+        subtitle={pages.length > 0 && `${formatCount(pages.length)} in the Book`}
         onBack={navigator.back}
       >
         <IconButton
@@ -74,8 +75,8 @@ export default function ScenesScreen({ route, navigation }) {
         />
         <HeaderButton icon={Plus} title="Scene" label="New scene" onPress={handleAdd} />
       </Header>
-      {chosen ? (
-        <TwoPane detail={<SceneEditor key={chosen.id} pageId={chosen.id} />}>
+      {pages.length > 0 || besideId ? (
+        <TwoPane detail={besideId && <SceneEditor key={besideId} pageId={besideId} />}>
           <SortableList
             data={pages}
             renderRow={renderRow}

@@ -15,6 +15,7 @@ export default function PlacingBar({ mark, page, range, onDone }) {
   const { say } = useFeedback();
   const [runsheetId] = useMarginRunsheet();
   const runsheet = useRow('runsheets', mark.runsheetId);
+  const hasGone = !useRow('anchors', mark.id);
   const title = markTitle(mark, useDepartments());
 
   const [place] = useAction(async () => {
@@ -24,12 +25,12 @@ export default function PlacingBar({ mark, page, range, onDone }) {
     onDone();
   });
 
+  const prompt = `${title} was on ${quoted(mark)}`;
+  if (hasGone)
+    return <Bar prompt={prompt} hint="It was deleted or is no longer shared." onCancel={onDone} />;
+
   return (
-    <Bar
-      prompt={`${title} was on ${quoted(mark)}`}
-      hint="Tap its new words, in any scene."
-      onCancel={onDone}
-    >
+    <Bar prompt={prompt} hint="Tap its new words, in any scene." onCancel={onDone}>
       <Button compact grow icon={MapPin} title="Place here" disabled={!range} onPress={place} />
     </Bar>
   );

@@ -2,6 +2,8 @@ import { markFormSchema } from '@wingcall/rules/book/markForm.js';
 import { visibilitiesFor } from '@wingcall/rules/book/resources.js';
 import { quoted } from '@wingcall/rules/book/trigger.js';
 import { pick } from '@wingcall/rules/collections.js';
+import { PLACE_FIELDS } from '@wingcall/rules/scripts/places.js';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useDraftForm } from '../../../hooks/useDraftForm.js';
@@ -9,11 +11,12 @@ import {
   useAbilities,
   useDepartments,
   useEditor,
+  useRow,
   useViewer,
 } from '../../../hooks/useProduction.js';
 import { visibilityOptions } from '../../../utils/book/markLook.js';
 import { departmentOptions } from '../../../utils/options.js';
-import { Button, FormField, Picker, Sheet } from '../../kit/index.js';
+import { Banner, Button, FormField, Picker, Sheet } from '../../kit/index.js';
 import CueChooser from './CueChooser.js';
 import CueLinkFields from './CueLinkFields.js';
 
@@ -33,6 +36,7 @@ export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
   const viewer = useViewer();
   const departments = useDepartments();
   const { canEdit } = useAbilities();
+  const hasGone = !useRow('anchors', mark?.id) && Boolean(mark);
   const isCue = kind === 'cue';
   const [isChoosing, setIsChoosing] = useState(isCue && !mark);
   const { noun, ...bodyWording } = WORDING[kind];
@@ -53,14 +57,14 @@ export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
       department: mark?.department ?? viewer.departments[0] ?? null,
     },
     async onSubmit(values, opened) {
-      if (opened) await editor.update('anchors', opened, values);
-      else await editor.create('anchors', { ...place, ...values });
+      if (opened && !hasGone) await editor.update('anchors', opened, values);
+      else await editor.create('anchors', { ...pick(place ?? mark, PLACE_FIELDS), ...values });
       handleSaved();
     },
   });
   const [visibility, beatId] = useWatch({ control: form.control, name: ['visibility', 'beatId'] });
   const visibilities = visibilitiesFor(viewer);
-  const isAuthor = !mark || mark.authorId === viewer.userId;
+  const isAuthor = !mark || hasGone || mark.authorId === viewer.userId;
 
   function handleSaved() {
     onClose();
@@ -91,6 +95,12 @@ export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
       onClose={onClose}
       footer={<Button title="Save" isBusy={form.isBusy} onPress={form.submit} />}
     >
+      {hasGone && (
+        <Banner
+          icon={TriangleAlert}
+          message="This was deleted or is no longer shared. Saving adds it as your own."
+        />
+      )}
       {isCue && <CueLinkFields form={form} beatId={beatId} onChange={() => setIsChoosing(true)} />}
       <FormField form={form} name="body" autoFocus={!isCue} multiline={!isCue} {...bodyWording} />
       {isAuthor && (

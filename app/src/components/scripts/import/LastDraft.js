@@ -6,7 +6,7 @@ import { useProductionApi, useTable } from '../../../hooks/useProduction.js';
 import { useRequest } from '../../../hooks/useRequest.js';
 import { useFeedback, useIsOffline } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
-import { Row } from '../../kit/index.js';
+import { Button, Row } from '../../kit/index.js';
 import Credit from '../Credit.js';
 import RevisionSheet from './RevisionSheet.js';
 
@@ -21,7 +21,8 @@ export default function LastDraft() {
   const navigator = useNavigator();
   const isOffline = useIsOffline();
   const { say } = useFeedback();
-  const draft = useRequest(() => api.get('/book'), useTable('pages')).data?.lastDraft;
+  const { data: book, failure, reload } = useRequest(() => api.get('/book'), useTable('pages'));
+  const draft = book?.lastDraft;
   const [undoing, setUndoing] = useState(null);
 
   function handleUndone() {
@@ -43,6 +44,9 @@ export default function LastDraft() {
         >
           <Credit of={draft} />
         </Row>
+      )}
+      {failure && !book && !isOffline && (
+        <Button compact kind="quiet" title="The last draft did not load. Retry" onPress={reload} />
       )}
       {undoing && (
         <RevisionSheet

@@ -3,7 +3,8 @@ import Trash from 'lucide-react-native/icons/trash';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { SPACE } from '../../../constants/tokens.js';
+import { BAR_TEXT_SCALE, SPACE } from '../../../constants/tokens.js';
+import { LargestScaleContext } from '../../../contexts/LargestScaleContext.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { Banner, IconButton, List, Sheet, Stack, Text, TwoPane } from '../../kit/index.js';
 import SceneRow from '../SceneRow.js';
@@ -54,7 +55,9 @@ export default function PreviewStep({ draft, children }) {
   return (
     <TwoPane detail={detail}>
       <List data={scenes} renderItem={renderScene} ListHeaderComponent={notices} />
-      <Stack style={styles.footer}>{children}</Stack>
+      <Stack style={styles.footer}>
+        <LargestScaleContext value={BAR_TEXT_SCALE}>{children}</LargestScaleContext>
+      </Stack>
       {!isWide && opened && (
         <Sheet tall title={opened.scene} onClose={handleClose}>
           {detail}

@@ -7,7 +7,7 @@ import { useAction } from '../../../hooks/useAction.js';
 import { useIsOffline, useServices } from '../../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../../utils/wording.js';
 import ChooseFileCard from '../../imports/ChooseFileCard.js';
-import { Banner, Field, Scroll } from '../../kit/index.js';
+import { Banner, Field, Page } from '../../kit/index.js';
 import OnlineButton from '../../shell/OnlineButton.js';
 import LastDraft from './LastDraft.js';
 
@@ -36,7 +36,7 @@ export default function SourceStep({ hasBook, pasted, onPaste, onRead }) {
   );
 
   return (
-    <Scroll footer={footer}>
+    <Page footer={footer}>
       {isOffline && (
         <Banner
           icon={CloudOff}
@@ -66,7 +66,7 @@ export default function SourceStep({ hasBook, pasted, onPaste, onRead }) {
         inputStyle={styles.paste}
       />
       {hasBook && <LastDraft />}
-    </Scroll>
+    </Page>
   );
 }
 

@@ -72,7 +72,13 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
         {page && isCramped && <IconButton {...versions} />}
         {page && !isCramped && <Button kind="secondary" title="Versions" {...versions} />}
         {draft && <IconButton icon={X} label="Discard changes" onPress={onDiscard} />}
-        <Button title="Save" isBusy={form.isBusy} onPress={form.submit} style={styles.fill} />
+        <Button
+          title="Save"
+          largestScale={BAR_TEXT_SCALE}
+          isBusy={form.isBusy}
+          onPress={form.submit}
+          style={styles.fill}
+        />
       </Stack>
     </Stack>
   );
