@@ -7,8 +7,8 @@ import { useDepartments } from '../../hooks/useProduction.js';
 import { Text, Touch } from '../kit/index.js';
 import MarkChips from './MarkChips.js';
 
-/** The marks beside one line, as a button that opens them. A wide margin `showsBodies` too. */
-export default function MarginButton({ marks, showsBodies, onPress }) {
+/** The marks beside one line, as a button that opens them. Each shows `bodyLines` of its text. */
+export default function MarginButton({ marks, bodyLines, onPress }) {
   const departments = useDepartments();
   const label = marks
     .map((mark) => `${markTitle(mark, departments)} on ${quoted(mark)}`)
@@ -19,8 +19,8 @@ export default function MarginButton({ marks, showsBodies, onPress }) {
       {marks.map((mark) => (
         <Fragment key={mark.id}>
           <MarkChips mark={mark} />
-          {showsBodies && Boolean(mark.body) && (
-            <Text variant="caption" tone="soft" numberOfLines={3}>
+          {bodyLines > 0 && Boolean(mark.body) && (
+            <Text variant="caption" tone="soft" numberOfLines={bodyLines}>
               {mark.body}
             </Text>
           )}

@@ -11,7 +11,7 @@ import {
 } from '../../hooks/book/useBookSettings.js';
 import { useSceneRows } from '../../hooks/book/useSceneRows.js';
 import { useWordPointer } from '../../hooks/book/useWordPointer';
-import { useLayout } from '../../hooks/useLayout.js';
+import { useIsCramped, useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities } from '../../hooks/useProduction.js';
 import { Button, EmptyState } from '../kit/index.js';
@@ -20,7 +20,7 @@ import SceneOpening from './SceneOpening.js';
 import ScriptBlock from './ScriptBlock.js';
 import ScriptList from './ScriptList.js';
 
-const MARGIN_WIDTHS = { phone: 104, wide: 190 };
+const MARGINS = { phone: { width: 104, bodyLines: 2 }, wide: { width: 190, bodyLines: 3 } };
 
 /** A scene to read and select from. `found` is the mark that a link or a search led to. */
 export default function SceneText({
@@ -35,7 +35,9 @@ export default function SceneText({
   const navigator = useNavigator();
   const { canEdit } = useAbilities();
   const { isWide } = useLayout();
-  const marginWidthOf = useMarginWidth(MARGIN_WIDTHS[isWide ? 'wide' : 'phone']);
+  const margin = MARGINS[isWide ? 'wide' : 'phone'];
+  const marginWidthOf = useMarginWidth(margin.width);
+  const bodyLines = useIsCramped() && !isWide ? 0 : margin.bodyLines;
   const [runsheetId] = useMarginRunsheet();
   const [filter] = useMarkFilter();
   const [textSize] = useTextSize();
@@ -61,8 +63,8 @@ export default function SceneText({
     onStretch: selection.stretch,
   });
   const renderMarks = useCallback(
-    (marks) => <MarginButton marks={marks} showsBodies={isWide} onPress={onOpenMarks} />,
-    [isWide, onOpenMarks]
+    (marks) => <MarginButton marks={marks} bodyLines={bodyLines} onPress={onOpenMarks} />,
+    [bodyLines, onOpenMarks]
   );
 
   function handleSight({ viewableItems: [top] }) {

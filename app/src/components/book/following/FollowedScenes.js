@@ -76,10 +76,22 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
     [textSize, marginWidthOf]
   );
 
+  const hasHeader = isWide && !isShort;
+  const skipButton = canSkip && isOutOfSight && (
+    <Button
+      compact
+      icon={ArrowDown}
+      title="Skip to the cue"
+      largestScale={1}
+      onPress={() => setSkippedFrom(place.id)}
+      style={!hasHeader && styles.skip}
+    />
+  );
+
   return (
     <>
-      {isWide && !isShort ? (
-        <Header title={scene} />
+      {hasHeader ? (
+        <Header title={scene}>{skipButton}</Header>
       ) : (
         <Text variant="label" tone="title" numberOfLines={1} style={styles.label}>
           {scene}
@@ -92,15 +104,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
         onViewableItemsChanged={({ viewableItems }) => setInSight(viewableItems)}
         renderItem={renderRow}
       />
-      {canSkip && isOutOfSight && (
-        <Button
-          compact
-          icon={ArrowDown}
-          title="Skip to the cue"
-          onPress={() => setSkippedFrom(place.id)}
-          style={styles.skip}
-        />
-      )}
+      {!hasHeader && skipButton}
     </>
   );
 });
