@@ -95,6 +95,12 @@ test('with camera and photos refused, the reason shows and a file still uploads 
   expect(options.signal.aborted).toBe(true);
 });
 
+test('an archived production promises no music to come', async () => {
+  const productions = [row('productions', { id: PRODUCTION_ID, name: 'Dark', archived: true })];
+  await renderApp({ path: 'music', rows: { productions } });
+  expect(await screen.findByText(/archived with no music/)).toBeOnTheScreen();
+});
+
 test('a filmed video, which has no name, takes that of its file', async () => {
   const filmed = { uri: 'file:///mock/cache/clip.mov', fileName: null, fileSize: 2048 };
   ImagePicker.launchCameraAsync.mockResolvedValueOnce({ assets: [filmed] });

@@ -29,7 +29,11 @@ export default function DownloadSwitch({ numberId = null }) {
     <Stack gap="xs">
       <Toggle
         label={numberId ? 'Download for offline' : 'Download all for offline'}
-        hint={stateOf(download, isOffline)}
+        hint={
+          canWrite || download.wantedBytes > 0
+            ? stateOf(download, isOffline)
+            : 'Not while the production is archived'
+        }
         value={download.isWanted}
         onChange={download.choose}
         disabled={!canWrite}

@@ -3,7 +3,7 @@ import Music from 'lucide-react-native/icons/music';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
 import { FILE_ROUTES, MUSIC_ROUTES } from '../../constants/routes/files.js';
-import { RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useLayout } from '../../hooks/useLayout.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
@@ -50,10 +50,15 @@ export default function MiniPlayer() {
           <Icon icon={Music} tone="onAction" />
         </View>
         <Stack grow gap="none">
-          <Text variant="small" bold numberOfLines={1}>
+          <Text variant="small" bold numberOfLines={1} maxFontSizeMultiplier={BAR_TEXT_SCALE}>
             {recording.title}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text
+            variant="caption"
+            tone="muted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={BAR_TEXT_SCALE}
+          >
             {dotted(
               recording.subtitle,
               wayOfPlaying(player),

@@ -19,7 +19,7 @@ export default function NumberDetail({ number }) {
   const tracks = sortTracks(useRowsWhere('tracks', 'numberId', number.id));
   const openTrack = useOpenTrack();
   const audio = useTrackAudio(number.id);
-  const { canEdit } = useAbilities();
+  const { canEdit, canWrite } = useAbilities();
   const [picked, setPicked] = useState(null);
   const [pick] = useAction(async () => setPicked(await audio.pick()));
   const shown = tracks.find(({ id }) => id === openTrack?.id) ?? closestTrack(tracks, openTrack);
@@ -33,10 +33,14 @@ export default function NumberDetail({ number }) {
     />
   );
 
+  const advice = canEdit
+    ? 'Add full, vocal-only, backing and click tracks, as mp3, m4a or wav.'
+    : 'Tracks show here as soon as your stage manager adds them.';
+
   return (
-    <Scroll gap="sm">
+    <>
       {shown ? (
-        <>
+        <Scroll gap="sm">
           <PlayerCard id={shown.id} />
           <Card>
             <DownloadSwitch numberId={number.id} />
@@ -47,26 +51,20 @@ export default function NumberDetail({ number }) {
           ))}
           <UploadList place={number.id} />
           {addButton}
-        </>
+        </Scroll>
       ) : (
-        <>
+        <EmptyState
+          icon={Music}
+          title={canWrite ? 'No tracks yet' : 'No tracks'}
+          message={canWrite ? advice : 'The production was archived with none for this number.'}
+        >
           <UploadList place={number.id} />
-          <EmptyState
-            icon={Music}
-            title="No tracks yet"
-            message={
-              canEdit
-                ? 'Add full, vocal-only, backing and click tracks, as mp3, m4a or wav.'
-                : 'Tracks show here as soon as your stage manager adds them.'
-            }
-          >
-            {addButton}
-          </EmptyState>
-        </>
+          {addButton}
+        </EmptyState>
       )}
       {picked && (
         <TrackSheet numberId={number.id} picked={picked} onClose={() => setPicked(null)} />
       )}
-    </Scroll>
+    </>
   );
 }

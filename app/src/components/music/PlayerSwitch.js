@@ -14,7 +14,7 @@ export default function PlayerSwitch({ icon, title, isOn, onPress }) {
       style={[styles.face, isOn && styles.on]}
     >
       <Icon icon={icon} tone={tone} size={18} />
-      <Text variant="caption" centred bold={isOn} tone={tone}>
+      <Text variant="caption" centred bold={isOn} tone={tone} maxFontSizeMultiplier={1.6}>
         {title}
       </Text>
     </Touch>

@@ -1,6 +1,6 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import { RADIUS, SIZE } from '../../constants/tokens.js';
+import { BAR_TEXT_SCALE, RADIUS, SIZE } from '../../constants/tokens.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { useActions, useStore } from '../../hooks/useStore.js';
 import { IconButton, Stack, Text, Touch } from '../kit/index.js';
@@ -23,10 +23,15 @@ export default function SpeedControl() {
     <Stack row gap="none" style={styles.pill}>
       <IconButton bare tone="text" icon={Minus} label="Slower" {...stepBy(-1)} />
       <Touch label={`Speed ${percent}. Reset`} onPress={() => setRate(1)} style={styles.figure}>
-        <Text variant="small" bold tone={rate === 1 ? 'text' : 'title'}>
+        <Text
+          variant="small"
+          bold
+          tone={rate === 1 ? 'text' : 'title'}
+          maxFontSizeMultiplier={BAR_TEXT_SCALE}
+        >
           {percent}
         </Text>
-        <Text variant="caption" tone="soft">
+        <Text variant="caption" tone="soft" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
           Speed
         </Text>
       </Touch>

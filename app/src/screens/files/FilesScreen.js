@@ -30,6 +30,17 @@ import { useAbilities } from '../../hooks/useProduction.js';
 import { folderTrail } from '../../utils/fileWording.js';
 import { countOf } from '../../utils/wording.js';
 
+function whyEmpty(folder, canWrite) {
+  if (folder)
+    return { title: 'This folder is empty', message: 'A folder lasts while it holds a file.' };
+  if (!canWrite)
+    return { title: 'No files', message: 'This production is archived, so none can be added.' };
+  return {
+    title: 'No files yet',
+    message: 'Plans, photos and videos go here, for everyone or only the roles that need them.',
+  };
+}
+
 /** One folder of the production's files, or what a search finds within it. */
 export default function FilesScreen({ route, navigation }) {
   const { productionId } = route.params;
@@ -56,15 +67,7 @@ export default function FilesScreen({ route, navigation }) {
       message="Try part of a file’s name, or its folder."
     />
   ) : (
-    <EmptyState
-      icon={FolderOpen}
-      title={folder ? 'This folder is empty' : 'No files yet'}
-      message={
-        folder
-          ? 'A folder is kept for as long as it has a file in it.'
-          : 'Plans, photos and videos go here, for everyone or only the roles that need them.'
-      }
-    >
+    <EmptyState icon={FolderOpen} {...whyEmpty(folder, canWrite)}>
       {canWrite && <Button icon={Upload} title="Upload files" onPress={() => setSheet('upload')} />}
     </EmptyState>
   );
@@ -85,19 +88,21 @@ export default function FilesScreen({ route, navigation }) {
           <IconButton isActive icon={Upload} label="Upload" onPress={() => setSheet('upload')} />
         )}
       </Header>
-      <Stack row style={styles.above}>
-        <SearchField
-          label={folder ? 'Search this folder' : 'Search files'}
-          value={query}
-          onChange={setQuery}
-          style={styles.search}
-        />
-        <IconButton
-          icon={isGrid ? ListIcon : LayoutGrid}
-          label={isGrid ? 'Show as a list' : 'Show as a grid'}
-          onPress={() => setIsGrid(!isGrid)}
-        />
-      </Stack>
+      {(isSearching || items.length > 0) && (
+        <Stack row style={styles.above}>
+          <SearchField
+            label={folder ? 'Search this folder' : 'Search files'}
+            value={query}
+            onChange={setQuery}
+            style={styles.search}
+          />
+          <IconButton
+            icon={isGrid ? ListIcon : LayoutGrid}
+            label={isGrid ? 'Show as a list' : 'Show as a grid'}
+            onPress={() => setIsGrid(!isGrid)}
+          />
+        </Stack>
+      )}
       <UploadList place={productionId} style={styles.above} />
       <FileList
         items={items}

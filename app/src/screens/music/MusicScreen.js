@@ -33,7 +33,7 @@ export default function MusicScreen({ route, navigation }) {
   const editor = useEditor();
   const numbers = useRows('numbers');
   const chosen = useRow('numbers', route.params?.numberId) ?? numbers[0];
-  const { canEdit } = useAbilities();
+  const { canEdit, canWrite } = useAbilities();
   const { isWide } = useLayout();
   const { fail } = useFeedback();
   const [isAdding, setIsAdding] = useState(false);
@@ -62,6 +62,10 @@ export default function MusicScreen({ route, navigation }) {
       }
     />
   );
+
+  const advice = canEdit
+    ? 'List the musical numbers in running order, then give each its rehearsal tracks.'
+    : 'Rehearsal tracks show here as soon as your stage manager adds them.';
 
   const detail = chosen && (
     <>
@@ -95,12 +99,8 @@ export default function MusicScreen({ route, navigation }) {
           empty={
             <EmptyState
               icon={Music}
-              title="No numbers yet"
-              message={
-                canEdit
-                  ? 'List the musical numbers in running order, then give each its rehearsal tracks.'
-                  : 'Rehearsal tracks show here as soon as your stage manager adds them.'
-              }
+              title={canWrite ? 'No numbers yet' : 'No numbers'}
+              message={canWrite ? advice : 'This production was archived with no music.'}
             >
               {canEdit && (
                 <Button
