@@ -55,7 +55,7 @@ export default function CaseCard({ reports }) {
   const api = useProductionApi();
   const times = useDayTimes();
   const isOffline = useIsOffline();
-  const { confirm, say } = useFeedback();
+  const { confirm, say, waitFor } = useFeedback();
   const { canWrite } = useAbilities();
   const author = useRow('members', first.authorId);
   const place = useRow('rooms', first.roomId)?.name ?? 'Direct message';
@@ -65,7 +65,7 @@ export default function CaseCard({ reports }) {
 
   const [decide, isBusy] = useAction(async (status) => {
     if (status === 'upheld' && !(await confirm(UPHOLDING))) return;
-    await api.patch(`/content-reports/${first.id}`, { status });
+    await waitFor(api.patch(`/content-reports/${first.id}`, { status }));
     say(DONE[status]);
   });
 

@@ -11,13 +11,15 @@ import { useNameOf } from '../../hooks/members/useNames.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useProductionApi, useViewer } from '../../hooks/useProduction.js';
+import { useFeedback } from '../../hooks/useStore.js';
 import { countOf } from '../../utils/wording.js';
 import { Badge, Banner, Row } from '../kit/index.js';
 
 function Outcome({ report }) {
   const api = useProductionApi();
   const about = `You reported a message from ${useNameOf(report.authorId)} (${useDayTimes().full(report.sentAt)}).`;
-  const [acknowledge] = useAction(() => api.post(`/content-reports/${report.id}/seen`));
+  const { waitFor } = useFeedback();
+  const [acknowledge] = useAction(() => waitFor(api.post(`/content-reports/${report.id}/seen`)));
   const { title, body } = OUTCOMES[report.status];
   return (
     <Banner

@@ -5,7 +5,7 @@ import { useAction } from '../useAction.js';
 import { useLayout } from '../useLayout.js';
 import { useNavigator } from '../useNavigator.js';
 import { useAbilities, useProductionApi, useRowsWhere, useViewer } from '../useProduction.js';
-import { useIsOffline } from '../useStore.js';
+import { useFeedback, useIsOffline } from '../useStore.js';
 
 /** Opens a room, at a message's position if given: beside the list where there is space for both. */
 export function useOpenRoom() {
@@ -20,12 +20,13 @@ export function useDirectRooms(onOpened) {
   const openRoom = useOpenRoom();
   const { userId } = useViewer();
   const { canWrite } = useAbilities();
+  const { waitFor } = useFeedback();
   const isOffline = useIsOffline();
   const rooms = useRowsWhere('rooms', 'kind', 'direct');
   const roomWith = (partnerId) => rooms.find((room) => partnerIdIn(room, userId) === partnerId);
 
   const [writeTo] = useAction(async (partnerId) => {
-    const room = roomWith(partnerId) ?? (await api.post('/rooms', { userId: partnerId }));
+    const room = roomWith(partnerId) ?? (await waitFor(api.post('/rooms', { userId: partnerId })));
     onOpened?.();
     openRoom(room.id);
   });
