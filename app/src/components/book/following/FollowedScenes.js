@@ -114,5 +114,10 @@ const styles = StyleSheet.create({
   label: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   scene: { paddingTop: SPACE.xl },
   // Away from the margin, where a second tap could call the cue that the first brought into sight.
-  skip: { position: 'absolute', left: SPACE.md, bottom: SPACE.lg, maxWidth: '50%' },
+  skip: {
+    alignSelf: 'flex-start',
+    maxWidth: '50%',
+    marginLeft: SPACE.md,
+    marginVertical: SPACE.sm,
+  },
 });
