@@ -207,7 +207,7 @@ test('a long room opens at the first unread, pages in without jumping, and is se
     roomId: company.roomIds.company,
     readPosition: 360,
   });
-  const page = await openApp(company.cast, company.room, { serviceWorkers: 'block' });
+  const page = await openApp(company.cast, company.room);
   const line = (number) => said(page, `Line ${number} of the story`);
   const scrollUpTo = (number) =>
     expect(async () => {

@@ -85,7 +85,7 @@ test('an upload can be cancelled, or retried without doubling, and one over 500 
   openApp,
 }, testInfo) => {
   const { admin, at, link } = await createCompany(server, []);
-  const page = await openApp(admin, `${link}/files`, { serviceWorkers: 'block' });
+  const page = await openApp(admin, `${link}/files`);
   async function send(name, interfere) {
     await page.route(`${server.url}/files`, interfere, { times: 1 });
     await button(page, 'Upload').click();
@@ -153,7 +153,6 @@ test('pictures and videos have thumbnails, and they and audio have previews', as
 }) => {
   const company = await createCompany(server, []);
   const page = await openApp(company.admin, `${company.link}/files`);
-  await button(page, 'Show as a grid').click();
   const contents = {
     '1 Set.png': await pictureOf(1000, 500).png().toBuffer(),
     '2 Dance.webm': Buffer.from(await filmIn(page)),
@@ -161,6 +160,7 @@ test('pictures and videos have thumbnails, and they and audio have previews', as
   };
   for (const [name, bytes] of Object.entries(contents))
     await upload(company.admin, company, { name, bytes });
+  await button(page, 'Show as a grid').click();
   await expect.poll(() => drawnWidth(button(page, /^1 Set/).locator('img'))).toBe(640);
   await expect.poll(() => drawnWidth(button(page, /^2 Dance/).locator('img'))).toBe(400);
   await expectAccessible(page);

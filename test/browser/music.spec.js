@@ -127,7 +127,7 @@ test('a download that fails part way is not counted, and goes on from there afte
   openApp,
 }) => {
   const show = await createShow(server, { seconds: 90 });
-  const page = await openApp(show.cast, show.numberLink, { serviceWorkers: 'block' });
+  const page = await openApp(show.cast, show.numberLink);
   const served = [];
   let isFailing = true;
   await page.route('**/content', (route) => {
