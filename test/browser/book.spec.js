@@ -114,7 +114,7 @@ test('when a scene goes, its reader stays near, and any runsheet’s loose cue l
   await expect(lineWith(page, 'lantern')).toBeInViewport();
 });
 
-test('offline, “lx47” or half a line finds the place, and a restart returns to it', async ({
+test('offline, “lx47” or half a line finds the place, where a restart and the editor open', async ({
   server,
   openApp,
 }) => {
@@ -138,6 +138,11 @@ test('offline, “lx47” or half a line finds the place, and a restart returns 
 
   await page.goto(book);
   await expect(lineWith(page, 'Rung 30,')).toBeInViewport();
+
+  await button(page, 'Book options').click();
+  await button(page, 'Edit this scene').click();
+  await expect(field(page, 'Text')).toBeFocused();
+  await expect(field(page, 'Text')).not.toHaveJSProperty('scrollTop', 0);
 });
 
 test('an editor drags over words to make a cue in script order, and links another', async ({

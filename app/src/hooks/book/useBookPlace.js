@@ -1,11 +1,15 @@
 import { FRONT_MATTER } from '@wingcall/rules/scripts/draft.js';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useAnchors } from '../scripts/useAnchors.js';
-import { useDraftKey } from '../useKept.js';
+import { useDraft, useDraftKey } from '../useKept.js';
 import { useRows, useTable } from '../useProduction.js';
 import { useStores } from '../useStore.js';
 
 const FOUND_DEPTH = 0.3;
+const LAST_PLACE = 'book:place';
+
+/** How far into its scene the top line in sight is. */
+export const useReadingOffset = () => useDraft(LAST_PLACE)[0]?.offset;
 
 /** The scene that now stands where a removed one stood, or else the start of the play itself. */
 const pageNear = (pages, order) =>
@@ -19,7 +23,7 @@ const pageNear = (pages, order) =>
  */
 export function useBookPlace({ route: { params }, navigation }) {
   const { drafts } = useStores();
-  const key = useDraftKey('book:place');
+  const key = useDraftKey(LAST_PLACE);
   const anchors = useAnchors();
   const pageById = useTable('pages');
   const pages = useRows('pages');

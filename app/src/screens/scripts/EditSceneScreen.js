@@ -9,9 +9,9 @@ import { useSceneDraft } from '../../hooks/scripts/useSceneDraft.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities, useTable } from '../../hooks/useProduction.js';
 
-/** Edits the scene `pageId`, or writes a new one, last or after the scene `afterId`. */
+/** Edits the scene `pageId` from `offset`, or writes a new one, last or after the scene `afterId`. */
 export default function EditSceneScreen({ route }) {
-  const { pageId, afterId } = route.params;
+  const { pageId, afterId, offset } = route.params;
   const navigator = useNavigator();
   const pages = useTable('pages');
   const { canEdit } = useAbilities();
@@ -36,7 +36,13 @@ export default function EditSceneScreen({ route }) {
           <IconButton icon={Ellipsis} label="Scene options" onPress={() => setIsMenuOpen(true)} />
         )}
       </Header>
-      <SceneEditor key={pageId} pageId={pageId} afterId={after?.id} onSaved={navigator.back} />
+      <SceneEditor
+        key={pageId}
+        pageId={pageId}
+        afterId={after?.id}
+        openAt={Number(offset)}
+        onSaved={navigator.back}
+      />
       {isMenuOpen && page && (
         <SceneActions page={page} onDeleted={navigator.back} onClose={() => setIsMenuOpen(false)} />
       )}

@@ -9,6 +9,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { SCRIPT_ROUTES } from '../../../constants/routes/scripts.js';
 import { SPACE } from '../../../constants/tokens.js';
+import { useReadingOffset } from '../../../hooks/book/useBookPlace.js';
 import { useMyCharacters } from '../../../hooks/book/useBookSettings.js';
 import { useScriptFile } from '../../../hooks/book/useScriptFile.js';
 import { useNavigator } from '../../../hooks/useNavigator.js';
@@ -29,6 +30,7 @@ export default function BookMenu({ page, onClose }) {
   const navigator = useNavigator();
   const { canEdit } = useAbilities();
   const [characters] = useMyCharacters();
+  const offset = useReadingOffset();
   const file = useScriptFile();
   const online = useIsOffline() && { disabled: true, hint: NEEDS_CONNECTION };
   const [sheet, setSheet] = useState(null);
@@ -51,7 +53,7 @@ export default function BookMenu({ page, onClose }) {
     canEdit && {
       label: 'Edit this scene',
       icon: Pencil,
-      ...opens(SCRIPT_ROUTES.scene, { pageId: page.id }),
+      ...opens(SCRIPT_ROUTES.scene, { pageId: page.id, offset }),
     },
     canEdit && {
       label: 'Add or reorder scenes',

@@ -14,7 +14,7 @@ const DISCARD = {
 };
 
 /** A scene's form and its earlier versions. The form starts afresh after a save, restore or discard. */
-export default function SceneEditor({ pageId, afterId, onSaved }) {
+export default function SceneEditor({ pageId, afterId, openAt, onSaved }) {
   const editor = useEditor();
   const page = useRow('pages', pageId);
   const { confirm, say } = useFeedback();
@@ -52,6 +52,7 @@ export default function SceneEditor({ pageId, afterId, onSaved }) {
       <SceneForm
         key={round}
         pageId={pageId}
+        openAt={round === 0 ? openAt : 0}
         onSave={handleSave}
         onDiscard={handleDiscard}
         onBrowse={() => setIsBrowsing(true)}

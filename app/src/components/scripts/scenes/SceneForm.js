@@ -2,7 +2,7 @@ import { pages } from '@wingcall/rules/book/resources.js';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { BAR_TEXT_SCALE, SPACE, TYPE } from '../../../constants/tokens.js';
 import { LargestScaleContext } from '../../../contexts/LargestScaleContext.js';
@@ -12,8 +12,8 @@ import { useIsCramped, useLayout } from '../../../hooks/useLayout.js';
 import { useRow } from '../../../hooks/useProduction.js';
 import { Banner, Button, FormField, IconButton, Stack } from '../../kit/index.js';
 
-/** A scene's title and text. The text takes the room that is left, and scrolls by itself. */
-export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
+/** A scene's title and text. The text fills the room that is left, open at the offset `openAt`. */
+export default function SceneForm({ pageId, openAt = 0, onSave, onDiscard, onBrowse }) {
   const page = useRow('pages', pageId);
   const { isShort } = useLayout();
   const isCramped = useIsCramped();
@@ -26,6 +26,15 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
     defaultValues: { scene: page?.scene ?? '', text: page?.text ?? '' },
     onSubmit: onSave,
   });
+
+  const { setFocus } = form;
+  const start = Math.min(openAt, form.getValues('text').length);
+  const [caret, setCaret] = useState(start > 0 ? { start, end: start } : undefined);
+
+  // A field scrolls to its caret only as it gains the focus.
+  useEffect(() => {
+    if (caret) setFocus('text');
+  }, [caret, setFocus]);
 
   const isOutdated = page && page.text !== opened.text && !form.isBusy;
   const versions = { icon: RotateCcw, label: 'Earlier versions', onPress: onBrowse };
@@ -65,6 +74,8 @@ export default function SceneForm({ pageId, onSave, onDiscard, onBrowse }) {
         hint={!isShort && !isCramped && page && 'Cues and notes stay on their words when you save.'}
         placeholder={'(Directions go in brackets.)\n\nNAME\nA speech goes under its speaker.'}
         autoCorrect={false}
+        selection={caret}
+        onFocus={() => setCaret(undefined)}
         style={styles.fill}
         inputStyle={styles.text}
       />
