@@ -146,7 +146,7 @@ test('scenes are edited offline, restored, added, moved and deleted', async ({
   await field(page, 'Text').fill('All cut.');
   await expectAccessible(page);
   await button(page, 'Save').click();
-  await button(page, /^The harbour All cut/).click();
+  await button(page, /^The harbour All cut/).press('Enter');
   await page.context().setOffline(false);
   await expect.poll(firstText).toBe('All cut.');
 

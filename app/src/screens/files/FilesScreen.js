@@ -103,7 +103,6 @@ export default function FilesScreen({ route, navigation }) {
           />
         </Stack>
       )}
-      <UploadList place={productionId} style={styles.above} />
       <FileList
         items={items}
         isGrid={isGrid}
@@ -111,6 +110,7 @@ export default function FilesScreen({ route, navigation }) {
         onOpenFolder={handleOpenFolder}
         empty={empty}
       />
+      <UploadList place={productionId} style={styles.uploads} />
       <MiniPlayer />
       {sheet === 'upload' && <UploadMenu folder={folder} onClose={handleClose} />}
       {sheet === 'folder' && (
@@ -129,4 +129,5 @@ export default function FilesScreen({ route, navigation }) {
 const styles = StyleSheet.create({
   above: { paddingHorizontal: SPACE.md, paddingTop: SPACE.gap },
   search: { flex: 1 },
+  uploads: { paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
 });
