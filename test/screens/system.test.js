@@ -1,7 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
+import { getDocumentAsync } from 'expo-document-picker';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import * as SecureStore from 'expo-secure-store';
 import { BackHandler, Modal, Platform } from 'react-native';
@@ -9,6 +10,7 @@ import { createApiService } from '../../app/src/services/ApiService.js';
 import { createAudioService } from '../../app/src/services/files/AudioService.js';
 import { createPickerService } from '../../app/src/services/files/PickerService.js';
 import { keyValueStore } from '../../app/src/services/KeyValueService.js';
+import { createPresenterService } from '../../app/src/services/PresenterService.js';
 import { vault } from '../../app/src/services/VaultService.js';
 import { createTurns } from '../../app/src/utils/turns.js';
 import { API_URL, press, renderApp, settle } from './support/renderApp.js';
@@ -33,7 +35,7 @@ it('opens at sign-in when the keystore cannot decrypt the session', async () => 
 });
 
 it('asks for chat photos in a way that gives JPEG for HEIC', async () => {
-  await createPickerService().photos({ imagesOnly: true });
+  await createPickerService(createPresenterService()).photos({ imagesOnly: true });
   const [{ quality, preferredAssetRepresentationMode }] = launchImageLibraryAsync.mock.lastCall;
   expect([quality < 1, preferredAssetRepresentationMode]).toEqual([true, 'compatible']);
 });
@@ -87,6 +89,18 @@ on('ios')('presents a modal only once the one before it has gone', async () => {
   expect(second).toHaveBeenLastCalledWith(true);
   await settle(leave);
   expect(first).toHaveBeenLastCalledWith(true);
+});
+
+on('ios')('takes a sheet down while a picker is up, and brings it back', async () => {
+  const picking = [];
+  getDocumentAsync.mockImplementationOnce(() => new Promise((answer) => picking.push(answer)));
+  await renderApp({ path: 'files' });
+  await press('Upload files');
+  await press('From files');
+  await waitFor(() => expect(picking).toHaveLength(1));
+  expect(screen.UNSAFE_queryAllByType(Modal)).toEqual([]);
+  picking[0]({ canceled: true });
+  expect(await screen.findByRole('button', { name: 'From files' })).toBeOnTheScreen();
 });
 
 on('ios')('asks a question inside the modal of the sheet beneath it', async () => {

@@ -8,6 +8,7 @@ import { createFileServices } from './files/index.js';
 import { keyValueStore } from './KeyValueService';
 import { createLinkService } from './LinkService';
 import { createNetworkService } from './NetworkService';
+import { createPresenterService } from './PresenterService.js';
 import { createShowServices } from './show/index.js';
 import { createSocketService } from './SocketService.js';
 import { storageLock } from './StorageLockService';
@@ -32,6 +33,7 @@ export function createServices({ apiUrl }) {
     network: createNetworkService(),
     links: createLinkService({ apiUrl: api.baseUrl }),
     haptics: createTouchFeedbackService(),
+    presenter: createPresenterService(),
     pushGateway: null,
   };
   return {

@@ -24,19 +24,12 @@ export default function AddPhotoButton({ disabled, onPicked }) {
   const isOffline = useIsOffline();
   const [isOpen, setIsOpen] = useState(false);
 
-  function handlePicked(photos) {
-    setIsOpen(false);
-    onPicked(photos);
-  }
-
   const items = SOURCES.map(([label, icon, pick]) => ({
     label,
     icon,
     disabled: isOffline,
     hint: isOffline && NEEDS_CONNECTION,
-    // iOS cannot present a picker from a sheet that is closing.
-    staysOpen: true,
-    onPress: () => pick(pickers).then(handlePicked, fail),
+    onPress: () => pick(pickers).then(onPicked, fail),
   }));
 
   return (

@@ -1,21 +1,19 @@
 import { createContext, use, useLayoutEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { SYSTEM_DELAYS_MS } from '../../constants/systemDelays.js';
-import { createTurns } from '../../utils/turns.js';
+import { useServices } from '../../hooks/useStore.js';
 
 const ORIENTATIONS = ['portrait', 'portrait-upside-down', 'landscape'];
 
-// The app can present one modal. iOS drops another until the first has gone.
-const presenter = createTurns({ restMs: SYSTEM_DELAYS_MS.iosModalGone });
 const InModalContext = createContext(false);
 
 const keepTouch = () => true;
 
 function Presented({ onClose, children }) {
+  const { presenter } = useServices();
   const [hasTurn, setHasTurn] = useState(false);
 
-  useLayoutEffect(() => presenter.join(setHasTurn), []);
+  useLayoutEffect(() => presenter.join(setHasTurn), [presenter]);
 
   if (!hasTurn) return null;
   return (
@@ -27,8 +25,7 @@ function Presented({ onClose, children }) {
 
 /**
  * A layer above the whole app. Only the lowest is a modal: when two close at once, iOS dismisses
- * only the upper, and the empty lower one then swallows every touch. A sheet within a sheet also
- * covers the system's pickers and share sheet, so it must close before it opens one.
+ * only the upper, and the empty lower one then swallows every touch.
  */
 export default function ModalLayer({ isOverSheet, cover, onClose, children }) {
   const isInModal = use(InModalContext);

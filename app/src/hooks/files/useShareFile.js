@@ -34,7 +34,7 @@ export function useShareFile(file) {
   });
 }
 
-/** Share, as an item of a `Menu`. It closes afterwards: an iPhone raises no sheet over a closing one. */
+/** Share, as an item of a `Menu`, which stays open while the file is fetched. */
 export function useShareItem(file, onClose) {
   const isReachable = useIsReachable(file);
   const [share, isSharing] = useShareFile(file);

@@ -7,8 +7,7 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
-import { Linking, Platform } from 'react-native';
-import { SYSTEM_DELAYS_MS } from '../../constants/systemDelays.js';
+import { Linking } from 'react-native';
 
 /** A phone's picked file is read from its `uri`, and a browser's from its `blob`. */
 const toPicked = ({ assets }) =>
@@ -20,39 +19,30 @@ const toPicked = ({ assets }) =>
     blob: asset.file,
   }));
 
-/** An iPhone's photo picker answers as it starts to slide away. Till then no sheet can open or close. */
-async function oncePickerHasGone(answer) {
-  if (Platform.OS === 'ios')
-    await new Promise((resolve) => setTimeout(resolve, SYSTEM_DELAYS_MS.iosPickerGone));
-  return toPicked(answer);
-}
-
 /** Each resolves to the picked files, or to none if cancelled. A refused permission is a `Refusal`. */
-export const createPickerService = () => ({
+export const createPickerService = ({ present }) => ({
   openSettings: () => Linking.openSettings(),
 
   documents: async ({ types = '*/*', multiple = false } = {}) =>
-    toPicked(await getDocumentAsync({ type: types, multiple, base64: false })),
+    toPicked(await present(() => getDocumentAsync({ type: types, multiple, base64: false }))),
 
   async photos({ multiple = false, imagesOnly = false } = {}) {
     if (!(await requestMediaLibraryPermissionsAsync()).granted) throw new Refusal('photos_refused');
-    return oncePickerHasGone(
-      await launchImageLibraryAsync({
-        mediaTypes: imagesOnly ? ['images'] : ['images', 'videos'],
-        allowsMultipleSelection: multiple,
-        // JPEG instead of an iPhone's HEIC, which most browsers cannot show.
-        preferredAssetRepresentationMode: 'compatible',
-        // Android turns HEIC into JPEG only below full quality, and chat cannot take HEIC.
-        quality: imagesOnly ? 0.9 : 1,
-      })
-    );
+    const options = {
+      mediaTypes: imagesOnly ? ['images'] : ['images', 'videos'],
+      allowsMultipleSelection: multiple,
+      // JPEG instead of an iPhone's HEIC, which most browsers cannot show.
+      preferredAssetRepresentationMode: 'compatible',
+      // Android turns HEIC into JPEG only below full quality, and chat cannot take HEIC.
+      quality: imagesOnly ? 0.9 : 1,
+    };
+    return toPicked(await present(() => launchImageLibraryAsync(options)));
   },
 
   /** Android's camera opens for a photo or for a video, never for either. */
   async camera({ video = false } = {}) {
     if (!(await requestCameraPermissionsAsync()).granted) throw new Refusal('camera_refused');
-    return oncePickerHasGone(
-      await launchCameraAsync({ mediaTypes: [video ? 'videos' : 'images'] })
-    );
+    const mediaTypes = [video ? 'videos' : 'images'];
+    return toPicked(await present(() => launchCameraAsync({ mediaTypes })));
   },
 });

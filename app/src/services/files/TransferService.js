@@ -5,8 +5,9 @@ import { readAnswer, whyNoAnswer } from '../ApiService.js';
 const asFormValue = (value) => (typeof value === 'string' ? value : JSON.stringify(value));
 
 /** Files to and from the server, over the platform's `transport`. Failures are as the API's are. */
-export function createTransferService({ api, transport }) {
+export function createTransferService({ api, transport, presenter }) {
   const requestFor = (path) => ({ url: api.baseUrl + path, headers: api.authHeaders() });
+  const offer = (content, file) => presenter.present(() => transport.share(content, file));
 
   return {
     fromText: transport.fromText,
@@ -33,7 +34,7 @@ export function createTransferService({ api, transport }) {
 
     /** Fetches a path, then opens the share sheet. */
     share: async (path, file, { signal } = {}) =>
-      transport.share(await transport.download(requestFor(path), file, { signal }), file),
+      offer(await transport.download(requestFor(path), file, { signal }), file),
 
     /** Fetches a path to a local address, which lasts until the signal aborts. */
     async borrow(path, file, { signal }) {
@@ -45,6 +46,6 @@ export function createTransferService({ api, transport }) {
     },
 
     /** Shares a copy that is already on the device. */
-    shareCopy: async (address, file) => transport.share(await transport.copy(address, file), file),
+    shareCopy: async (address, file) => offer(await transport.copy(address, file), file),
   };
 }

@@ -5,9 +5,9 @@ import { takeStill } from './takeStill';
 import { createTransferService } from './TransferService.js';
 import { transport } from './transport';
 
-export const createFileServices = ({ api }) => ({
-  pickers: createPickerService(),
-  transfers: createTransferService({ api, transport }),
+export const createFileServices = ({ api, presenter }) => ({
+  pickers: createPickerService(presenter),
+  transfers: createTransferService({ api, transport, presenter }),
   copies: createCopyService({ api }),
   audio: createAudioService(),
   takeStill,
