@@ -63,6 +63,15 @@ it('says that a confirmed action is waiting, and retries it without asking again
   expect(screen.queryByText('Waiting for the server…')).toBeNull();
 });
 
+it('leaves no question of the last person’s on a device that is signed out', async () => {
+  const { services } = await renderApp({ path: 'invite', role: 'admin' });
+  await press('Renew code');
+  await screen.findByRole('button', { name: 'Renew' });
+  await settle(() => services.socket.emit('signedOut'));
+  await screen.findByLabelText(/^Email/);
+  expect(screen.queryByRole('button', { name: 'Renew' })).toBeNull();
+});
+
 on('ios')('stores no head over a part that could not be written', async () => {
   AsyncStorage.multiSet.mockImplementationOnce(async ([, ...others]) => {
     await AsyncStorage.multiSet(others);

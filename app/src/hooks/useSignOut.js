@@ -21,7 +21,8 @@ export function useSignOut() {
         }
       : {
           title: 'Sign out?',
-          message: 'Your productions are cleared from this device, and stay on the server.',
+          message:
+            'Your productions are cleared from this device, and stay on the server. Anything that you typed here but did not send or save is lost.',
           confirmLabel: 'Sign out',
         };
     if (await confirm({ ...question, isDestructive: true })) await stores.auth.getState().signOut();

@@ -3,7 +3,7 @@ import { together } from '../utils/emitter.js';
 
 const SIGNED_OUT = { user: null, deviceId: null, token: null };
 
-export function createAuthStore({ services }) {
+export function createAuthStore({ services, stores }) {
   const { api, socket, vault, storage, links, notifications } = services;
   return createStore((set, get) => ({
     ...SIGNED_OUT,
@@ -50,6 +50,7 @@ export function createAuthStore({ services }) {
       if (!get().user) return;
       api.setToken(null);
       set(SIGNED_OUT);
+      stores.feedback.getState().clear();
       await Promise.all([
         vault.erase(),
         storage.remove('identity'),

@@ -50,6 +50,11 @@ export const createFeedbackStore = () =>
         set({ question: { ...question, answer } });
       }),
 
+    clear() {
+      get().question?.answer(false);
+      set({ toast: null });
+    },
+
     addHost(id) {
       set({ hosts: [...get().hosts, id] });
       return () => set({ hosts: get().hosts.filter((host) => host !== id) });
