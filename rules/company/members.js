@@ -1,3 +1,4 @@
+import { pick } from '../collections.js';
 import { departmentNames } from '../departments.js';
 import { ROLE_NAMES } from '../roles.js';
 import { holdsWords, searchWords } from '../searchWords.js';
@@ -6,6 +7,9 @@ export const MOST_INVITATIONS = 500;
 
 export const isActive = (member) => member?.status === 'active';
 export const isInvited = (member) => member?.status === 'invited';
+
+/** The part of a membership that decides what a person sees and is called for. */
+export const accessOf = (member) => member && pick(member, ['role', 'departments', 'status']);
 
 const USUAL_DEPARTMENTS = { stageManager: 'stage', cast: 'cast', musician: 'band' };
 

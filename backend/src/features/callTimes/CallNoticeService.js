@@ -1,5 +1,6 @@
 import { groupBy } from '@wingcall/rules/collections.js';
 import { detailsFor, isOver, newsFor } from '@wingcall/rules/company/calls.js';
+import { isActive } from '@wingcall/rules/company/members.js';
 import { HOUR_MS, MINUTE_MS } from '@wingcall/rules/time.js';
 import { callMail, callPush } from './callMessages.js';
 
@@ -10,6 +11,7 @@ const CHANNELS = {
 };
 const IMMINENT = { withinMs: 3 * HOUR_MS, longestMs: 30_000 };
 
+const unchanged = (row) => ({ before: row, row });
 const startOf = ({ now, was }) => (now ?? was).at;
 
 /**
@@ -27,7 +29,7 @@ export function createCallNoticeService({ database, sync, jobs, notifier, clock,
     },
     async email(production, newsByUser, transaction) {
       for (const [userId, news] of newsByUser) {
-        const mail = callMail(production, news, settings.appUrl);
+        const mail = callMail(production, news, { appUrl: settings.appUrl, asOf: clock.now() });
         await notifier.email(userId, { kind: 'callTimes', ...mail }, transaction);
       }
     },
@@ -60,14 +62,14 @@ export function createCallNoticeService({ database, sync, jobs, notifier, clock,
     database.transaction((transaction) => send(payload, transaction))
   );
 
-  function noticesOf({ before, row }, members, now) {
+  function noticesOf({ before, row }, memberPairs, now) {
     const versions = [before, row].filter((call) => call && !isOver(call, now));
     if (versions.length === 0) return [];
     const isImminent = versions.some(({ at }) => Date.parse(at) - now < IMMINENT.withinMs);
-    return members.flatMap((member) => {
-      const was = detailsFor(member, before);
-      if (!newsFor(member, was, row)) return [];
-      return { userId: member.userId, callId: versions[0].id, was, isImminent };
+    return memberPairs.flatMap((member) => {
+      const was = detailsFor(member.before, before);
+      if (!newsFor(member.row, was, row)) return [];
+      return { userId: member.row.userId, callId: versions[0].id, was, isImminent };
     });
   }
 
@@ -101,15 +103,21 @@ export function createCallNoticeService({ database, sync, jobs, notifier, clock,
     );
   }
 
+  /** Nobody is told of their own change, or of a call that is over. */
+  async function queue(change, callPairs, memberPairs) {
+    if (!change.viewer) return;
+    const now = clock.now();
+    const others = memberPairs.filter(
+      ({ row }) => isActive(row) && row.userId !== change.viewer.userId
+    );
+    const notices = callPairs.flatMap((pair) => noticesOf(pair, others, now));
+    if (notices.length === 0) return;
+    for (const channel of Object.keys(CHANNELS)) await hold(change, channel, notices, now);
+  }
+
+  // Whichever side changed comes as `{ before, row }` pairs.
   return {
-    /** Takes `{ before, row }` pairs. Nobody is told of their own change, or of a call that is over. */
-    async queue(change, pairs, members) {
-      if (!change.viewer) return;
-      const now = clock.now();
-      const others = members.filter(({ userId }) => userId !== change.viewer.userId);
-      const notices = pairs.flatMap((pair) => noticesOf(pair, others, now));
-      if (notices.length === 0) return;
-      for (const channel of Object.keys(CHANNELS)) await hold(change, channel, notices, now);
-    },
+    queue: (change, callPairs, members) => queue(change, callPairs, members.map(unchanged)),
+    queueMoves: (change, memberPairs, calls) => queue(change, calls.map(unchanged), memberPairs),
   };
 }

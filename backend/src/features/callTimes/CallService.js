@@ -1,5 +1,6 @@
 import { omit, pick, sameValue } from '@wingcall/rules/collections.js';
-import { changedDetails, isCalled } from '@wingcall/rules/company/calls.js';
+import { changedDetails, isCalled, isOver } from '@wingcall/rules/company/calls.js';
+import { accessOf, isActive } from '@wingcall/rules/company/members.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { checkDepartments, checkPeople } from '../members/checkRecipients.js';
 
@@ -13,14 +14,26 @@ async function confirm(change, call, version) {
   await change.update(KIND, call, { confirmedIds: [...call.confirmedIds, viewer.userId] });
 }
 
+function dropConfirmations(change, calls, hasLapsed) {
+  const patches = calls.flatMap((call) => {
+    const confirmedIds = call.confirmedIds.filter((userId) => !hasLapsed(call, userId));
+    return confirmedIds.length < call.confirmedIds.length ? [[call, { confirmedIds }]] : [];
+  });
+  return change.updateMany(KIND, patches);
+}
+
+const askedAgain = (call, author) => ({
+  version: call.version + 1,
+  confirmedIds: author ? [author.userId] : [],
+});
+
 /** A change of details asks everyone but its author again. One of people asks only the newcomers. */
 function confirmationsAfter({ before, row }, { author, members }) {
   const changed = changedDetails(before, row);
   if (changed.length > 0) {
     return {
-      version: row.version + 1,
+      ...askedAgain(row, author),
       previous: { ...row.previous, ...omit(pick(before, changed), ['isCancelled']) },
-      confirmedIds: author ? [author.userId] : [],
     };
   }
   const isReleased = (member) => isCalled(before, member) && !isCalled(row, member);
@@ -51,9 +64,14 @@ export function createCallService(notices) {
       if (pairs.length === 0) return;
       const members = await activeMembers(change);
       await notices.queue(change, pairs, members);
-      const patches = pairs
-        .filter(({ before }) => before)
-        .map((pair) => [pair.row, confirmationsAfter(pair, { author: change.viewer, members })]);
+      const author = change.viewer;
+      // Those who had confirmed a deleted call have since been told that it is cancelled.
+      const ifRestored = (call) =>
+        author && call.createdAt < change.now && askedAgain(call, author);
+      const patches = pairs.map((pair) => [
+        pair.row,
+        pair.before ? confirmationsAfter(pair, { author, members }) : ifRestored(pair.row),
+      ]);
       await change.updateMany(
         KIND,
         patches.filter(([, patch]) => patch)
@@ -65,13 +83,21 @@ export function createCallService(notices) {
       await notices.queue(change, pairs, await activeMembers(change));
     },
 
-    async forgetConfirmations(change, userId) {
-      const calls = (await change.list(KIND)).filter((call) => call.confirmedIds.includes(userId));
-      const without = ({ confirmedIds }) => confirmedIds.filter((id) => id !== userId);
-      await change.updateMany(
-        KIND,
-        calls.map((call) => [call, { confirmedIds: without(call) }])
+    /** A new role or department changes a person's calls as surely as editing them does. */
+    async followMembers(change, pairs) {
+      const moves = pairs.filter(
+        ({ before, row }) => isActive(before) && !sameValue(accessOf(before), accessOf(row))
+      );
+      if (moves.length === 0) return;
+      const now = Date.parse(change.now);
+      const ahead = (await change.list(KIND)).filter((call) => !isOver(call, now));
+      await notices.queueMoves(change, moves, ahead);
+      await dropConfirmations(change, ahead, (call, userId) =>
+        moves.some(({ row }) => row.userId === userId && !(isActive(row) && isCalled(call, row)))
       );
     },
+
+    forgetConfirmations: async (change, erasedId) =>
+      dropConfirmations(change, await change.list(KIND), (call, userId) => userId === erasedId),
   };
 }

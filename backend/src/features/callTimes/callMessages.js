@@ -1,4 +1,4 @@
-import { callLines } from '@wingcall/rules/company/callWording.js';
+import { callLines, callWhen } from '@wingcall/rules/company/callWording.js';
 import { zoneName } from '@wingcall/rules/zones.js';
 import { html, mailPage } from '../../services/mailLayout.js';
 import { linkButton, withBreaks } from '../../services/mailParts.js';
@@ -87,12 +87,14 @@ function itemHtml({ item, lines }) {
 const lineText = (line) => `  ${line.label}: ${withEarlier(line).replaceAll('\n', '\n    ')}`;
 const itemText = ({ item, lines }) => [headingOf(item), ...lines.map(lineText)].join('\n');
 
-export function callMail(production, news, appUrl) {
+/** A mail that had to be retried can arrive after a newer one, so each says when it was true. */
+export function callMail(production, news, { appUrl, asOf }) {
   const zone = production.timeZone;
   const shown = news.slice(0, MOST_IN_A_MAIL).map((item) => ({ item, lines: linesOf(item, zone) }));
   const link = appUrl + linkOf(production, news);
   const action = news.some(({ now }) => now) ? 'Confirm in Wingcall' : 'See your calls';
-  const closing = `${andMore(news, MOST_IN_A_MAIL)} Times are in ${zoneName(zone)}.`.trim();
+  const standing = `As of ${callWhen({ at: asOf }, zone)}. Times are in ${zoneName(zone)}.`;
+  const closing = `${andMore(news, MOST_IN_A_MAIL)} ${standing}`.trim();
 
   const body = html`<div style="word-break:break-word">${shown.map(itemHtml)}</div>
     <p style="color:#475569;font-size:14px">${closing}</p>

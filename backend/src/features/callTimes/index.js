@@ -5,11 +5,14 @@ import { createCallService } from './CallService.js';
 
 export default function createCallTimesFeature(context) {
   const { sync } = context;
-  const { forgetConfirmations, ...callHooks } = createCallService(createCallNoticeService(context));
+  const { followMembers, forgetConfirmations, ...callHooks } = createCallService(
+    createCallNoticeService(context)
+  );
   const feeds = createCalendarFeedService(context);
 
   sync.hook('call-times', callHooks);
-  sync.hook('members', { written: feeds.revokeForLeavers, erasing: forgetConfirmations });
+  sync.hook('members', { written: followMembers, erasing: forgetConfirmations });
+  sync.hook('members', { written: feeds.revokeForLeavers });
 
   const ownFeed = (method, action) => ({
     method,

@@ -1,5 +1,5 @@
 import { pick, sameValue } from '@wingcall/rules/collections.js';
-import { isActive, isInvited } from '@wingcall/rules/company/members.js';
+import { accessOf, isActive, isInvited } from '@wingcall/rules/company/members.js';
 import { findDepartment } from '@wingcall/rules/departments.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { members } from '@wingcall/rules/productions/resources.js';
@@ -7,7 +7,6 @@ import { isAdmin } from '@wingcall/rules/roles.js';
 import { checkDepartments } from './checkRecipients.js';
 import { renewInviteCode } from '../productions/inviteCodes.js';
 
-const accessOf = (member) => member && pick(member, ['role', 'departments', 'status']);
 const isActiveAdmin = (member) => isActive(member) && isAdmin(member);
 
 export function createMemberService({ database, bus }) {
