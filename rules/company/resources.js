@@ -51,6 +51,7 @@ export const callTimes = defineResource({
     isEditor(viewer) || !call.confirmedIds
       ? call
       : { ...call, confirmedIds: call.confirmedIds.filter((userId) => userId === viewer.userId) },
+  isAnswer: onlyConfirms,
   canCreate: isEditor,
   canUpdate: (viewer, call, patch) => isEditor(viewer) || onlyConfirms(patch),
   canDelete: isEditor,

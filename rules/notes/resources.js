@@ -10,6 +10,8 @@ export const QUOTE_CHARS = 500;
 const MOST_PEOPLE = 1_000;
 const ANSWER_FIELDS = ['status', 'isRead'];
 
+const isAnswer = (patch) => Object.keys(patch).every((field) => ANSWER_FIELDS.includes(field));
+
 export const chosenPeople = setOf(id, MOST_PEOPLE);
 export const chosenDepartments = setOf(departmentKey, LIMITS.departments);
 export const CHOOSE_SOMEONE = 'Choose at least one person or department.';
@@ -53,9 +55,9 @@ export const notes = defineResource({
   audience: ['authorId', 'toUserIds', 'toDepartments'],
   canSee: (viewer, note) => isAuthor(viewer, note) || isRecipient(viewer, note),
   redact: (viewer, note) => (note.responses ? asSeenBy(viewer, note) : note),
+  isAnswer,
   canCreate: everyone,
-  canUpdate: (viewer, note, patch) =>
-    isAuthor(viewer, note) || Object.keys(patch).every((field) => ANSWER_FIELDS.includes(field)),
+  canUpdate: (viewer, note, patch) => isAuthor(viewer, note) || isAnswer(patch),
   canDelete: isAuthor,
 });
 

@@ -1,5 +1,6 @@
 // Each person answers a note for themselves, in `responses`: `{ [userId]: { status, at } }`.
 // An entry that is still open means that they have read it.
+import { omit } from '../collections.js';
 import { isActive } from '../company/members.js';
 
 export const NOTE_STATUS_NAMES = { open: 'Open', acknowledged: 'Acknowledged', done: 'Done' };
@@ -37,6 +38,12 @@ export function withResponse(note, { userId, status, at }) {
   const given = status ? { status, at } : { status: 'open', at: null };
   const isOutdated = earlier && (!status || (earlier.at !== null && at < earlier.at));
   const responses = isOutdated ? note.responses : { ...note.responses, [userId]: given };
+  return { responses, status: furthestStatus(responses) };
+}
+
+/** A note's `responses` and `status` without those of people who are no longer asked. */
+export function withoutResponses(note, userIds) {
+  const responses = omit(note.responses, userIds);
   return { responses, status: furthestStatus(responses) };
 }
 

@@ -105,6 +105,17 @@ test('readdressing tells only the newcomer, and takes it from the one left out',
   assert.deepEqual((await cast.get(`${at}/changes?since=${cursor}`)).gone.notes, [note.id]);
 });
 
+test('a note handed on is no longer done by the person who was taken off it', async () => {
+  const { stageManager, sound, cast } = company;
+  const note = await toSound({ toUserIds: [cast.userId] });
+  await sound.patch(note.path, { status: 'done' });
+  await cast.patch(note.path, { status: 'acknowledged' });
+  const { status, responses } = await stageManager.patch(note.path, {
+    toDepartments: ['lighting'],
+  });
+  assert.deepEqual([status, Object.keys(responses)], ['acknowledged', [cast.userId]]);
+});
+
 test('recipients only answer, and a note needs words and someone real to go to', async () => {
   const { at, sound, cast } = company;
   const note = await toSound({ status: 'done', authorId: cast.userId });

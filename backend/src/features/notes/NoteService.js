@@ -6,6 +6,7 @@ import {
   isUnreadBy,
   recipientsOf,
   UNANSWERED,
+  withoutResponses,
   withResponse,
 } from '@wingcall/rules/notes/responses.js';
 import { checkDepartments, checkPeople } from '../members/checkRecipients.js';
@@ -29,6 +30,15 @@ export function createNoteService(context) {
     const answered = withResponse(note, { userId: viewer.userId, status, at });
     if (answered !== UNANSWERED) await change.update('notes', note, answered);
     else if (note.status !== 'open') await askAgain(change, note);
+  }
+
+  /** Otherwise a note handed on to someone else would still read as done. */
+  async function dropAnswersOfThoseTakenOff(change, { before, row }) {
+    const answerers = await change.list('members', { id: Object.keys(row.responses) });
+    const takenOff = answerers
+      .filter((one) => !isAuthor(one, row) && isRecipient(one, before) && !isRecipient(one, row))
+      .map(({ userId }) => userId);
+    if (takenOff.length > 0) await change.update('notes', row, withoutResponses(row, takenOff));
   }
 
   async function announce(change, pairs) {
@@ -71,6 +81,7 @@ export function createNoteService(context) {
         if (isReworded) await askAgain(change, row);
         else if (!sameValue(askingOf(before), askingOf(row))) asked.push({ before, row });
       }
+      for (const pair of asked) if (pair.before) await dropAnswersOfThoseTakenOff(change, pair);
       if (asked.length > 0) await announce(change, asked);
     },
 
