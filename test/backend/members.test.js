@@ -203,7 +203,7 @@ describe('departments', () => {
 });
 
 describe('a production', () => {
-  it('is read-only while archived', async () => {
+  it('is read-only while archived, and tells devices when it reopens', async () => {
     const { admin, at, production } = await createCompany(server, []);
     await admin.patch(at, { archived: true });
     const outsider = await signIn(server, 'Otto Other');
@@ -213,7 +213,10 @@ describe('a production', () => {
       'archived'
     );
     assert.equal(await refusalOf(admin, 'PATCH', at, { name: 'Revival' }), 'archived');
+    const device = await admin.connect();
     await admin.patch(at, { archived: false });
+    await device.next('productions');
+    device.close();
     assert.equal((await admin.patch(at, { name: 'Revival' })).name, 'Revival');
   });
 

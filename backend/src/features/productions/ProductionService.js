@@ -7,7 +7,7 @@ import { createMemberService } from '../members/MemberService.js';
 import { newInviteCode } from './inviteCodes.js';
 
 export function createProductionService(context) {
-  const { database, sync, limits } = context;
+  const { database, sync, limits, hub } = context;
   const { Membership, ProductionCounter } = database.models;
   const members = createMemberService(context);
   const spendGuess = limits.define('invite-guess', {
@@ -58,6 +58,14 @@ export function createProductionService(context) {
       if (values.archived && (await change.list('sessions', { endedAt: null })).length > 0)
         throw new Refusal('show_is_live', { message: 'A show is running. End it first.' });
       return values;
+    },
+
+    /** Devices do not follow an archived production, so they would not notice it reopening. */
+    async announceReopening(change, [{ before, row }]) {
+      if (!before?.archived || row.archived) return;
+      const company = await change.list('members', { status: 'active' });
+      const userIds = company.map(({ userId }) => userId);
+      await hub.sendToUsers(userIds, { type: 'productions' }, change.transaction);
     },
 
     async join(actor, inviteCode) {

@@ -11,7 +11,10 @@ export default function createProductionsFeature(context) {
   const { sync } = context;
   const productions = createProductionService(context);
   const ownership = createOwnershipService(context);
-  sync.hook('productions', { prepare: productions.prepare });
+  sync.hook('productions', {
+    prepare: productions.prepare,
+    written: productions.announceReopening,
+  });
 
   return {
     routes: [
