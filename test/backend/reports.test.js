@@ -136,6 +136,18 @@ test('a correction reaches readers in the app, and sends nothing again', async (
   assert.deepEqual(mailedTo(report), [sound.email]);
 });
 
+test('deleting an incident is a correction only if readers could see it', async () => {
+  const { stageManager, sound } = company;
+  const report = await draftReport(company);
+  const injury = await report.add('incidents', { type: 'injury', text: 'A graze' });
+  const late = await report.add('incidents', { type: 'absence', text: 'Sol was late' });
+  await report.publish();
+  await stageManager.delete(injury.path);
+  assert.equal((await sound.get(report.path)).correctedAt, null);
+  await stageManager.delete(late.path);
+  assert.notEqual((await sound.get(report.path)).correctedAt, null);
+});
+
 test('markup and line breaks stay text in the mail, its headers and the PDF', async () => {
   const typed = '<img src=x> [a](javascript:b) ![c](http://localhost/c) &amp;';
   const report = await draftReport(company, {

@@ -91,3 +91,9 @@ export const followReport = (kind) => async (change, pairs) => {
   const wasOut = (report) => report.publishedAt && report.seq < change.seq;
   await markCorrected(change, [...new Set(pairs.filter(isNews).map(reportOf))].filter(wasOut));
 };
+
+/** Deleting a part that readers could see is a correction too. */
+export async function onPartsRemoving(change, parts) {
+  const id = parts.filter((part) => !part.isConfidential).map(({ reportId }) => reportId);
+  await markCorrected(change, await change.list('reports', { id, status: 'published' }));
+}

@@ -5,6 +5,7 @@ import { ACCESS } from '../../http/access.js';
 import { createDeliveryService } from './DeliveryService.js';
 import {
   followReport,
+  onPartsRemoving,
   onReportsWritten,
   prepareIncident,
   prepareReport,
@@ -23,7 +24,8 @@ export default function createReportsFeature(context) {
   sync.hook('reports', { written: deliveries.resumeRestored });
   sync.hook('report-sections', { prepare: prepareSection });
   sync.hook('incidents', { prepare: prepareIncident(sync) });
-  for (const kind of PART_KINDS) sync.hook(kind, { written: followReport(kind) });
+  for (const kind of PART_KINDS)
+    sync.hook(kind, { written: followReport(kind), removing: onPartsRemoving });
 
   const writing = (work) => (call) =>
     sync.writeFor(call, { kind: 'reports' }, async (change) =>
