@@ -1,10 +1,14 @@
-import { instantInZone, nextTimeInZone } from '../zones.js';
+import { addDays, dateInZone, instantInZone, nextTimeInZone, timeInZone } from '../zones.js';
 
 const isPlayed = ({ kind }) => kind === 'act' || kind === 'work';
 const sum = (timings) => timings.reduce((total, { lengthSec }) => total + lengthSec, 0);
 
 // A theatre's day runs past midnight, so 00:20 comes after 23:50.
 const DAY_BEGINS = '05:00';
+
+/** The date of the working day at an instant, which in the small hours is still yesterday. */
+export const workingDay = (instant, zone) =>
+  addDays(dateInZone(instant, zone), timeInZone(instant, zone) < DAY_BEGINS ? -1 : 0);
 
 /** Text that sorts clock times through a working day, with a blank one last. */
 export const placeInDay = (time) => (time ? `${Number(time < DAY_BEGINS)}${time}` : '2');

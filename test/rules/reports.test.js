@@ -6,7 +6,8 @@ import { inTimeOrder, totalLines } from '@wingcall/rules/reports/layout.js';
 import { reports } from '@wingcall/rules/reports/resources.js';
 import { parseRichText, plainText, pointsOf } from '@wingcall/rules/reports/richText.js';
 import { lastRecipients, nextTitle, stillPresent } from '@wingcall/rules/reports/templates.js';
-import { withTiming } from '@wingcall/rules/reports/timings.js';
+import { withTiming, workingDay } from '@wingcall/rules/reports/timings.js';
+import { unreadState } from '@wingcall/rules/reports/unread.js';
 import fc from 'fast-check';
 
 const SEEDED = { seed: 7, numRuns: 500 };
@@ -178,4 +179,22 @@ test('Return carries a list on, and ends it on an empty item', () => {
     '- a\n\n',
     'a\n',
   ]);
+});
+
+test('a report begun in the small hours belongs to the evening before', () => {
+  assert.equal(workingDay('2027-06-10T23:20:00Z', LONDON), '2027-06-10');
+  assert.equal(workingDay('2027-06-11T04:00:00Z', LONDON), '2027-06-11');
+});
+
+test('a report is unread for those it was sent to, until they have seen its last correction', () => {
+  const [monday, tuesday, wednesday] = ['2027-03-01', '2027-03-02', '2027-03-03'];
+  const stateOf = (report, reader) =>
+    unreadState({ publishedAt: tuesday, ...report }, { userId: 'me', since: monday, ...reader });
+  assert.equal(stateOf({}), 'new');
+  assert.equal(stateOf({ correctedAt: wednesday, readerIds: ['me'] }), 'new');
+  assert.equal(stateOf({ correctedAt: wednesday }, { readAt: tuesday }), 'corrected');
+  assert.equal(stateOf({}, { readAt: tuesday }), null);
+  assert.equal(stateOf({}, { since: wednesday }), null);
+  for (const other of [{ publishedAt: null }, { readerIds: ['you'] }, { authorId: 'me' }])
+    assert.equal(stateOf(other), null);
 });

@@ -62,6 +62,20 @@ test('a report shows its times, its bold words and its delayed mail', async () =
   expect(screen.getByText('clean')).toHaveStyle({ fontWeight: '700' });
 });
 
+test('a report just published is new until it is opened', async () => {
+  const publishedAt = new Date().toISOString();
+  const sent = { ...report, authorId: kofiId, readerIds: [USER.id], delivery: null, publishedAt };
+  await renderApp({ path: 'company', role: 'crew', rows: { members: [kofi], reports: [sent] } });
+  expect(await screen.findByRole('tab', { name: 'Company, 1 new' })).toBeOnTheScreen();
+  await press(/^Reports/);
+  expect(await screen.findByText('New')).toBeOnTheScreen();
+  await press(/^Performance 6/);
+  await press('Back');
+  expect(await screen.findByRole('button', { name: /^Performance 6/ })).toBeOnTheScreen();
+  expect(screen.queryByText('New')).toBeNull();
+  expect(screen.queryByRole('tab', { name: 'Company, 1 new' })).toBeNull();
+});
+
 test('a new draft keeps an injury back, and offers last time’s recipients', async () => {
   await renderApp({ path: 'reports', rows });
   await press('New report');

@@ -2,7 +2,13 @@ import MailWarning from 'lucide-react-native/icons/mail-warning';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { StyleSheet } from 'react-native';
 import { SPACE } from '../../constants/tokens.js';
+import { useUnreadStateOf } from '../../hooks/reports/useUnreadReports.js';
 import { Chip } from '../kit/index.js';
+
+const UNREAD_LOOKS = {
+  new: { title: 'New', tone: 'sound' },
+  corrected: { title: 'Corrected', tone: 'warning' },
+};
 
 function lookOf({ status, delivery }) {
   if (status === 'draft') return { title: 'Draft', icon: Pencil, tone: 'accent' };
@@ -12,9 +18,10 @@ function lookOf({ status, delivery }) {
   return null;
 }
 
-/** Marks a report that still needs its author: a draft, or one whose mail has not all gone. */
+/** Marks a report that needs a look: a draft, one whose mail has not all gone, or one unread. */
 export default function ReportChip({ report }) {
-  const look = lookOf(report);
+  const unreadStateOf = useUnreadStateOf();
+  const look = lookOf(report) ?? UNREAD_LOOKS[unreadStateOf(report)];
   return look && <Chip {...look} style={styles.chip} />;
 }
 

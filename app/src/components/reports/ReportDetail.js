@@ -2,6 +2,7 @@ import { layOutReport } from '@wingcall/rules/reports/layout.js';
 import { useMemo } from 'react';
 import { useDayTimes } from '../../hooks/company/useDayTimes.js';
 import { useNameOf, useNamesOf } from '../../hooks/members/useNames.js';
+import { useMarkRead } from '../../hooks/reports/useUnreadReports.js';
 import { useProduction, useRowsWhere, useViewer } from '../../hooks/useProduction.js';
 import { dotted } from '../../utils/wording.js';
 import { Card, Chip, HeroCard, Scroll, SectionLabel, Spread, Stack, Text } from '../kit/index.js';
@@ -36,6 +37,7 @@ export default function ReportDetail({ report, onDeleted }) {
   const author = useNameOf(report.authorId);
   const namesOf = useNamesOf();
   const times = useDayTimes();
+  useMarkRead(report);
   const page = useMemo(
     () => layOutReport({ production, report, sections, incidents }),
     [production, report, sections, incidents]

@@ -9,7 +9,7 @@ import { useNow } from '../useNow.js';
 import { useAbilities, useEditor, useTable, useViewer } from '../useProduction.js';
 
 const byStart = (a, b) => ((a.at === b.at ? a.id < b.id : a.at < b.at) ? -1 : 1);
-const inTimeOrder = memoByIdentity((table) => [...table.values()].sort(byStart));
+export const inTimeOrder = memoByIdentity((table) => [...table.values()].sort(byStart));
 
 const RUN_LENGTH = 100;
 const endOf = ({ at, endsAt }) => endsAt ?? at;

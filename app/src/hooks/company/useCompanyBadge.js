@@ -1,5 +1,10 @@
-import { useOutlook } from '../callTimes/useCalls.js';
-import { useWaitingNotes } from '../notes/useWaitingNotes.js';
+import { useStore } from '../useStore.js';
+import { useNewsReader } from './useNews.js';
 
-/** How many things on the Company tab wait for this person. */
-export const useCompanyBadge = () => useOutlook().unconfirmed.length + useWaitingNotes();
+/** How many things wait for this person, in every production: a call elsewhere matters as much. */
+export function useCompanyBadge() {
+  const newsIn = useNewsReader();
+  return useStore('views', (views) =>
+    Object.keys(views).reduce((sum, id) => sum + newsIn(views, id).waiting, 0)
+  );
+}

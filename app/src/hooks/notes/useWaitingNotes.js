@@ -2,7 +2,7 @@ import { isRecipient } from '@wingcall/rules/notes/responses.js';
 import { memoByIdentity } from '../../utils/tableViews.js';
 import { useAbilities, useView, useViewer } from '../useProduction.js';
 
-const countWaiting = memoByIdentity(
+export const countWaitingNotes = memoByIdentity(
   (notes, viewer) =>
     [...notes.values()].filter((note) => note.status === 'open' && isRecipient(viewer, note)).length
 );
@@ -11,5 +11,5 @@ const countWaiting = memoByIdentity(
 export function useWaitingNotes() {
   const viewer = useViewer();
   const { canWrite } = useAbilities();
-  return useView(({ tables }) => (canWrite ? countWaiting(tables.notes, viewer) : 0));
+  return useView(({ tables }) => (canWrite ? countWaitingNotes(tables.notes, viewer) : 0));
 }

@@ -1,6 +1,6 @@
 import { reportFromRun } from '@wingcall/rules/reports/fromRun.js';
 import { nextTitle, TEMPLATES } from '@wingcall/rules/reports/templates.js';
-import { dateInZone } from '@wingcall/rules/zones.js';
+import { workingDay } from '@wingcall/rules/reports/timings.js';
 import { REPORT_ROUTES } from '../../constants/routes/reports.js';
 import { useAction } from '../useAction.js';
 import { useNavigator } from '../useNavigator.js';
@@ -19,7 +19,7 @@ export function useStartReport() {
   function fromTemplate(template) {
     const { timings } = TEMPLATES[template];
     return {
-      report: { template, timings, date: dateInZone(clock.now(), timeZone) },
+      report: { template, timings, date: workingDay(clock.now(), timeZone) },
       incidents: [],
     };
   }

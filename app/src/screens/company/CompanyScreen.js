@@ -4,6 +4,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
+import NewsElsewhere from '../../components/company/NewsElsewhere.js';
 import NextCallCard from '../../components/company/NextCallCard.js';
 import FilesEntry from '../../components/files/FilesEntry.js';
 import { Badge, Banner, IconButton, Row, Screen, Scroll } from '../../components/kit/index.js';
@@ -60,6 +61,7 @@ export default function CompanyScreen() {
               .join('\n')}
           />
         )}
+        <NewsElsewhere />
         <Row
           icon={CalendarClock}
           title="Call times"

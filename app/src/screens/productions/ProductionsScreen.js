@@ -6,7 +6,9 @@ import Drama from 'lucide-react-native/icons/drama';
 import MailOpen from 'lucide-react-native/icons/mail-open';
 import Plus from 'lucide-react-native/icons/plus';
 import Ticket from 'lucide-react-native/icons/ticket';
+import { newsInWords } from '../../components/company/newsInWords.js';
 import {
+  Badge,
   Banner,
   Button,
   EmptyState,
@@ -20,6 +22,7 @@ import {
 } from '../../components/kit/index.js';
 import AccountButton from '../../components/shell/AccountButton.js';
 import { PRODUCTION_ROUTES } from '../../constants/routes/productions.js';
+import { useNews } from '../../hooks/company/useNews.js';
 import { useInvitations } from '../../hooks/members/useInvitations.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
@@ -31,17 +34,25 @@ function ProductionRow({ listed }) {
   const { id, role } = listed;
   const { name, genre, startDate, endDate, archived } =
     useStore('views', (views) => views[id]?.tables.productions.get(id)) ?? listed;
+  const news = useNews(id);
+  const words = newsInWords(news);
   return (
     <Row
       icon={archived ? Archive : Drama}
       tone={archived ? 'muted' : 'title'}
       title={name}
       subtitle={dateRange(startDate, endDate)}
+      trailing={<Badge count={news.waiting} />}
       onPress={() => navigator.open(PRODUCTION_ROUTES.home, { productionId: id })}
     >
       <Text variant="small" tone="accent">
         {dotted(GENRE_NAMES[genre], ROLE_NAMES[role], archived && 'Archived')}
       </Text>
+      {Boolean(words) && (
+        <Text variant="small" bold>
+          {words}
+        </Text>
+      )}
     </Row>
   );
 }

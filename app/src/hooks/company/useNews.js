@@ -1,0 +1,37 @@
+import { outlookFor } from '@wingcall/rules/company/calls.js';
+import { MINUTE_MS } from '@wingcall/rules/time.js';
+import { useShallow } from 'zustand/react/shallow';
+import { inTimeOrder } from '../callTimes/useCalls.js';
+import { countWaitingNotes } from '../notes/useWaitingNotes.js';
+import { useUnreadStateOf } from '../reports/useUnreadReports.js';
+import { useNow } from '../useNow.js';
+import { useStore, useUser } from '../useStore.js';
+
+const NO_NEWS = { calls: 0, notes: 0, reports: 0, waiting: 0, cancelled: 0 };
+
+/** `newsIn(views, productionId)`, for selectors of the views store. */
+export function useNewsReader() {
+  const userId = useUser()?.id;
+  const now = useNow(MINUTE_MS);
+  const unreadStateOf = useUnreadStateOf();
+
+  return (views, productionId) => {
+    const tables = views[productionId]?.tables;
+    const viewer = tables?.members.get(userId);
+    if (!viewer || tables.productions.get(productionId).archived) return NO_NEWS;
+    const { unconfirmed, cancelled } = outlookFor(viewer, inTimeOrder(tables['call-times']), now);
+    const calls = unconfirmed.length;
+    const notes = countWaitingNotes(tables.notes, viewer);
+    const reports = [...tables.reports.values()].filter(unreadStateOf).length;
+    return { calls, notes, reports, waiting: calls + notes + reports, cancelled: cancelled.length };
+  };
+}
+
+/** Counts of what is `waiting` for this person in any of their productions, and of calls `cancelled`. */
+export function useNews(productionId) {
+  const newsIn = useNewsReader();
+  return useStore(
+    'views',
+    useShallow((views) => newsIn(views, productionId))
+  );
+}
