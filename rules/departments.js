@@ -12,6 +12,12 @@ export const STARTING_DEPARTMENTS = [
 export const findDepartment = (departments, key) =>
   departments.find((department) => department.key === key);
 
+/** Chosen `{ userIds, departments }` without the departments that have since been removed. */
+export const withoutRemovedDepartments = (recipients, departments) => ({
+  ...recipients,
+  departments: recipients.departments.filter((key) => findDepartment(departments, key)),
+});
+
 /** The key meant by a key or a name in any case. Other words stay, as cues outlive a department. */
 export function departmentKeyFor(departments, written) {
   const isWritten = (word) => word.toLowerCase() === written.toLowerCase();

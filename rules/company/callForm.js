@@ -1,7 +1,7 @@
 // A call as people enter it, by the venue's calendar and clocks, and its way to and from a row.
 import { z } from 'zod';
 import { omit, pick, sameValue } from '../collections.js';
-import { findDepartment } from '../departments.js';
+import { withoutRemovedDepartments } from '../departments.js';
 import { date } from '../schemas.js';
 import { DAY_MS } from '../time.js';
 import { addDays, dateInZone, instantInZone, nextTimeInZone, timeInZone } from '../zones.js';
@@ -55,6 +55,13 @@ export const callForm = z
     about('until', 'A call repeats for at most a year.')
   );
 
+/** A form that was put aside may name a department that has gone, and that it no longer shows. */
+export const newCallForm = (departments) =>
+  z.preprocess(
+    (form) => ({ ...form, recipients: withoutRemovedDepartments(form.recipients, departments) }),
+    callForm
+  );
+
 export const blankCallForm = (day) => ({
   title: '',
   date: day,
@@ -81,12 +88,11 @@ export const callToForm = (call, zone) => ({
 
 /** A copy starts on the next day, and cannot call a department that has since been removed. */
 export function copyToForm(call, zone, departments) {
-  const remaining = call.departments.filter((key) => findDepartment(departments, key));
   const form = callToForm(call, zone);
   return {
     ...form,
     date: addDays(form.date, 1),
-    recipients: { ...form.recipients, departments: remaining },
+    recipients: withoutRemovedDepartments(form.recipients, departments),
   };
 }
 

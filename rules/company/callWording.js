@@ -14,11 +14,12 @@ export const callHours = ({ at, endsAt }, zone) =>
 export const callWhen = (call, zone) =>
   `${formatInZone(call.at, zone, `${DAY} YYYY`)}, ${callHours(call, zone)}`;
 
-/** "Moved from 18:30", "New place", or '' for a call that is when and where it always was. */
+/** "Moved from 18:30", "New place", both, or '' for a call that has never moved. */
 export function movedLabel({ at, previous }, zone) {
   if (!previous.at) return previous.place ? 'New place' : '';
   const isSameDay = dateInZone(previous.at, zone) === dateInZone(at, zone);
-  return `Moved from ${formatInZone(previous.at, zone, isSameDay ? 'HH:mm' : DAY)}`;
+  const moved = `Moved from ${formatInZone(previous.at, zone, isSameDay ? 'HH:mm' : DAY)}`;
+  return previous.place ? `${moved}, new place` : moved;
 }
 
 /** A call as `{ label, value }` lines. Those that differ from `earlier` also have `was`. */

@@ -7,6 +7,7 @@ import {
   callToForm,
   formToCall,
   formToCalls,
+  newCallForm,
   reviseCall,
 } from '../../rules/company/callForm.js';
 import { isCalled, newsFor, outlookFor, overlapsOf } from '../../rules/company/calls.js';
@@ -109,6 +110,13 @@ describe('the call form', () => {
       assert.deepEqual(problemsOf({ repeats: true, until }), ['until']);
   });
 
+  it('asks again who is called, if the only department chosen has been removed', () => {
+    const recipients = { userIds: [], departments: ['band'] };
+    const typed = form('2027-06-10', { wholeCompany: false, recipients });
+    assert.deepEqual(newCallForm([{ key: 'band' }]).parse(typed).recipients, recipients);
+    assert.deepEqual(newCallForm([]).safeParse(typed).error.issues[0].path, ['recipients']);
+  });
+
   it('carries only what changed to a later week', () => {
     const opened = form('2027-03-20', { place: 'Studio' });
     const later = formToCall({ ...opened, date: '2027-04-03', place: 'Foyer' }, LONDON);
@@ -176,6 +184,10 @@ describe('calls', () => {
     assert.equal(labelOf({ at: '2027-06-10T17:30:00.000Z' }), 'Moved from 18:30');
     assert.equal(labelOf({ at: '2027-06-11T17:00:00.000Z' }), 'Moved from Fri 11 Jun');
     assert.equal(labelOf({ place: 'Foyer' }), 'New place');
+    assert.equal(
+      labelOf({ at: '2027-06-10T17:30:00.000Z', place: 'Foyer' }),
+      'Moved from 18:30, new place'
+    );
     assert.equal(labelOf({}), '');
   });
 });

@@ -12,6 +12,7 @@ import {
   row,
   settle,
   type,
+  USER,
 } from './support/renderApp.js';
 
 const rosaId = randomUUID();
@@ -33,6 +34,18 @@ const call = row('call-times', {
 const rows = { members: [rosa], 'call-times': [call] };
 
 const sentTo = (requests, route) => requests.find((request) => request.route === route)?.body;
+
+/** Someone else's change, arriving live. */
+const hear = ({ socket }, changes) =>
+  settle(() =>
+    socket.emit('changes', {
+      productionId: PRODUCTION_ID,
+      from: 'epoch.1',
+      cursor: 'epoch.2',
+      rows: {},
+      ...changes,
+    })
+  );
 
 /** Chooses in the platform's own picker, which speaks in the phone's local time. */
 async function pick(label, mode, date) {
@@ -91,6 +104,63 @@ test('a call cancelled with no network says that nobody has been told', async ()
   expect(await screen.findByText(/told when this device reconnects/)).toBeOnTheScreen();
 });
 
+test('an edit put aside does not move the call once the time zone has changed', async () => {
+  const { services, requests } = await renderApp({ path: `calls/${call.id}`, rows });
+  await press('Edit call');
+  await type('Note', 'Bring pads');
+  await press('Close');
+  const abroad = row('productions', { id: PRODUCTION_ID, name: 'Tour', timeZone: 'Asia/Tokyo' });
+  await hear(services, { rows: { productions: [abroad] } });
+  await press('Edit call');
+  expect(screen.getByText('Changed since you began')).toBeOnTheScreen();
+  await press('Save');
+  await waitFor(() =>
+    expect(sentTo(requests, `PATCH …/call-times/${call.id}`)).toEqual({ note: 'Bring pads' })
+  );
+});
+
+test('an edit can be started again, and outlives its call as a new one', async () => {
+  const { services, requests } = await renderApp({ path: `calls/${call.id}`, rows });
+  await press('Edit call');
+  await type('Place', 'Foyer');
+  await press('Close');
+  await press('Edit call');
+  await press('Start again');
+  await type('Note', 'Bring pads');
+  await hear(services, { gone: { 'call-times': [call.id] } });
+  expect(screen.getByText('Someone has just deleted this call.')).toBeOnTheScreen();
+  await press('Add as a new call');
+  await waitFor(() =>
+    expect(sentTo(requests, 'POST …/call-times')).toMatchObject({
+      at: call.at,
+      place: 'Main stage',
+      note: 'Bring pads',
+    })
+  );
+});
+
+test('a call in another production shows in the open one, and leads there', async () => {
+  const productions = [
+    row('productions', { id: PRODUCTION_ID }),
+    row('productions', { name: 'Giselle' }),
+  ].map((each) => ({ ...each, startDate: '2027-01-04', endDate: '2027-06-26' }));
+  const tomorrow = { ...call, at: new Date(Date.now() + DAY_MS).toISOString() };
+  const me = row('members', { ...USER, userId: USER.id });
+  const api = {
+    'GET /productions': () => productions,
+    [`GET /productions/${productions[1].id}/changes`]: () => ({
+      cursor: 'epoch.1',
+      reset: true,
+      rows: { productions: [productions[1]], members: [me], 'call-times': [tomorrow] },
+    }),
+  };
+  await renderApp({ role: 'cast', api });
+  expect(await screen.findByRole('tab', { name: 'Company, 1 new' })).toBeOnTheScreen();
+  expect(screen.getByText('1 call to confirm')).toBeOnTheScreen();
+  await press(/^In Giselle/);
+  expect(await screen.findByText('Fight call · Main stage')).toBeOnTheScreen();
+});
+
 test('the list shows one’s own calls or everyone’s, from the chosen week', async () => {
   const past = row('call-times', {
     title: 'Read-through',
@@ -110,6 +180,26 @@ test('the list shows one’s own calls or everyone’s, from the chosen week', a
   await press('Previous week');
   expect(shown()).toBe(3);
   expect(screen.queryByRole('button', { name: 'New call' })).toBeNull();
+});
+
+test('a call that began before today is listed until it ends, and flagged if nobody is left', async () => {
+  const getOut = row('call-times', {
+    title: 'Get-out',
+    at: new Date(Date.now() - DAY_MS).toISOString(),
+    endsAt: call.at,
+    memberIds: [rosaId],
+  });
+  const members = [{ ...rosa, status: 'removed' }];
+  await renderApp({ path: 'company/calls', rows: { members, 'call-times': [getOut] } });
+  expect(await screen.findByText('Rosa Marchetti (has left)')).toBeOnTheScreen();
+  expect(screen.getByText('Nobody is called')).toBeOnTheScreen();
+});
+
+test('archiving warns of the calls that are still ahead', async () => {
+  const { services } = await renderApp({ path: 'settings', role: 'admin', rows });
+  await settle(() => services.socket.emit('link', 'live'));
+  await press(/^Archive production/);
+  expect(await screen.findByText(/still has 1 call ahead/)).toBeOnTheScreen();
 });
 
 test('an archive says so, and promises no calls', async () => {

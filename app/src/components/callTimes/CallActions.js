@@ -14,15 +14,14 @@ import { useNavigator } from '../../hooks/useNavigator.js';
 import { useEditor } from '../../hooks/useProduction.js';
 import { countOf } from '../../utils/wording.js';
 import { Button, IconButton, Menu, Stack } from '../kit/index.js';
-import CallSheet from './CallSheet.js';
 
-/** Edit, and the menu that copies, cancels, reinstates or deletes a call. */
-export default function CallActions({ call, onDeleted }) {
+/** Edit, and the menu that copies, cancels, reinstates or deletes. `onForm` opens a `CallSheet`. */
+export default function CallActions({ call, onForm, onDeleted }) {
   const navigator = useNavigator();
   const editor = useEditor();
   const ask = useConfirmedAction();
   const laterWeeks = useLaterWeeks(call);
-  const [sheet, setSheet] = useState(null);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const andLater = `and ${countOf(laterWeeks.length, 'later week')}`;
 
   const [setCancelled] = useAction(async (calls, isCancelled) => {
@@ -65,7 +64,7 @@ export default function CallActions({ call, onDeleted }) {
     },
   ];
   const items = [
-    { label: 'Copy to another day', icon: Copy, onPress: () => setSheet('copy') },
+    { label: 'Copy to another day', icon: Copy, onPress: () => onForm({ original: call }) },
     {
       label: 'History',
       icon: RotateCcw,
@@ -76,7 +75,6 @@ export default function CallActions({ call, onDeleted }) {
       : forThisAndLater('Cancel', { icon: CalendarX }, handleCancel)),
     ...forThisAndLater('Delete', { icon: Trash, isDestructive: true }, handleDelete),
   ];
-  const handleClose = () => setSheet(null);
 
   return (
     <Stack row>
@@ -86,12 +84,10 @@ export default function CallActions({ call, onDeleted }) {
         kind="secondary"
         icon={Pencil}
         title="Edit call"
-        onPress={() => setSheet('edit')}
+        onPress={() => onForm({ call })}
       />
-      <IconButton icon={Ellipsis} label="Call options" onPress={() => setSheet('menu')} />
-      {sheet === 'menu' && <Menu title={call.title} items={items} onClose={handleClose} />}
-      {sheet === 'edit' && <CallSheet call={call} onClose={handleClose} />}
-      {sheet === 'copy' && <CallSheet original={call} onClose={handleClose} />}
+      <IconButton icon={Ellipsis} label="Call options" onPress={() => setIsMenuOpen(true)} />
+      {isMenuOpen && <Menu title={call.title} items={items} onClose={() => setIsMenuOpen(false)} />}
     </Stack>
   );
 }

@@ -33,7 +33,7 @@ function Fact({ icon, text, was }) {
 }
 
 /** Everything about one call, with Confirm for those called and the roll for those who schedule. */
-export default function CallDetail({ call, onDeleted }) {
+export default function CallDetail({ call, onForm, onDeleted }) {
   const viewer = useViewer();
   const { timeZone, departments } = useProduction();
   const members = useTable('members');
@@ -49,7 +49,7 @@ export default function CallDetail({ call, onDeleted }) {
   );
 
   return (
-    <Page footer={canEdit && <CallActions call={call} onDeleted={onDeleted} />}>
+    <Page footer={canEdit && <CallActions call={call} onForm={onForm} onDeleted={onDeleted} />}>
       {isUnsent && (
         <Banner
           icon={CloudOff}

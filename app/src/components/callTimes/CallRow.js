@@ -19,11 +19,20 @@ import { dotted } from '../../utils/wording.js';
 import { Chip, Row, Stack, Text } from '../kit/index.js';
 import { callAudience } from './callAudience.js';
 
+function rollChip({ confirmed, waiting }) {
+  const called = confirmed.length + waiting.length;
+  if (called === 0) return { title: 'Nobody is called', tone: 'warning' };
+  return {
+    title: `${confirmed.length} of ${called} confirmed`,
+    tone: waiting.length > 0 ? 'soft' : 'live',
+  };
+}
+
 function useChips(call, now) {
   const viewer = useViewer();
   const { timeZone, archived } = useProduction();
   const overlaps = useOverlaps(call);
-  const { confirmed, waiting } = useRoll(call);
+  const roll = useRoll(call);
   const isUnsent = useIsUnsent(({ rowId }) => rowId === call.id) || call.seq === 0;
   const unsent = isUnsent && { title: 'Not sent yet', tone: 'warning' };
 
@@ -31,9 +40,8 @@ function useChips(call, now) {
   if (isOver(call, now)) return [unsent];
   const isMine = isCalled(call, viewer);
   const moved = movedLabel(call, timeZone);
-  const count = `${confirmed.length} of ${confirmed.length + waiting.length} confirmed`;
   const standing = isEditor(viewer)
-    ? { title: count, tone: waiting.length > 0 ? 'soft' : 'live' }
+    ? rollChip(roll)
     : isMine && hasConfirmed(call, viewer) && { title: 'Confirmed', tone: 'live', icon: Check };
   return [
     unsent,

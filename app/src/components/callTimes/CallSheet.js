@@ -1,44 +1,48 @@
 import { callForm, formToCall } from '@wingcall/rules/company/callForm.js';
-import { useFormState, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useCallForm } from '../../hooks/callTimes/useCallForm.js';
-import { useProduction } from '../../hooks/useProduction.js';
 import { optionsFrom } from '../../utils/options.js';
 import { countOf } from '../../utils/wording.js';
-import { Button, DateField, FormField, Picker, Sheet, Text, Toggle } from '../kit/index.js';
+import { Banner, DateField, FormField, Picker, Sheet, Toggle } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
 import { ROLE_GROUP_NAMES } from './callAudience.js';
 import CallTimeFields from './CallTimeFields.js';
 import OverlapBanner from './OverlapBanner.js';
+import SaveCallButton from './SaveCallButton.js';
 
-/** Edits `call`, copies `original`, or with neither adds a call on `day`. */
-export default function CallSheet({ call, original, day, onClose }) {
-  const { timeZone } = useProduction();
-  const form = useCallForm({ call, original, day, onSaved: onClose });
+const RESUMED = { tone: 'accent', message: 'This is what you typed earlier and did not save.' };
+const OUTDATED = {
+  title: 'Changed since you began',
+  message: 'This shows the call as it was. Saving sends only your own changes.',
+};
+
+function Attempt({ call, original, day, onReplaced, onStartAgain, onClose }) {
+  const form = useCallForm({ call, original, day, onSaved: onClose, onReplaced });
   const values = useWatch({ control: form.control });
-  const { errors } = useFormState({ control: form.control });
   // Overlaps show as soon as there is a time and someone to call, whatever the title.
   const { data: valid } = callForm.safeParse({ ...values, title: 'Call', repeats: false });
-  const planned = valid && { id: call?.id, ...formToCall(valid, timeZone) };
+  const planned = valid && { id: call?.id, ...formToCall(valid, form.zone) };
 
-  // A text field with an error takes the focus. The others may be scrolled out of sight.
-  const problem = ['date', 'time', 'endTime', 'recipients', 'until'].find((name) => errors[name]);
-  const footer = (
-    <>
-      {problem && (
-        <Text aria-hidden centred variant="small" tone="danger">
-          {errors[problem].message}
-        </Text>
-      )}
-      <Button title={call ? 'Save' : 'Add call'} isBusy={form.isBusy} onPress={form.submit} />
-    </>
-  );
+  function handleStartAgain() {
+    form.discard();
+    onStartAgain();
+  }
 
   return (
     <Sheet
       title={(call && 'Edit call') || (original && 'Copy to another day') || 'New call'}
       onClose={onClose}
-      footer={footer}
+      footer={
+        <SaveCallButton form={form} isEdit={Boolean(call)} planned={!values.repeats && planned} />
+      }
     >
+      {(form.isOutdated || form.isResumed) && !form.isDeleted && (
+        <Banner
+          {...(form.isOutdated ? OUTDATED : RESUMED)}
+          action={{ label: 'Start again', run: handleStartAgain }}
+        />
+      )}
       <FormField
         autoFocus={Boolean(day)}
         form={form}
@@ -82,4 +86,13 @@ export default function CallSheet({ call, original, day, onClose }) {
       )}
     </Sheet>
   );
+}
+
+/**
+ * Edits `call`, copies `original`, or with neither adds a call on `day`. Render it from the screen,
+ * so that it stays open whatever happens to the call.
+ */
+export default function CallSheet(props) {
+  const [attempt, setAttempt] = useState(0);
+  return <Attempt key={attempt} {...props} onStartAgain={() => setAttempt(attempt + 1)} />;
 }

@@ -23,7 +23,7 @@ export default function CallTimeFields({ form, values: { time, endTime } }) {
             as={DateField}
             mode="time"
             label="Starts"
-            hint={timeZone !== deviceTimeZone() && zoneName(timeZone)}
+            hint={(form.zone !== timeZone || form.zone !== deviceTimeZone()) && zoneName(form.zone)}
           />
           <FormField
             form={form}

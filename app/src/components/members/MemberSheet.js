@@ -23,7 +23,7 @@ const removalQuestion = (member) =>
     : {
         title: `Remove ${memberName(member)}?`,
         message:
-          'They lose this production at once, and what they shared stays. The invite code is renewed, so that they cannot rejoin with it.',
+          'They lose this production and its calls at once, and are not emailed. What they shared stays. The invite code is renewed, so that they cannot rejoin with it.',
         confirmLabel: 'Remove',
       };
 

@@ -1,5 +1,5 @@
 import { pick } from '@wingcall/rules/collections.js';
-import { findDepartment } from '@wingcall/rules/departments.js';
+import { findDepartment, withoutRemovedDepartments } from '@wingcall/rules/departments.js';
 import { excerpt } from '@wingcall/rules/excerpt.js';
 import { CHOOSE_SOMEONE, notes, QUOTE_CHARS } from '@wingcall/rules/notes/resources.js';
 import Send from 'lucide-react-native/icons/send';
@@ -14,11 +14,15 @@ import { Button, FormField, Labelled, Sheet } from '../kit/index.js';
 import RecipientPicker from '../members/RecipientPicker.js';
 import NoteTieField, { NO_TIE } from './NoteTieField.js';
 
-const schema = z.object({
-  text: notes.fields.text,
-  to: z.any().refine((to) => to.userIds.length + to.departments.length > 0, CHOOSE_SOMEONE),
-  tie: z.any(),
-});
+const schemaFor = (departments) =>
+  z.object({
+    text: notes.fields.text,
+    to: z
+      .any()
+      .transform((to) => withoutRemovedDepartments(to, departments))
+      .refine((to) => to.userIds.length + to.departments.length > 0, CHOOSE_SOMEONE),
+    tie: z.any(),
+  });
 
 /** Writes a note, tied to a beat, a cue or a line of the Book if one is given. Or edits `note`. */
 export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent, onClose }) {
@@ -50,7 +54,7 @@ export default function NoteSheet({ note, beatId, cardId, pageId, quote, onSent,
   };
   const form = useDraftForm({
     name,
-    schema,
+    schema: schemaFor(departments),
     row: note,
     defaultValues: {
       text: start.text,

@@ -1,3 +1,4 @@
+import { isOver } from '@wingcall/rules/company/calls.js';
 import { isAdmin } from '@wingcall/rules/roles.js';
 import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
@@ -5,22 +6,29 @@ import Crown from 'lucide-react-native/icons/crown';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
+import { useCalls } from '../../hooks/callTimes/useCalls.js';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useExit } from '../../hooks/productions/useExit.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useProduction, useProductionApi, useViewer } from '../../hooks/useProduction.js';
-import { useIsOffline } from '../../hooks/useStore.js';
-import { NEEDS_CONNECTION } from '../../utils/wording.js';
+import { useIsOffline, useServices } from '../../hooks/useStore.js';
+import { countOf, NEEDS_CONNECTION } from '../../utils/wording.js';
 import { Row } from '../kit/index.js';
 import DeleteProductionSheet from './DeleteProductionSheet.js';
 import TransferSheet from './TransferSheet.js';
 
-const ARCHIVE = {
+const archiveQuestion = (callsAhead) => ({
   title: 'Archive this production?',
-  message: 'Everyone can still read it, and nobody can change it until an admin reopens it.',
+  message: [
+    'Everyone can still read it, and nobody can change it until an admin reopens it.',
+    callsAhead > 0 &&
+      `It still has ${countOf(callsAhead, 'call')} ahead. Archiving cancels none, and tells nobody.`,
+  ]
+    .filter(Boolean)
+    .join(' '),
   confirmLabel: 'Archive',
   isDestructive: false,
-};
+});
 
 const LEAVE = {
   title: 'Leave this production?',
@@ -39,6 +47,10 @@ export default function ClosingRows() {
   const exit = useExit();
   const [sheet, setSheet] = useState(null);
   const [reopen, isReopening] = useAction(() => api.patch('', { archived: false }));
+  const calls = useCalls();
+  const { clock } = useServices();
+  const countCallsAhead = () =>
+    calls.filter((call) => !call.isCancelled && !isOver(call, clock.now())).length;
   const isOwner = viewer.userId === ownerId;
 
   const archiving = archived
@@ -52,7 +64,8 @@ export default function ClosingRows() {
         icon: Archive,
         title: 'Archive production',
         subtitle: 'Keep it, read-only',
-        onPress: () => ask(ARCHIVE, () => api.patch('', { archived: true })),
+        onPress: () =>
+          ask(archiveQuestion(countCallsAhead()), () => api.patch('', { archived: true })),
       };
   const rows = [
     isAdmin(viewer) && { ...archiving, tone: 'preset' },

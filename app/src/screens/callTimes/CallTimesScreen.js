@@ -46,7 +46,8 @@ export default function CallTimesScreen({ route, navigation }) {
   const all = useCalls();
   const [scope, setScope] = useDraft('calls-scope', isEditor(viewer) ? 'everyone' : 'mine');
   const [chosenDay, setChosenDay] = useState(null);
-  const [sheet, setSheet] = useState(null);
+  const [form, setForm] = useState(null);
+  const [isFeedOpen, setIsFeedOpen] = useState(false);
 
   const today = dateInZone(now, timeZone);
   const day = chosenDay ?? today;
@@ -56,7 +57,11 @@ export default function CallTimesScreen({ route, navigation }) {
     () => (scope === 'mine' ? all.filter((call) => isCalled(call, viewer)) : all),
     [all, scope, viewer]
   );
-  const calls = useMemo(() => inScope.filter(({ at }) => at >= from), [inScope, from]);
+  // Last night's get-out stays at the top of today until it ends.
+  const calls = useMemo(
+    () => inScope.filter((call) => call.at >= from || (!chosenDay && !isOver(call, now))),
+    [inScope, from, chosenDay, now]
+  );
   const chosen =
     isWide &&
     (calls.find(({ id }) => id === route.params?.callId) ??
@@ -78,6 +83,8 @@ export default function CallTimesScreen({ route, navigation }) {
     },
     [isWide, navigation, navigator]
   );
+
+  const handleNew = () => setForm({ day });
 
   const top = (
     <Stack>
@@ -112,19 +119,17 @@ export default function CallTimesScreen({ route, navigation }) {
           : whyNone
       }
     >
-      {canEdit && <Button icon={Plus} title="Add a call" onPress={() => setSheet('new')} />}
+      {canEdit && <Button icon={Plus} title="Add a call" onPress={handleNew} />}
     </EmptyState>
   );
 
   return (
     <Screen fullWidth={Boolean(chosen)}>
       <CompanyHeader title="Call times">
-        <IconButton icon={CalendarSync} label="Calendar feed" onPress={() => setSheet('feed')} />
-        {canEdit && (
-          <HeaderButton icon={Plus} title="Call" label="New call" onPress={() => setSheet('new')} />
-        )}
+        <IconButton icon={CalendarSync} label="Calendar feed" onPress={() => setIsFeedOpen(true)} />
+        {canEdit && <HeaderButton icon={Plus} title="Call" label="New call" onPress={handleNew} />}
       </CompanyHeader>
-      <TwoPane detail={chosen && <CallDetail key={chosen.id} call={chosen} />}>
+      <TwoPane detail={chosen && <CallDetail key={chosen.id} call={chosen} onForm={setForm} />}>
         <CallList
           calls={calls}
           now={now}
@@ -135,8 +140,8 @@ export default function CallTimesScreen({ route, navigation }) {
           ListEmptyComponent={empty}
         />
       </TwoPane>
-      {sheet === 'new' && <CallSheet day={day} onClose={() => setSheet(null)} />}
-      {sheet === 'feed' && <CalendarFeedSheet onClose={() => setSheet(null)} />}
+      {form && <CallSheet {...form} onClose={() => setForm(null)} />}
+      {isFeedOpen && <CalendarFeedSheet onClose={() => setIsFeedOpen(false)} />}
     </Screen>
   );
 }
