@@ -58,6 +58,18 @@ describe('limits, just under and just over', () => {
     await assert.rejects(person.connect(), /429/);
   });
 
+  it('32 MB waiting for a socket that does not read', async () => {
+    const person = await signIn(server, 'Slow Reader');
+    const { socket } = await person.connect();
+    const [connection] = server.context.hub.inChannel(`device:${person.deviceId}`);
+    const megabyte = server.context.hub.encode({ type: 'filler', text: 'x'.repeat(2 ** 20) });
+    const stateAfter = (megabytes) => {
+      for (let sent = 0; sent < megabytes; sent += 1) connection.send(megabyte);
+      return connection.socket.readyState;
+    };
+    assert.deepEqual([stateAfter(31), stateAfter(31)], [socket.OPEN, socket.CLOSING]);
+  });
+
   it('the time and memory of reading a file', async () => {
     const running = (source, caps) =>
       runIsolated(`data:text/javascript,export default ${source}`, 2, caps);

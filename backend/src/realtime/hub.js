@@ -1,7 +1,9 @@
+import { MB } from '@wingcall/rules/limits.js';
 import { CLOSE_SIGNED_OUT } from '@wingcall/rules/link.js';
 import { Sender } from 'ws';
 
 const CLOSE_RESTART = 1012;
+const MOST_UNREAD_BYTES = 32 * MB;
 const NOBODY = new Set();
 const WHOLE_TEXT = { fin: true, opcode: 1, mask: false };
 
@@ -29,8 +31,10 @@ export function createHub({ bus, identity }) {
       watchClosely: () => (connection.answeredAt ??= connection.heardAt),
       /** Takes a frame, or one that `encode` prepared for many sockets. */
       send(frame) {
-        if (socket.readyState === socket.OPEN)
-          stream.write(Buffer.isBuffer(frame) ? frame : encode(frame));
+        if (socket.readyState !== socket.OPEN) return;
+        // A peer that talks but does not read would have every frame kept for it in memory.
+        if (stream.writableLength > MOST_UNREAD_BYTES) socket.terminate();
+        else stream.write(Buffer.isBuffer(frame) ? frame : encode(frame));
       },
       join(channel) {
         if (!connections.has(connection)) return;
@@ -70,6 +74,10 @@ export function createHub({ bus, identity }) {
     for (const connection of inChannel(channel)) connection.send(encoded);
   }
 
+  function dismiss(deviceId) {
+    for (const { socket } of inChannel(`device:${deviceId}`)) socket.close(CLOSE_SIGNED_OUT);
+  }
+
   bus.subscribe('to-users', ({ userIds, frame }) => {
     const encoded = encode(frame);
     for (const userId of userIds) {
@@ -79,9 +87,7 @@ export function createHub({ bus, identity }) {
   bus.subscribe('access-changed', ({ productionId, userId }) => {
     for (const connection of inChannel(`user:${userId}`)) connection.forgetViewer(productionId);
   });
-  bus.subscribe('device-revoked', ({ deviceId }) => {
-    for (const { socket } of inChannel(`device:${deviceId}`)) socket.close(CLOSE_SIGNED_OUT);
-  });
+  bus.subscribe('device-revoked', ({ deviceId }) => dismiss(deviceId));
   bus.subscribe('deaf', () => {
     for (const { socket } of connections) socket.close(CLOSE_RESTART);
   });
@@ -96,6 +102,11 @@ export function createHub({ bus, identity }) {
     /** To these people's sockets on every process. */
     sendToUsers: (userIds, frame, transaction) =>
       bus.publish('to-users', { userIds, frame }, transaction),
+    /** Finds the devices that no event told of: revoked while connecting, or by the operator. */
+    async dismissSignedOut() {
+      const deviceIds = [...connections].map(({ deviceId }) => deviceId);
+      if (deviceIds.length > 0) (await identity.signedOutAmong(deviceIds)).forEach(dismiss);
+    },
     onClose: (listener) => closeListeners.push(listener),
   };
 }

@@ -14,6 +14,7 @@ import { createFrameReader } from './frameReader.js';
 
 const CLOSE_GOING_AWAY = 1001;
 const PING_EVERY_MS = 1_000;
+const CHECK_DEVICES_EVERY_MS = 5_000;
 const MOST_SILENT_ROUNDS = (2 * HEARTBEAT.deadAfterMs) / PING_EVERY_MS;
 
 function tokenOf(request) {
@@ -24,12 +25,14 @@ function tokenOf(request) {
 
 function refuseUpgrade(stream, refusal) {
   const head = `HTTP/1.1 ${refusal.status} ${STATUS_CODES[refusal.status]}`;
+  // No timeout watches an upgrade, so a peer that has vanished would keep it open for ever.
+  stream.once('finish', () => stream.destroy());
   stream.end(
     `${head}\r\nConnection: close\r\nContent-Type: application/json\r\n\r\n${JSON.stringify(refusal)}`
   );
 }
 
-/** Accepts signed-in sockets on the HTTP listener and drops those that fall silent. */
+/** Accepts signed-in sockets on the HTTP listener and drops those that fall silent or are signed out. */
 export function serveSockets(context, listener, frames) {
   const { hub, bus, identity, logger } = context;
   const reader = createFrameReader(context, frames);
@@ -83,9 +86,13 @@ export function serveSockets(context, listener, frames) {
     }
   }, PING_EVERY_MS);
 
+  const deviceCheck = setInterval(() => {
+    hub.dismissSignedOut().catch((err) => logger.warn({ err }, 'Devices could not be checked'));
+  }, CHECK_DEVICES_EVERY_MS);
+
   return {
     async close() {
-      clearInterval(heartbeat);
+      [heartbeat, deviceCheck].forEach(clearInterval);
       server.close();
       for (const { socket } of hub.connections) socket.close(CLOSE_GOING_AWAY);
       await reader.idle();

@@ -47,6 +47,12 @@ export function createIdentityService({ database, clock, settings }) {
       return { userId: device.userId, deviceId: device.id };
     },
 
+    async signedOutAmong(deviceIds) {
+      const statement = `SELECT id FROM unnest($1::uuid[]) AS given (id)
+        WHERE NOT EXISTS (SELECT FROM devices WHERE devices.id = given.id)`;
+      return (await database.sql(statement, [deviceIds])).map(({ id }) => id);
+    },
+
     /** Resolves to the viewer: the actor with `productionId`, `role`, `departments` and `archived`. */
     async viewerOf({ userId, deviceId }, productionId, transaction) {
       const [membership] = await database.prepared(
