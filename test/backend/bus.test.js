@@ -37,6 +37,7 @@ test('nothing is heard of a rollback, a statement that matched no row, or a stra
     await assert.rejects(failing, /Undo/);
     await database.sql(`SELECT ${notifySql('$1')} FROM users`, [bus.pack('nothing', 'no row')]);
     await database.sql('NOTIFY wingcall');
+    await database.sql("NOTIFY wingcall, 'at the end of act one'");
   });
   assert.deepEqual(heard, []);
 });

@@ -50,7 +50,11 @@ export async function createBus({ database, logger }) {
     if (mark === 'more') return;
     const whole = unfinished;
     unfinished = '';
-    deliver(...JSON.parse(Buffer.from(whole, 'base64')));
+    try {
+      deliver(...JSON.parse(Buffer.from(whole, 'base64')));
+    } catch {
+      logger.warn('A notification could not be read');
+    }
   }
 
   async function listen() {

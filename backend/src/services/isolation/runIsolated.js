@@ -25,6 +25,14 @@ async function inTurn(work) {
   }
 }
 
+function giveWay({ pid }) {
+  try {
+    setPriority(pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  } catch {
+    // The child has gone, or inherited a lower priority still, which it may not raise.
+  }
+}
+
 function runInChild(moduleUrl, input, { timeoutMs, heapMb }) {
   return new Promise((resolve, reject) => {
     const child = fork(CHILD, {
@@ -36,8 +44,8 @@ function runInChild(moduleUrl, input, { timeoutMs, heapMb }) {
       killSignal: 'SIGKILL',
     });
     // Linux gives each thread its own priority, so this must come before the child starts any.
-    child.once('spawn', () => setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL));
-    child.once('error', reject);
+    child.once('spawn', () => giveWay(child));
+    child.on('error', reject);
     child.once('message', ({ result, refusal, fault }) => {
       child.kill('SIGKILL');
       if (refusal) reject(new Refusal(refusal.code, refusal));
