@@ -1,13 +1,20 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
+import { PATIENCE_MS } from './database.js';
 
 const RESTART_MS = 2_000;
 const FREE_ABANDONED = `
   SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
   FROM graphile_worker.jobs WHERE locked_at < now() - interval '15 minutes'`;
+const FORGET_FAILED = `
+  SELECT 1 FROM graphile_worker.complete_jobs(ARRAY(
+    SELECT id FROM graphile_worker.jobs WHERE attempts >= max_attempts AND locked_at IS NULL
+  ))`;
 
 /** Background work, queued in PostgreSQL so that it survives restarts and runs on one process. */
 export function createJobService({ database, logger }) {
+  const address = new URL(database.url);
+  address.searchParams.set('query_timeout', PATIENCE_MS);
   const tasks = {};
   const schedule = [];
   let runner;
@@ -15,7 +22,7 @@ export function createJobService({ database, logger }) {
 
   async function start() {
     runner = await run({
-      connectionString: database.url,
+      connectionString: address.href,
       concurrency: 3,
       maxPoolSize: 4,
       noHandleSignals: true,
@@ -64,5 +71,8 @@ export function createJobService({ database, logger }) {
 
   // Left alone, the jobs of a process that was killed would stay locked for four hours.
   jobs.define('free-abandoned-jobs', () => database.sql(FREE_ABANDONED), { cron: '* * * * *' });
+  jobs.define('forget-failed-jobs', async () => void (await database.sql(FORGET_FAILED)), {
+    cron: '47 4 * * *',
+  });
   return jobs;
 }

@@ -2,12 +2,17 @@ import { readdir } from 'node:fs/promises';
 import { userInfo } from 'node:os';
 import pg from 'pg';
 import { QueryTypes, Sequelize } from 'sequelize';
-import { SequelizeStorage, Umzug } from 'umzug';
+import { migrate } from './migrate.js';
 import { markPrepared, preparingDriver } from './preparedStatements.js';
 
 const MIGRATIONS = new URL('../../migrations/', import.meta.url);
 const MODELS = new URL('../models/', import.meta.url);
-const MIGRATION_LOCK = 7_741_001;
+
+// A connection that a firewall or a failover drops in silence would hold up all that queues behind it.
+const givingUpAfter = (ms) => ({ connectionTimeoutMillis: ms, query_timeout: ms });
+export const PATIENCE_MS = 30_000;
+const URGENT_PATIENCE_MS = 5_000;
+const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
 /** Like psql, logs in as the system user when the address names nobody. */
 export function withLogin(address) {
@@ -23,34 +28,17 @@ async function importAll(folder, pattern) {
   );
 }
 
-async function migrate(sequelize) {
-  const migrations = (await importAll(MIGRATIONS, /^\d.*\.js$/)).map(({ name, sql }) => ({
-    name,
-    up: () => sequelize.query(sql),
-  }));
-  const umzug = new Umzug({ migrations, storage: new SequelizeStorage({ sequelize }) });
-  // Processes that start together take turns.
-  await sequelize.transaction(async (transaction) => {
-    await sequelize.query(`SELECT pg_advisory_xact_lock(${MIGRATION_LOCK})`, { transaction });
-    await umzug.up();
-  });
-}
-
 /** Connects, migrates and loads the models. */
 export async function openDatabase(address, { maxConnections = 12 } = {}) {
   const url = withLogin(address);
+  await migrate(url, await importAll(MIGRATIONS, /^\d.*\.js$/));
   const sequelize = new Sequelize(url, {
     dialectModule: preparingDriver,
+    dialectOptions: givingUpAfter(PATIENCE_MS),
     logging: false,
     pool: { min: 2, max: maxConnections },
     define: { timestamps: false },
   });
-  try {
-    await migrate(sequelize);
-  } catch (error) {
-    await sequelize.close();
-    throw error;
-  }
   for (const model of await importAll(MODELS, /^[A-Z].*\.js$/)) model.default(sequelize);
 
   const onCommit = new WeakMap();
@@ -59,6 +47,8 @@ export async function openDatabase(address, { maxConnections = 12 } = {}) {
     connectionString: url,
     min: 1,
     max: Math.ceil(maxConnections / 3),
+    ...givingUpAfter(URGENT_PATIENCE_MS),
+    ...KEEP_ALIVE,
   });
   // The pool replaces a connection that breaks while idle.
   reserve.on('error', () => {});

@@ -14,7 +14,7 @@ function keyFor(...userIds) {
 }
 
 const REMOVE_NOTICES_SQL = `SELECT graphile_worker.remove_job(key) IS NULL
-  FROM graphile_worker.jobs WHERE key LIKE 'notice/%'`;
+  FROM graphile_worker.jobs WHERE key LIKE 'notice/%' AND strpos(key, $1) > 0`;
 
 const ownerOf = ({ id, userId }) => ({ userId, deviceId: id });
 
@@ -44,14 +44,6 @@ export function createNotifier({ database, jobs, clock, settings, mailSender, pu
     await pushGateway?.unregister?.(token, owner);
   });
 
-  jobs.define(
-    'forget-failed-notices',
-    async () => {
-      await database.sql(`${REMOVE_NOTICES_SQL} AND attempts >= max_attempts`);
-    },
-    { cron: '47 4 * * *' }
-  );
-
   return {
     /** `notice` is `{ kind, title, body, link, senderId? }`. */
     async push(userIds, { senderId, ...notice }, transaction) {
@@ -69,8 +61,7 @@ export function createNotifier({ database, jobs, clock, settings, mailSender, pu
     },
 
     /** Drops the waiting mail to a person, and every waiting notice from them. */
-    withdraw: (userId) =>
-      database.sql(`${REMOVE_NOTICES_SQL} AND strpos(key, $1) > 0`, [tagOf(userId)]),
+    withdraw: (userId) => database.sql(REMOVE_NOTICES_SQL, [tagOf(userId)]),
 
     register: async (device) => pushGateway?.register(device.pushToken, ownerOf(device)),
 
