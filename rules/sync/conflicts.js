@@ -9,4 +9,5 @@ export const conflicts = defineResource({
   audience: ['userId'],
   canSee: isLoser,
   canDelete: isLoser,
+  keepInHistory: false,
 });

@@ -26,6 +26,7 @@ import { everyone } from '../roles.js';
  * @param {(viewer, row) => boolean} [resource.canCreate]
  * @param {(viewer, row, patch) => boolean} [resource.canUpdate] Also governs moves.
  * @param {(viewer, row) => boolean} [resource.canDelete]
+ * @param {boolean} [resource.keepInHistory] False if a row that a person deletes is not worth keeping.
  */
 export function defineResource(resource) {
   const complete = {

@@ -126,6 +126,9 @@ describe('sync', () => {
     assert.deepEqual([entry.values, entry.authorId], [{ title: 'Earlier' }, stageManager.userId]);
     assert.equal((await stageManager.get(`${at}/conflicts?rowId=${beat.id}`)).length, 1);
     assert.deepEqual(await admin.get(`${at}/conflicts?rowId=${beat.id}`), []);
+    const [notice] = await stageManager.get(`${at}/conflicts?rowId=${beat.id}`);
+    await stageManager.delete(`${at}/conflicts/${notice.id}`);
+    assert.deepEqual(await stageManager.get(`${at}/history?rowId=${notice.id}`), []);
 
     assert.equal(
       (await company.cast.call('POST', `${at}/history/${entry.id}/restore`)).status,
@@ -175,6 +178,50 @@ describe('sync', () => {
     await admin.post(`${at}/history/${deletion.id}/restore`);
     assert.equal(await orderOf(runsheetId), '0A 1B 2C');
     assert.equal((await admin.get(`${at}/cards/${cards[0].id}`)).text, 'Bell');
+  });
+
+  it('answers a repeated key from its receipt after archiving', async () => {
+    const own = await createCompany(server, []);
+    const create = (key) =>
+      own.admin.call('POST', `${own.at}/runsheets`, { title: 'Tech' }, { 'Idempotency-Key': key });
+    const { body } = await create('before');
+    await own.admin.patch(own.at, { archived: true });
+    assert.deepEqual((await create('before')).body, body);
+    assert.equal((await create('after')).body.code, 'archived');
+  });
+
+  it('restores only a row’s latest deletion', async () => {
+    const [beat] = (await createRunsheet(company, ['A'])).beats;
+    const history = () => admin.get(`${at}/history?rowId=${beat.id}`);
+    await admin.delete(`${at}/beats/${beat.id}`);
+    await admin.post(`${at}/history/${(await history())[0].id}/restore`);
+    await admin.delete(`${at}/beats/${beat.id}`);
+    assert.deepEqual(
+      (await history()).map(({ canRestore }) => canRestore),
+      [true, false]
+    );
+  });
+
+  it('pages history by what the viewer sees, and never within one change', async () => {
+    const { productionId, ...own } = await createCompany(server, []);
+    const makeAndDelete = (kind, row) =>
+      server.context.sync.write({ productionId }, async (change) =>
+        change.remove(kind, await change.insertMany(kind, Array(501).fill(row)))
+      );
+    await makeAndDelete('runsheets', { title: 'Older' });
+    await makeAndDelete('runsheets', { title: 'Newer' });
+    await makeAndDelete('conflicts', {
+      userId: randomUUID(),
+      rowKind: 'beats',
+      rowId: randomUUID(),
+    });
+
+    const first = await own.admin.get(`${own.at}/history`);
+    const second = await own.admin.get(`${own.at}/history?beforeSeq=${first.at(-1).seq}`);
+    assert.deepEqual(
+      [first, second].map((page) => `${page.length} ${page[0].values.title}`),
+      ['501 Newer', '501 Older']
+    );
   });
 
   it('resets a cursor from before a role change or from another epoch', async () => {

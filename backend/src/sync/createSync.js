@@ -7,9 +7,8 @@ import { createTurns } from '../services/turns.js';
 import { createChangeReader, EPOCH_SQL, visibleRows } from './changes.js';
 import { createChange } from './createChange.js';
 import { createEdits } from './edits.js';
+import { createReceipts } from './receipts.js';
 import { createTables } from './tables.js';
-
-const THIS_RECEIPT = '"userId" = $1 AND key = $2';
 
 const editHeaders = z.object({
   'idempotency-key': z.string().min(1).max(200).optional(),
@@ -17,13 +16,18 @@ const editHeaders = z.object({
   'edited-at': instant.optional(),
 });
 
+function refuseIfArchived(viewer) {
+  if (viewer?.archived) throw new Refusal('archived');
+}
+
 /** The one way that production rows are written and read. */
-export function createSync({ database, identity, bus, clock }) {
+export function createSync({ database, identity, bus, jobs, clock }) {
   const hooks = {};
   const hooksOf = (kind, moment) => (hooks[kind] ?? []).flatMap((hook) => hook[moment] ?? []);
   // Writers queue here first, so that a busy production cannot tie up every connection.
   const inTurn = createTurns();
   const tables = createTables(database);
+  const receipts = createReceipts({ database, jobs, clock });
   const parts = { database, identity, tables, hooksOf };
 
   async function takeTurn(productionId, transaction) {
@@ -41,7 +45,7 @@ export function createSync({ database, identity, bus, clock }) {
   async function writeIn(transaction, { productionId, actor, edit, evenIfArchived }, work) {
     const position = await takeTurn(productionId, transaction);
     const viewer = actor ? await identity.viewerOf(actor, productionId, transaction) : null;
-    if (viewer?.archived && !evenIfArchived) throw new Refusal('archived');
+    if (!evenIfArchived) refuseIfArchived(viewer);
 
     const now = clock.now();
     const { change, finish } = createChange(parts, {
@@ -63,30 +67,6 @@ export function createSync({ database, identity, bus, clock }) {
     transaction
       ? writeIn(transaction, scope, work)
       : inTurn(scope.productionId, () => database.transaction((own) => writeIn(own, scope, work)));
-
-  /** A receipt names the row in the request's path, unless the work gives another. */
-  async function once(change, { key, kind, pathId = null }, work) {
-    if (!key) return work(change);
-    const { transaction, viewer, now } = change;
-    const sql = (statement, ...values) =>
-      database.prepared(statement, [viewer.userId, key, ...values], transaction);
-    const [isNew] = await sql(
-      'INSERT INTO receipts VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING RETURNING 1',
-      pathId,
-      now
-    );
-    if (!isNew) {
-      const [{ rowId }] = await sql(`SELECT "rowId" FROM receipts WHERE ${THIS_RECEIPT}`);
-      return kind && rowId ? change.find(kind, rowId) : undefined;
-    }
-
-    const result = await work(change);
-    const rowId = result?.id ?? null;
-    if (result instanceof Refusal) await sql(`DELETE FROM receipts WHERE ${THIS_RECEIPT}`);
-    else if (kind && rowId !== pathId)
-      await sql(`UPDATE receipts SET "rowId" = $3 WHERE ${THIS_RECEIPT}`, rowId);
-    return result;
-  }
 
   return {
     ...createChangeReader(parts),
@@ -112,13 +92,14 @@ export function createSync({ database, identity, bus, clock }) {
         baseSeq: headers['base-seq'],
         at: headers['edited-at'] && Date.parse(headers['edited-at']),
       };
-      const scope = { productionId: viewer.productionId, actor: viewer, edit, evenIfArchived };
-      const answer = await write(scope, async (change) => {
-        const result = await once(
-          change,
-          { key: headers['idempotency-key'], kind, pathId: request.params.id },
-          work
-        );
+      const receipt = { key: headers['idempotency-key'], kind, pathId: request.params.id };
+      // The receipt comes first: an edit that was saved before archiving must not read as refused.
+      const scope = { productionId: viewer.productionId, actor: viewer, evenIfArchived: true };
+      const answer = await write({ ...scope, edit }, async (change) => {
+        const result = await receipts.once(change, receipt, () => {
+          if (!evenIfArchived) refuseIfArchived(change.viewer);
+          return work(change);
+        });
         response.set('Change-Cursor', change.cursor);
         const isRow = kind && result && !(result instanceof Refusal);
         return isRow ? visibleRows(change.viewer, kind, [result])[0] : result;

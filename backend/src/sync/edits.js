@@ -96,8 +96,9 @@ export function createEdits({ tables, hooksOf }) {
 
     async remove(change, kind, id) {
       const row = await change.load(kind, id);
-      authorise(RESOURCES[kind].canDelete(change.viewer, row));
-      await change.remove(kind, [row]);
+      const { canDelete, keepInHistory } = RESOURCES[kind];
+      authorise(canDelete(change.viewer, row));
+      await change.remove(kind, [row], { keepInHistory });
     },
   };
 }

@@ -5,12 +5,13 @@ import { byOrder } from '@wingcall/rules/sync/order.js';
 import { Op } from 'sequelize';
 
 const PAGE_SIZE = 500;
+const LATEST_FIRST = [['seq', 'DESC']];
 
 /** Lost and deleted values, for those who could see them then and can see their row now. */
 export function createHistoryService({ database, sync }) {
   const { HistoryEntry } = database.models;
 
-  /** Each row as it stands, or as it was when last deleted. */
+  /** Each row as it stands, or as it was when last deleted, with that entry as `deletionId`. */
   async function latestRows(productionId, entries, transaction) {
     const latest = new Map();
     for (const [kind, ofKind] of groupBy(entries, (entry) => entry.kind)) {
@@ -22,9 +23,10 @@ export function createHistoryService({ database, sync }) {
         transaction,
         raw: true,
       });
-      for (const { rowId, values } of deletions) latest.set(rowId, { row: values, exists: false });
+      for (const { id, rowId, values } of deletions)
+        latest.set(kind + rowId, { row: values, deletionId: id });
       const rows = await sync.tables[kind].select({ productionId, id: ids }, transaction);
-      for (const row of rows) latest.set(row.id, { row, exists: true });
+      for (const row of rows) latest.set(kind + row.id, { row });
     }
     return latest;
   }
@@ -33,8 +35,7 @@ export function createHistoryService({ database, sync }) {
     const { productionId } = viewer;
     const entries = await HistoryEntry.findAll({
       where: { ...where, productionId },
-      order: [['seq', 'DESC']],
-      limit: PAGE_SIZE,
+      order: LATEST_FIRST,
       transaction,
       raw: true,
     });
@@ -42,12 +43,12 @@ export function createHistoryService({ database, sync }) {
 
     return entries.flatMap(({ audience, values, ...entry }) => {
       const { canSee, redact, canCreate, canUpdate, canDelete } = RESOURCES[entry.kind];
-      const { row, exists } = latest.get(entry.rowId) ?? {};
+      const { row, deletionId } = latest.get(entry.kind + entry.rowId) ?? {};
       if (!row || !canSee(viewer, audience) || !canSee(viewer, row)) return [];
       const canRestore =
         entry.reason === 'conflict'
-          ? exists && canUpdate?.(viewer, row, values)
-          : !exists && canCreate?.(viewer, values) && canDelete?.(viewer, values);
+          ? !deletionId && canUpdate?.(viewer, row, values)
+          : entry.id === deletionId && canCreate?.(viewer, values) && canDelete?.(viewer, values);
       return { ...entry, values: redact(viewer, values), canRestore: Boolean(canRestore) };
     });
   }
@@ -79,12 +80,27 @@ export function createHistoryService({ database, sync }) {
   }
 
   return {
-    list(viewer, { beforeSeq, ...ids }) {
+    /** A page counts only what the viewer sees, and ends between changes, where the next begins. */
+    async list(viewer, { beforeSeq = Number.MAX_SAFE_INTEGER, ...ids }) {
       const matches = Object.entries(ids).map(([column, id]) => ({ [column]: id }));
-      return read(viewer, {
+      const between = (from, before) => ({
         ...(matches.length > 0 && { [Op.or]: matches }),
-        ...(beforeSeq && { seq: { [Op.lt]: beforeSeq } }),
+        productionId: viewer.productionId,
+        seq: { [Op.gte]: from, [Op.lt]: before },
       });
+      let page = [];
+      for (let before = beforeSeq; before > 0 && page.length < PAGE_SIZE;) {
+        const last = await HistoryEntry.findOne({
+          where: between(0, before),
+          attributes: ['seq'],
+          order: LATEST_FIRST,
+          offset: PAGE_SIZE - 1,
+        });
+        const from = last?.seq ?? 0;
+        page = page.concat(await read(viewer, between(from, before)));
+        before = from;
+      }
+      return page;
     },
 
     async restore(change, id) {
