@@ -17,6 +17,10 @@ export const deleteAccount = ({ appUrl }) => html`
     For ${GRACE_DAYS} days nothing is removed, and you can cancel on the same screen. After that the
     deletion cannot be undone.
   </p>
+  <p>
+    If you cannot sign in, write to the operator from the account’s address. The same ${GRACE_DAYS}
+    days apply.
+  </p>
   <h2>What goes</h2>
   ${bullets(WHAT_GOES)}
   <h2>What stays with the company</h2>

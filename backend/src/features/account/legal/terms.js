@@ -29,8 +29,8 @@ export const terms = () => html`
   <h2>The service</h2>
   <p>
     It is provided as it is, with no promise that it will always be available, as far as the law
-    allows. Keep a printed cue sheet for each performance. The operator may end the access of anyone
-    who breaks these terms, and you may
+    allows. Keep a printed cue sheet for each performance. The operator may close the account of
+    anyone who breaks these terms, and you may
     <a href="${LEGAL_PAGES.deleteAccount.path}">delete your account</a> at any time.
   </p>
 `;
