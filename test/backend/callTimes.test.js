@@ -224,6 +224,16 @@ describe('confirming', () => {
     assert.deepEqual((await confirm(sound, moved)).body.confirmedIds, [sound.userId]);
   });
 
+  it('is not assumed of an author whose edit lands on a move that they never saw', async () => {
+    const call = await schedule();
+    const editOffline = (note) =>
+      stageManager.patch(`${calls}/${call.id}`, { note }, { 'Base-Seq': String(call.seq) });
+    await confirm(cast, call);
+    assert.deepEqual((await editOffline('Pads')).confirmedIds, [stageManager.userId]);
+    await company.admin.patch(`${calls}/${call.id}`, { at: london('08:00') });
+    assert.deepEqual((await editOffline('Boots')).confirmedIds, []);
+  });
+
   it('stands when others are added, and lapses for someone who is let go', async () => {
     const call = await schedule({ departments: ['cast'] });
     assert.equal((await confirm(sound, call)).body.code, 'not_called');

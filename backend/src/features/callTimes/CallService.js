@@ -28,11 +28,13 @@ const askedAgain = (call, author) => ({
 });
 
 /** A change of details asks everyone but its author again. One of people asks only the newcomers. */
-function confirmationsAfter({ before, row }, { author, members }) {
+function confirmationsAfter({ before, row }, { author, baseSeq, members }) {
   const changed = changedDetails(before, row);
   if (changed.length > 0) {
+    // An edit made offline may land on a change that its author has never seen.
+    const isBehind = baseSeq < before.seq && !before.confirmedIds.includes(author?.userId);
     return {
-      ...askedAgain(row, author),
+      ...askedAgain(row, !isBehind && author),
       previous: { ...row.previous, ...omit(pick(before, changed), ['isCancelled']) },
     };
   }
@@ -64,13 +66,14 @@ export function createCallService(notices) {
       if (pairs.length === 0) return;
       const members = await activeMembers(change);
       await notices.queue(change, pairs, members);
-      const author = change.viewer;
+      const { viewer: author, edit } = change;
+      const circumstances = { author, baseSeq: edit.baseSeq, members };
       // Those who had confirmed a deleted call have since been told that it is cancelled.
       const ifRestored = (call) =>
         author && call.createdAt < change.now && askedAgain(call, author);
       const patches = pairs.map((pair) => [
         pair.row,
-        pair.before ? confirmationsAfter(pair, { author, members }) : ifRestored(pair.row),
+        pair.before ? confirmationsAfter(pair, circumstances) : ifRestored(pair.row),
       ]);
       await change.updateMany(
         KIND,
