@@ -76,6 +76,17 @@ test('a report just published is new until it is opened', async () => {
   expect(screen.queryByRole('tab', { name: 'Company, 1 new' })).toBeNull();
 });
 
+test('publishing second names who did not get the report', async () => {
+  const draft = { ...report, status: 'draft', publishedAt: null, delivery: null };
+  const api = {
+    [`POST …/reports/${draft.id}/publish`]: () => ({ ...report, readerIds: [USER.id] }),
+  };
+  await renderApp({ path: `reports/${draft.id}/edit`, rows: { ...rows, reports: [draft] }, api });
+  await press('Publish…');
+  await press('Publish to 1 person');
+  expect(await screen.findByText(/but not to Kofi Asante/)).toBeOnTheScreen();
+});
+
 test('a new draft keeps an injury back, and offers last time’s recipients', async () => {
   await renderApp({ path: 'reports', rows });
   await press('New report');

@@ -21,7 +21,11 @@ export default function NoteResponses({ note }) {
     <Stack>
       <SectionLabel title="Who has it" />
       {recipients.length === 0 && (
-        <Text tone="muted">Nobody at present. Whoever joins its departments will see it.</Text>
+        <Text tone="muted">
+          {note.toDepartments.length > 0
+            ? 'Nobody at present. Whoever joins its departments will see it.'
+            : 'Nobody. Those it was for have left the production.'}
+        </Text>
       )}
       <FirstFew items={recipients}>
         {({ userId, ...member }) => (

@@ -42,10 +42,18 @@ export default function PublishSheet({ report, onPublished, onClose }) {
 
   const [handlePublish, isBusy] = useAction(async () => {
     const { readerIds } = await publish(report, { recipientIds, toDepartments });
+    const missed = readers.filter(({ userId }) => !readerIds.includes(userId));
     setChosen(undefined);
     onClose();
     onPublished?.();
-    say(`Published to ${countOf(readerIds.length, 'person', 'people')}`);
+    const news = `Published to ${countOf(readerIds.length, 'person', 'people')}`;
+    // If someone else published it first, their choice of readers stands.
+    if (missed.length > 0)
+      say(
+        `${news}, but not to ${missed.map(memberName).join(', ')}. Its readers were already fixed.`,
+        { tone: 'warning' }
+      );
+    else say(news);
   });
 
   return (
