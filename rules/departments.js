@@ -39,10 +39,16 @@ export const departmentName = (departments, key) => findDepartment(departments, 
 export const departmentNames = (departments, keys) =>
   departments.filter(({ key }) => keys.includes(key)).map(({ name }) => name);
 
-/** A free key that reads like the name, since cues show it once their department is removed. */
-export function newDepartmentKey(departments, name) {
+/**
+ * A free key that reads like the name, since cues show it once their department is removed. The key
+ * of a `removed` department still opens its notes and chat, so only its last name gets it back.
+ */
+export function newDepartmentKey(departments, name, removed = []) {
+  const namesake = removed.find((former) => former.name.toLowerCase() === name.toLowerCase());
+  if (namesake) return namesake.key;
+  const taken = [...departments, ...removed];
   const stem = [...name.toLowerCase()].slice(0, 18).join('').trim();
   let key = stem;
-  for (let count = 2; findDepartment(departments, key); count += 1) key = `${stem} ${count}`;
+  for (let count = 2; findDepartment(taken, key); count += 1) key = `${stem} ${count}`;
   return key;
 }

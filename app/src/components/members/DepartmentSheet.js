@@ -4,7 +4,7 @@ import { department as schema, productions } from '@wingcall/rules/productions/r
 import Trash from 'lucide-react-native/icons/trash';
 import { useConfirmedAction } from '../../hooks/useConfirmedAction.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
-import { useDepartments, useProductionApi } from '../../hooks/useProduction.js';
+import { useDepartments, useProductionApi, useRowsWhere } from '../../hooks/useProduction.js';
 import { useIsOffline } from '../../hooks/useStore.js';
 import OnlineButton from '../shell/OnlineButton.js';
 import { Button, FormField, Sheet } from '../kit/index.js';
@@ -15,6 +15,11 @@ const typedFields = schema.omit({ key: true });
 export default function DepartmentSheet({ department, onClose }) {
   const api = useProductionApi();
   const all = useDepartments();
+  // A closed chat room is the one record of what a removed department was last called.
+  const removed = useRowsWhere('rooms', 'closed', true).map((room) => ({
+    key: room.department,
+    name: room.name,
+  }));
   const isOffline = useIsOffline();
   const ask = useConfirmedAction();
 
@@ -35,7 +40,7 @@ export default function DepartmentSheet({ department, onClose }) {
       save(
         department
           ? all.map((each) => (each.key === department.key ? { ...each, ...values } : each))
-          : [...all, { key: newDepartmentKey(all, values.name), ...values }]
+          : [...all, { key: newDepartmentKey(all, values.name, removed), ...values }]
       ),
   });
 
