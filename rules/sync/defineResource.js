@@ -19,12 +19,14 @@ import { everyone } from '../roles.js';
  * @param {number} [resource.maxPerParent]
  * @param {boolean} [resource.ordered] Rows have an `order` within their parent, or the production.
  * @param {boolean} [resource.keepsPlace] A deleted row stays a position in the order.
- * @param {string[]} [resource.audience] Every field that `canSee` reads.
+ * @param {string[]} [resource.audience] Every field that `canSee` reads. Without one, devices are
+ *   never told that a row has gone.
  * @param {(viewer, row) => boolean} [resource.canSee]
  * @param {(viewer, row) => object} [resource.redact] Returns the row itself if nothing is withheld.
  *   It also gets the partial rows in history.
  * @param {(viewer, row) => boolean} [resource.canCreate]
  * @param {(viewer, row, patch) => boolean} [resource.canUpdate] Also governs moves.
+ * @param {(patch) => boolean} [resource.isAnswer] The edit holds no words, so a refused one is not kept.
  * @param {(viewer, row) => boolean} [resource.canDelete]
  * @param {boolean} [resource.keepInHistory] False if a row that a person deletes is not worth keeping.
  */

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { Logger, parseCronItems, run } from 'graphile-worker';
-import { PATIENCE_MS } from './database.js';
 
 const RESTART_MS = 2_000;
 const FREE_ABANDONED = `
@@ -13,8 +12,6 @@ const FORGET_FAILED = `
 
 /** Background work, queued in PostgreSQL so that it survives restarts and runs on one process. */
 export function createJobService({ database, logger }) {
-  const address = new URL(database.url);
-  address.searchParams.set('query_timeout', PATIENCE_MS);
   const tasks = {};
   const schedule = [];
   let runner;
@@ -22,7 +19,7 @@ export function createJobService({ database, logger }) {
 
   async function start() {
     runner = await run({
-      connectionString: address.href,
+      connectionString: database.url,
       concurrency: 3,
       maxPoolSize: 4,
       noHandleSignals: true,

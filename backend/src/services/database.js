@@ -10,7 +10,7 @@ const MODELS = new URL('../models/', import.meta.url);
 
 // A connection that a firewall or a failover drops in silence would hold up all that queues behind it.
 const givingUpAfter = (ms) => ({ connectionTimeoutMillis: ms, query_timeout: ms });
-export const PATIENCE_MS = 30_000;
+const PATIENCE_MS = 30_000;
 const URGENT_PATIENCE_MS = 5_000;
 const KEEP_ALIVE = { keepAlive: true, keepAliveInitialDelayMillis: 10_000 };
 
