@@ -180,6 +180,27 @@ describe('sync', () => {
     assert.equal((await admin.get(`${at}/cards/${cards[0].id}`)).text, 'Bell');
   });
 
+  it('keeps no history of who answered something that was deleted', async () => {
+    const call = await admin.post(`${at}/call-times`, { at: '2999-01-01T10:00:00Z' });
+    await admin.delete(`${at}/call-times/${call.id}`);
+    await company.cast.call('PATCH', `${at}/call-times/${call.id}`, { confirmVersion: 1 });
+    const entries = await company.sound.get(`${at}/history?rowId=${call.id}`);
+    assert.deepEqual(
+      entries.map(({ authorId }) => authorId),
+      [admin.userId]
+    );
+  });
+
+  it('does not filter a list by a field that is withheld from the viewer', async () => {
+    const { cast } = company;
+    const room = (await admin.get(`${at}/rooms`)).find(({ kind }) => kind === 'company');
+    const message = await admin.post(`${at}/rooms/${room.id}/messages`, { text: 'Rude' });
+    await cast.post(`${at}/content-reports`, { messageId: message.id, reason: 'abuse' });
+    const byReporter = `${at}/content-reports?reporterId=${cast.userId}`;
+    assert.deepEqual(await admin.get(byReporter), []);
+    assert.equal((await cast.get(byReporter)).length, 1);
+  });
+
   it('answers a repeated key from its receipt after archiving', async () => {
     const own = await createCompany(server, []);
     const create = (key) =>

@@ -33,12 +33,12 @@ export function createEdits({ tables, hooksOf }) {
   }
 
   /** Delete wins, but the late edit is kept. The refusal is returned, so that its history commits. */
-  async function loseToDelete(change, { kind, canSee, canUpdate }, rowId, patch) {
+  async function loseToDelete(change, { kind, canSee, canUpdate, isAnswer }, rowId, patch) {
     const { viewer } = change;
     const row = await change.findDeleted(kind, rowId);
     if (!row || !canSee(viewer, row) || !canUpdate(viewer, row, patch))
       throw new Refusal('not_found');
-    if (Object.keys(patch).length > 0) {
+    if (Object.keys(patch).length > 0 && !isAnswer?.(patch)) {
       await recordLosses(change, kind, [
         { row: { ...row, ...patch }, values: patch, userId: viewer.userId },
       ]);

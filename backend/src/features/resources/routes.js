@@ -13,7 +13,9 @@ function listRoute(sync, { kind, parent }) {
     method: 'GET',
     query: z.object(Object.fromEntries(filters.map((field) => [field, id]))).partial(),
     async handle({ viewer, query: { [above]: aboveId, ...where } }) {
-      const rows = await sync.list(viewer, kind, where);
+      // Matching on a field that is withheld from the viewer would give its value away.
+      const showsFilters = (row) => Object.keys(where).every((field) => field in row);
+      const rows = (await sync.list(viewer, kind, where)).filter(showsFilters);
       if (!aboveId) return rows;
       const parents = await sync.list(viewer, parent.kind, { [above]: aboveId });
       const byParent = groupBy(rows, (row) => row[parent.field]);
