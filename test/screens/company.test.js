@@ -245,10 +245,12 @@ test('an admin changes a member, then shares the invite link', async () => {
 
 test('settings offer time zones on an engine that cannot list them', async () => {
   const listing = jest.spyOn(Intl, 'supportedValuesOf').mockReturnValue(undefined);
-  const { requests } = await renderApp({ path: 'settings', role: 'admin' });
+  const { requests } = await renderApp({ path: 'settings', role: 'admin', rows });
   await press(/^Time zone/);
   await type('Search cities', 'sydney');
   await press(/^Sydney time/);
+  expect(screen.getByText(/04:00 instead of 18:00. Nobody is told/)).toBeOnTheScreen();
+  await press('Change');
   await waitFor(() =>
     expect(sentTo(requests, 'PATCH …')).toEqual({ timeZone: 'Australia/Sydney' })
   );

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'expo-crypto';
 import { Dimensions } from 'react-native';
-import { press, renderApp, row, settle, type, USER } from './support/renderApp.js';
+import { press, PRODUCTION_ID, renderApp, row, settle, type, USER } from './support/renderApp.js';
 
 const kofiId = randomUUID();
 const kofi = row('members', {
@@ -55,9 +55,11 @@ test('a search of notes takes the filters’ room on a short screen', async () =
 });
 
 test('a report shows its times, its bold words and its delayed mail', async () => {
-  await renderApp({ path: 'reports', rows });
+  const abroad = row('productions', { id: PRODUCTION_ID, timeZone: 'Pacific/Chatham' });
+  await renderApp({ path: 'reports', rows: { ...rows, productions: [abroad] } });
   await press(/^Performance 6/);
   expect(await screen.findByText('Mail is delayed')).toBeOnTheScreen();
+  expect(screen.getByText('The venue’s time')).toBeOnTheScreen();
   expect(screen.getAllByText('1:15:00')).toHaveLength(3);
   expect(screen.getByText('clean')).toHaveStyle({ fontWeight: '700' });
 });

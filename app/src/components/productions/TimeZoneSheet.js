@@ -20,16 +20,19 @@ export default function TimeZoneSheet({ onClose }) {
   const editor = useEditor();
   const { confirm } = useFeedback();
   const now = useNow(MINUTE_MS);
-  const nextCall = useCalls().find((call) => !isOver(call, now));
+  const calls = useCalls();
   const [query, setQuery] = useState('');
   const current = production.timeZone;
 
   function isAgreed(zone) {
-    if (!nextCall || timeInZone(nextCall.at, zone) === timeInZone(nextCall.at, current))
-      return true;
+    // Two zones can agree today and differ once the clocks change.
+    const nextCall = calls.find(
+      (call) => !isOver(call, now) && timeInZone(call.at, zone) !== timeInZone(call.at, current)
+    );
+    if (!nextCall) return true;
     return confirm({
       title: `Change to ${zoneName(zone)}?`,
-      message: `Calls keep their moment, so “${nextCall.title}” will read ${timeInZone(nextCall.at, zone)} instead of ${timeInZone(nextCall.at, current)}.`,
+      message: `Calls keep their moment, so “${nextCall.title}” will read ${timeInZone(nextCall.at, zone)} instead of ${timeInZone(nextCall.at, current)}. Nobody is told, so check any that you set for the new venue.`,
       confirmLabel: 'Change',
     });
   }

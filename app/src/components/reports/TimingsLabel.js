@@ -2,8 +2,10 @@ import { zoneNameIfForeign } from '@wingcall/rules/zones.js';
 import { useProduction } from '../../hooks/useProduction.js';
 import { SectionLabel } from '../kit/index.js';
 
-/** The heading over timings, which names the venue's zone on a device that is in another. */
+/** The heading over timings, which says whose clocks they are on a device in another zone. */
 export default function TimingsLabel({ report }) {
   const { timeZone } = useProduction();
-  return <SectionLabel title="Timings" detail={zoneNameIfForeign(report.createdAt, timeZone)} />;
+  // The zone goes unnamed: on tour, the production's may have changed since the report was written.
+  const isForeign = zoneNameIfForeign(report.createdAt, timeZone);
+  return <SectionLabel title="Timings" detail={isForeign && 'The venue’s time'} />;
 }
