@@ -1,6 +1,11 @@
 const BRACKETED = /\[[^[\]]*\]|\([^()]*\)/g;
 const EMPHASIS = /(?<![\p{L}\d_*])(\*{1,3}|_)(?=[^\s_*])([^_*]*[^\s_*])\1(?![\p{L}\d])/gu;
+// Project Gutenberg also sets a stop, or one end of a word, in italics: "Airily_._", "_every_body".
+const PART_OF_A_WORD = /(?<!_)(_)([.,;:!?]+|(?<![\p{L}\d]_)\p{L}+|\p{L}+(?!_[\p{L}\d]))_(?!_)/gu;
 const UNSEEN = '\0';
+
+const withoutMarks = (whole, { length }, words) =>
+  (UNSEEN.repeat(length) + words).padEnd(whole.length, UNSEEN);
 
 /**
  * A stretch of text as it is shown: `{ start, text, isDirection }`, without emphasis marks or
@@ -9,9 +14,8 @@ const UNSEEN = '\0';
 export function runsOf(text, start, end) {
   const shown = text
     .slice(start, end)
-    .replace(EMPHASIS, (whole, { length }, words) =>
-      (UNSEEN.repeat(length) + words).padEnd(whole.length, UNSEEN)
-    )
+    .replace(EMPHASIS, withoutMarks)
+    .replace(PART_OF_A_WORD, withoutMarks)
     .replace(/(?<=\p{L}-)\n\s*/gu, ({ length }) => UNSEEN.repeat(length))
     .replace(/\s{2,}|[\n\t]/g, ({ length }) => ' '.padEnd(length, UNSEEN));
 

@@ -52,6 +52,16 @@ describe('setting a scene', () => {
     ]);
   });
 
+  it('hides the underscores of italics, and keeps those of blanks and names', () => {
+    const shown = (words) => set(`IDA.\n${words}`)[1].replace('speech: ', '');
+    assert.equal(
+      shown('[Airily_._] _Every_body knows some_thing_, _my dear_.'),
+      '[Airily.] Everybody knows something, my dear.'
+    );
+    const real = 'Dear ____, pay £__.__ by __/__ for S_M_TH, _ _ _ and act_one_final.wav.';
+    assert.equal(shown(real), real);
+  });
+
   it('sets directions apart, and goes on with the speech after one', () => {
     const text = 'IDA.\n_[rising]_ Hush.\n\n[A knock,\nThen another.]\n\nCome in!\nEnter Ben.';
     assert.deepEqual(set(text).slice(1), [
