@@ -35,15 +35,21 @@ const canSeeAnchor = (viewer, anchor) =>
 
 const mayShare = (viewer, anchor) => visibilitiesFor(viewer).includes(anchor.visibility);
 
-/** Editors look after the shared marks that they can see, but only an author changes who sees one. */
+/**
+ * Editors look after the shared marks that they can see. A department's crew look after its loose
+ * ones, which no editor may see and whose author may have left.
+ */
+const looksAfter = (viewer, anchor) =>
+  isAuthor(viewer, anchor) ||
+  isEditor(viewer) ||
+  (anchor.detached && anchor.visibility === 'department' && mayShare(viewer, anchor));
+
+/** Only an author changes who sees a mark. */
 function canUpdateAnchor(viewer, anchor, patch) {
   const after = { ...anchor, ...patch };
-  if (isAuthor(viewer, anchor)) return mayShare(viewer, after);
-  return (
-    isEditor(viewer) &&
-    after.visibility === anchor.visibility &&
-    after.department === anchor.department
-  );
+  if (after.visibility === anchor.visibility && after.department === anchor.department)
+    return looksAfter(viewer, anchor);
+  return isAuthor(viewer, anchor) && mayShare(viewer, after);
 }
 
 const offset = z.int('This must be a whole number.').min(0).max(LIMITS.sceneChars);
@@ -87,7 +93,7 @@ export const anchors = defineResource({
   canSee: canSeeAnchor,
   canCreate: mayShare,
   canUpdate: canUpdateAnchor,
-  canDelete: (viewer, anchor) => isAuthor(viewer, anchor) || isEditor(viewer),
+  canDelete: looksAfter,
 });
 
 export const bookResources = [pages, anchors];

@@ -193,6 +193,28 @@ describe('anchors', () => {
       await assertOn(sound, note, page, 'water');
     });
 
+    it("lets crew place their department's loose marks, and an author who became cast", async () => {
+      const { musician } = company;
+      const recast = (role) => admin.patch(`${at}/members/${musician.userId}`, { role });
+      const forSound = { visibility: 'department', department: 'sound' };
+      await recast('crew');
+      const first = await markWords(musician, page, 'Fog', forSound);
+      const second = await markWords(musician, page, 'water', forSound);
+      await recast('cast');
+      const island = await admin.post(`${at}/pages`, ISLAND);
+      const place = placeFor(island, 'Gulls');
+      assert.equal(await statusOf(sound, 'PATCH', pathOf(first), place), 403);
+
+      await admin.delete(`${at}/pages/${page.id}`);
+      await sound.patch(pathOf(first), place);
+      await musician.patch(pathOf(second), place);
+      for (const mark of [first, second]) await assertOn(sound, mark, island, 'Gulls');
+      assert.equal(
+        await statusOf(musician, 'PATCH', pathOf(first), { visibility: 'company' }),
+        403
+      );
+    });
+
     it("erases a person's private anchors and their history, and leaves the shared ones", async () => {
       const { sync, database } = server.context;
       await markWords(lighting, page, 'Fog', { visibility: 'private', body: 'erase me' });

@@ -63,7 +63,9 @@ export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
     },
   });
   const [visibility, beatId] = useWatch({ control: form.control, name: ['visibility', 'beatId'] });
-  const visibilities = visibilitiesFor(viewer);
+  const allowed = visibilitiesFor(viewer);
+  // What was shared under an earlier role may stay so.
+  const visibilities = mark && !hasGone ? [...new Set([...allowed, mark.visibility])] : allowed;
   const isAuthor = !mark || hasGone || mark.authorId === viewer.userId;
 
   function handleSaved() {
@@ -113,7 +115,7 @@ export default function MarkSheet({ mark, kind, place, onSaved, onClose }) {
           options={visibilityOptions(visibilities)}
         />
       )}
-      {isAuthor && visibility === 'department' && (
+      {isAuthor && visibility === 'department' && allowed.includes(visibility) && (
         <FormField
           form={form}
           name="department"
