@@ -28,16 +28,20 @@ export function inBookOrder(marks, pages) {
 }
 
 /**
- * A mark is an anchor with what it links to: its `beat`, the `cards` that go on it, and whether
- * that cue `isDeleted`. Takes Maps of beats and cards by id, and of cards by beat.
+ * A mark is an anchor with what it links to: its `beat`, which calls `beatCards`, the `cards` that it
+ * names, and whether that cue `isDeleted`. Takes Maps of beats and cards by id, and of cards by beat.
  */
 export function toMark(anchor, { beats, cards, cardsByBeat }) {
   const card = cards.get(anchor.cardId);
-  const beat = beats.get(anchor.cardId ? card?.beatId : anchor.beatId);
+  const linked = beats.get(card?.beatId ?? anchor.beatId);
+  // A beat is still called on its line once the card that was linked there has gone.
+  const beat = card || !anchor.cardId || linked?.bookAnchorId === anchor.id ? linked : undefined;
+  const beatCards = (cardsByBeat.get(beat?.id) ?? []).filter(({ isCut }) => !isCut);
   return {
     ...anchor,
     beat,
-    cards: card ? [card] : (cardsByBeat.get(beat?.id) ?? []).filter(({ isCut }) => !isCut),
+    beatCards,
+    cards: card ? [card] : beatCards,
     runsheetId: beat?.runsheetId ?? anchor.runsheetId,
     isDeleted: !beat && Boolean(anchor.beatId ?? anchor.cardId),
   };

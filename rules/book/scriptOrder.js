@@ -1,28 +1,34 @@
+import { isEditor } from '../roles.js';
+
 /**
  * Where each step is called in the Book: its anchor with that anchor's `page`, or undefined.
- * A company link stands in for a `bookAnchorId` that the server has yet to set.
+ * An editor's company link stands in for a `bookAnchorId` that the server has yet to set.
  */
-export function placesOfSteps(steps, anchors, pages) {
+export function placesOfSteps(steps, { anchors, pages, members }) {
+  const isByEditor = ({ authorId }) => members.has(authorId) && isEditor(members.get(authorId));
   const isPlaced = (anchor) => anchor && !anchor.detached && pages.has(anchor.pageId);
   const links = [...anchors.values()].filter(
-    (anchor) => anchor.beatId && anchor.visibility === 'company' && isPlaced(anchor)
+    (anchor) =>
+      anchor.beatId && anchor.visibility === 'company' && isPlaced(anchor) && isByEditor(anchor)
   );
   const linkByBeat = new Map(links.map((anchor) => [anchor.beatId, anchor]));
 
   return steps.map(({ beat }) => {
-    const anchor = [anchors.get(beat.bookAnchorId), linkByBeat.get(beat.id)].find(isPlaced);
+    const anchor = [anchors.get(beat.bookAnchorId), linkByBeat.get(beat.id)].find(
+      (link) => isPlaced(link) && link.beatId === beat.id
+    );
     return anchor && { ...anchor, page: pages.get(anchor.pageId) };
   });
 }
 
 /** Where a loose mark's new words may be: where it was, or if that scene has gone, at the cue before. */
-export function whereToLook(mark, { anchors, beats, pages }) {
-  if (pages.has(mark.pageId) || !mark.beat) return mark;
-  const earlier = [...beats.values()]
+export function whereToLook(mark, book) {
+  if (book.pages.has(mark.pageId) || !mark.beat) return mark;
+  const earlier = [...book.beats.values()]
     .filter(({ runsheetId, order }) => runsheetId === mark.runsheetId && order < mark.beat.order)
     .sort((a, b) => a.order - b.order)
     .map((beat) => ({ beat }));
-  return placesOfSteps(earlier, anchors, pages).findLast(Boolean) ?? mark;
+  return placesOfSteps(earlier, book).findLast(Boolean) ?? mark;
 }
 
 /** How far through the Book's text a place ends, from 0 to 1. */

@@ -9,7 +9,7 @@ describe('cue links', () => {
 
   before(async () => {
     server = await startTestServer();
-    company = await createCompany(server, ['sound']);
+    company = await createCompany(server, ['sound', 'deputy']);
     ({ at, admin, sound } = company);
   });
   beforeEach(async () => {
@@ -97,6 +97,24 @@ describe('cue links', () => {
     const [deletion] = await admin.get(`${at}/history?rowId=${bell.id}`);
     await admin.post(`${at}/history/${deletion.id}/restore`);
     assert.equal(await lineOf(bell), madeOffline.id);
+  });
+
+  it('leaves a line with the editors when its author becomes crew', async () => {
+    const { deputy } = company;
+    const line = await link('Fog', { beatId: bell.id }, deputy);
+    await admin.patch(`${at}/members/${deputy.userId}`, { role: 'crew' });
+    for (const [method, body] of [['PATCH', { endOffset: 6 }], ['DELETE']])
+      assert.equal((await deputy.call(method, `${at}/anchors/${line.id}`, body)).status, 403);
+    await admin.post(`${at}/beats/${bell.id}/merge`, { intoId: swim.id });
+    assert.equal(await lineOf(swim), line.id);
+  });
+
+  it("copies a beat's line after the card that it named was deleted", async () => {
+    await link('A bell', { cardId: card.id });
+    await admin.delete(`${at}/cards/${card.id}`);
+    const copy = await admin.post(`${at}/runsheets/${runsheetId}/duplicate`, {});
+    const [beat] = await admin.get(`${at}/beats?runsheetId=${copy.id}`);
+    assert.equal((await reread({ id: beat.bookAnchorId })).quote, 'A bell');
   });
 
   it('is copied with its runsheet, for the same people', async () => {

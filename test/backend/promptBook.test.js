@@ -21,7 +21,7 @@ describe('the prompt book', () => {
       trigger,
       cards: [{ type: 'light', cueNumber }],
     });
-    const { beats } = await createRunsheet(company, [
+    const { beats, cards } = await createRunsheet(company, [
       lit('Storm', '47'),
       lit('Calm', '48', 'Bar 32'),
       lit('Dawn', '49'),
@@ -31,7 +31,9 @@ describe('the prompt book', () => {
       'Act 1': `${SPEECHES.join('\n\n')}\n\nBEN\nΚαληνύχτα, and mind the step.`,
       Epilogue: 'IDA\nA passage to be cut.',
     });
-    await mark(admin, 'mind the step', { beatId: beats[0].id });
+    await admin.post(`${company.at}/cards`, { beatId: beats[0].id, type: 'sound', cueNumber: '3' });
+    await mark(admin, 'mind the step', { cardId: cards[0].id });
+    await mark(sound, 'speech 30.', { beatId: beats[0].id, visibility: 'department' });
     await mark(admin, 'to be cut', { beatId: beats[2].id });
     await mark(admin, 'speech 1.', { beatId: understudies.beats[0].id });
     await mark(admin, 'speech 2.', {
@@ -82,6 +84,11 @@ describe('the prompt book', () => {
       text,
       /Then LX 48: Bar 32.*Cues not on a line.*LX 48.*Needs placing.*LX 49.*to be cut/
     );
+  });
+
+  it('prints a whole beat on its line, and says so beside any other link to it', async () => {
+    const { text } = await print(company.sound);
+    assert.match(text, /LX 47 SQ 3 Called on “mind the step”.*LX 47 SQ 3 Then LX 48/);
   });
 
   it('holds only the marks that its reader may see', async () => {

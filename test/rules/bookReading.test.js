@@ -65,17 +65,18 @@ describe('searching', () => {
 
 describe('marks', () => {
   const cues = {
-    beats: new Map([['beat', { id: 'beat', runsheetId: 'show' }]]),
+    beats: new Map([['beat', { id: 'beat', runsheetId: 'show', bookAnchorId: 'line' }]]),
     cards: new Map([['sound', sound]]),
     cardsByBeat: new Map([['beat', [light, { ...light, cueNumber: '48', isCut: true }, sound]]]),
   };
   const link = (fields) =>
-    toMark({ kind: 'cue', visibility: 'company', beatId: 'beat', ...fields }, cues);
+    toMark({ id: 'link', kind: 'cue', visibility: 'company', beatId: 'beat', ...fields }, cues);
 
   it('shows a beat’s called cards, one card, or that its cue has gone', () => {
     assert.equal(markTitle(link(), []), 'LX 47, SQ 9');
     assert.equal(markTitle(link({ cardId: 'sound' }), []), 'SQ 9');
     assert.equal(markTitle(link({ cardId: 'gone', cueName: 'LX 40' }), []), 'LX 40 (deleted)');
+    assert.equal(markTitle(link({ id: 'line', cardId: 'gone' }), []), 'LX 47, SQ 9');
   });
 
   it('filters a cue by its cards and a note by its author', () => {

@@ -103,11 +103,36 @@ test('an empty Book offers an editor the way in', async () => {
   expect(await screen.findByRole('button', { name: 'Write a scene' })).toBeOnTheScreen();
 });
 
-test('a stage manager calls a beat from the Book with no network', async () => {
-  await renderApp({ path: `show/${runsheet.id}`, rows });
+test('a stage manager calls a whole beat on its own line, with no network', async () => {
+  const flash = row('cards', { beatId: beat.id, type: 'light', cueNumber: '4', order: 1 });
+  const exit = row('beats', { runsheetId: runsheet.id, title: 'Exit', order: 1 });
+  const crew = row('members', { role: 'crew' });
+  const crewLink = (words, { id }) =>
+    row('anchors', {
+      ...placeOfWords(page, words),
+      kind: 'cue',
+      visibility: 'company',
+      beatId: id,
+      authorId: crew.id,
+    });
+  const line = { ...link, cardId: card.id, body: 'Wait for the laugh' };
+  await renderApp({
+    path: `show/${runsheet.id}`,
+    rows: {
+      ...rows,
+      members: [crew],
+      beats: [...rows.beats, exit],
+      cards: [card, flash],
+      anchors: [line, crewLink('Who', beat), crewLink('window', exit)],
+    },
+  });
   await press(/^Start performance/);
   await press('Show the Book');
-  await press('Call SQ 12');
-  expect(screen.queryByRole('button', { name: 'Call SQ 12' })).toBeNull();
+  expect(screen.getAllByRole('button', { name: /^Call / })).toHaveLength(1);
+  expect(screen.getByText('Wait for the laugh')).toBeOnTheScreen();
+  expect(screen.getByText('Not called here')).toBeOnTheScreen();
+  await press('Call SQ 12, LX 4');
+  expect(screen.getByRole('button', { name: /^Call / })).toHaveAccessibleName('Call Exit');
+  expect(screen.getByText('Not on a line')).toBeOnTheScreen();
   expect(screen.getByText('Now')).toBeOnTheScreen();
 });

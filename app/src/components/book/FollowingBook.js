@@ -1,6 +1,6 @@
 import { placeToFollow } from '@wingcall/rules/book/scriptOrder.js';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import { useDeferredValue, useMemo } from 'react';
+import { useCallback, useDeferredValue, useMemo } from 'react';
 import { useStepPlaces } from '../../hooks/book/useLanding.js';
 import { useOutline } from '../../hooks/useOutline.js';
 import { useRows } from '../../hooks/useProduction.js';
@@ -17,6 +17,10 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
   const { stepByBeatId } = useOutline(runsheetId);
   const pages = useRows('pages');
   const places = useStepPlaces(runsheetId);
+  const lineOf = useCallback(
+    ({ id }) => places[stepByBeatId.get(id)?.index],
+    [places, stepByBeatId]
+  );
   const call = useMemo(
     () => ({ currentBeatId, nextBeatId, onPressBeat }),
     [currentBeatId, nextBeatId, onPressBeat]
@@ -48,6 +52,7 @@ export default function FollowingBook({ runsheetId, currentBeatId, nextBeatId, o
           last={Math.max(first + 1, ...ends)}
           place={place}
           coming={coming}
+          lineOf={lineOf}
           canSkip={!isNextUnmarked}
         />
         {isNextUnmarked && <UnmarkedNext />}

@@ -9,7 +9,11 @@ export function useStepPlaces(runsheetId) {
   const { steps } = useOutline(runsheetId);
   const anchors = useAnchors();
   const pages = useTable('pages');
-  return useMemo(() => placesOfSteps(steps, anchors, pages), [steps, anchors, pages]);
+  const members = useTable('members');
+  return useMemo(
+    () => placesOfSteps(steps, { anchors, pages, members }),
+    [steps, anchors, pages, members]
+  );
 }
 
 /** Where in a runsheet a cue at this place in the Book belongs. On a deleted scene, that is last. */

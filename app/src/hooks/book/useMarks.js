@@ -29,8 +29,10 @@ export function useMarksFrom(runsheetId) {
 /** A function that says whether this person may edit, move and delete a mark. */
 export function useMayChange() {
   const viewer = useViewer();
-  const { canWrite } = useAbilities();
-  return (mark) => canWrite && anchorRules.canUpdate(viewer, mark, {});
+  const { canWrite, canEdit } = useAbilities();
+  return (mark) =>
+    (mark.beat?.bookAnchorId === mark.id ? canEdit : canWrite) &&
+    anchorRules.canUpdate(viewer, mark, {});
 }
 
 /** The marks whose words are gone, and that this person may place again, whatever their runsheet. */

@@ -42,7 +42,9 @@ function entryOf(mark, departments) {
     )
   );
   const credit = [mark.author, audienceOf(mark, departments)].filter(Boolean).join(' · ');
-  const body = [...mark.body.split('\n'), ...warningsOf(mark, departments)].filter(Boolean);
+  const body = [mark.elsewhere, ...mark.body.split('\n'), ...warningsOf(mark, departments)].filter(
+    Boolean
+  );
   return [
     ...(cues.length > 0 ? cues : [titled(markTitle(mark, departments), credit)]),
     ...body.map((text) => [{ font: 'italic', text }]),

@@ -1,3 +1,4 @@
+import { forCalling } from '@wingcall/rules/book/calling.js';
 import { belongsWith, filterMarks, inBookOrder, toMark } from '@wingcall/rules/book/marks.js';
 import { groupBy } from '@wingcall/rules/collections.js';
 
@@ -5,7 +6,7 @@ const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /**
  * A runsheet's `marks` in the order of the Book, and its `unmarked` beats, dressed as marks. Paper
- * must lose no cue, so each link also names the unmarked beats that follow it, in `thenCome`.
+ * must lose no cue, so each line also names the unmarked beats that follow it, in `thenCome`.
  */
 export function marksToPrint({ pages, anchors, beats, cards, members }, { runsheetId, filter }) {
   const people = byId(members);
@@ -21,20 +22,20 @@ export function marksToPrint({ pages, anchors, beats, cards, members }, { runshe
       thenCome: [],
     }))
     .filter((mark) => belongsWith(mark, runsheetId));
-  const marks = inBookOrder(filterMarks(everyMark, filter, people), pages);
+  const anchorById = byId(anchors);
+  const asCalled = forCalling(everyMark, (beat) => anchorById.get(beat.bookAnchorId));
+  const marks = inBookOrder(filterMarks(asCalled, filter, people), pages);
 
-  const linkByBeat = new Map(
-    marks.filter((mark) => !mark.detached).map((mark) => [mark.beat, mark])
-  );
+  const lineByBeat = new Map(marks.filter((mark) => mark.isLine).map((mark) => [mark.beat, mark]));
   const unmarked = [];
-  let lastLink;
+  let lastLine;
   for (const beat of beats.filter((other) => other.runsheetId === runsheetId)) {
-    lastLink = linkByBeat.get(beat) ?? lastLink;
-    if (linkByBeat.has(beat)) continue;
+    lastLine = lineByBeat.get(beat) ?? lastLine;
+    if (lineByBeat.has(beat)) continue;
     const asMark = toMark({ kind: 'cue', visibility: 'company', body: '', beatId: beat.id }, cues);
     const shown = filterMarks([asMark], filter, people);
     unmarked.push(...shown);
-    lastLink?.thenCome.push(...shown);
+    lastLine?.thenCome.push(...shown);
   }
   return { marks, unmarked };
 }

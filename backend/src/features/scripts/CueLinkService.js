@@ -9,6 +9,7 @@ import { adjustAnchors } from './PlacementService.js';
 export const NO_LINK = { beatId: null, cardId: null, runsheetId: null };
 
 const idsOf = (rows) => rows.map(({ id }) => id);
+const linesOf = (beats) => new Set(beats.map(({ bookAnchorId }) => bookAnchorId));
 const byId = (rows) => new Map(rows.map((row) => [row.id, row]));
 
 /** The beat that this anchor could be the line of. */
@@ -40,13 +41,15 @@ export function createCueLinkService() {
         ).filter(isEditor)
       )
     );
+    // A line stays one on another beat, also when its author is no longer an editor.
+    const lines = linesOf(beats);
     const linksByBeat = groupBy(links, ({ beatId }) => beatId);
 
     function lineOf({ id: beatId, bookAnchorId }) {
       const rankOf = (link) =>
         4 * !link.detached + 2 * fresh.has(link.id) + (link.id === bookAnchorId);
       const eligible = (linksByBeat.get(beatId) ?? []).filter(
-        (link) => !leaving.has(link.id) && (editors.has(link.authorId) || link.id === bookAnchorId)
+        (link) => !leaving.has(link.id) && (editors.has(link.authorId) || lines.has(link.id))
       );
       return eligible.sort((a, b) => rankOf(a) - rankOf(b)).at(-1)?.id ?? null;
     }
@@ -61,9 +64,18 @@ export function createCueLinkService() {
         .filter(([beat, patch]) => beat.bookAnchorId !== patch.bookAnchorId)
     );
 
+  /** A beat's line is part of the runsheet, so its author gives it up with an editor's role. */
+  async function guardLines(change, anchors) {
+    const id = anchors.map(beatCalledBy).filter(Boolean);
+    if (id.length === 0 || !change.viewer || isEditor(change.viewer)) return;
+    const lines = linesOf(await change.list('beats', { id }));
+    if (anchors.some((anchor) => lines.has(anchor.id))) throw new Refusal('forbidden');
+  }
+
   return {
     /** The `prepare` hook of anchors. A card decides its link's beat. */
     async prepare(change, { row, values }) {
+      await guardLines(change, [row]);
       const fields = ['kind', 'beatId', 'cardId'];
       if (!fields.some((field) => field in values)) return values;
       const leavesCard = 'beatId' in values && values.beatId !== row?.beatId;
@@ -94,8 +106,10 @@ export function createCueLinkService() {
       );
     },
 
-    onAnchorsRemoving: (change, anchors) =>
-      chooseLines(change, anchors.map(beatCalledBy), { leaving: new Set(idsOf(anchors)) }),
+    async onAnchorsRemoving(change, anchors) {
+      await guardLines(change, anchors);
+      await chooseLines(change, anchors.map(beatCalledBy), { leaving: new Set(idsOf(anchors)) });
+    },
 
     /** A beat that returns from history may have lost or gained links meanwhile. */
     onBeatsWritten(change, pairs) {
@@ -143,8 +157,9 @@ export function createCueLinkService() {
 
     /** Everyone's links are copied, each with its own author and visibility. */
     async onRunsheetDuplicated(change, { beats, newIds }) {
+      const calledOn = linesOf(beats);
       const links = (await change.list('anchors', { beatId: idsOf(beats) })).filter(
-        ({ cardId }) => !cardId || newIds.has(cardId)
+        ({ id, cardId }) => !cardId || newIds.has(cardId) || calledOn.has(id)
       );
       if (links.length === 0) return;
       const copyIds = new Map(links.map(({ id }) => [id, randomUUID()]));

@@ -7,33 +7,31 @@ import { useSceneRows } from '../../../hooks/book/useSceneRows.js';
 import { useDeskWidth } from '../../../hooks/show/useDeskWidth.js';
 import { useLayout } from '../../../hooks/useLayout.js';
 import { useRows } from '../../../hooks/useProduction.js';
-import { Button, Header, Stack, Text } from '../../kit/index.js';
-import MarkChips from '../MarkChips.js';
+import { Button, Header, Text } from '../../kit/index.js';
 import ScriptBlock from '../ScriptBlock.js';
 import ScriptList from '../ScriptList.js';
-import CalledMark from './CalledMark.js';
+import FollowedMarks from './FollowedMarks.js';
 
 const MARGIN_WIDTH = 116;
 const DEPTH = { now: 0.2, ahead: 0.6 };
 
-const renderMarks = (marks) =>
-  marks.map((mark) =>
-    mark.beat ? (
-      <CalledMark key={mark.id} mark={mark}>
-        <MarkChips mark={mark} />
-      </CalledMark>
-    ) : (
-      <Stack key={mark.id} gap="xs" style={styles.jotting}>
-        <MarkChips mark={mark} />
-        <Text variant="caption" tone="soft" numberOfLines={6}>
-          {mark.body}
-        </Text>
-      </Stack>
-    )
-  );
+/** Whether a place lies outside these rows. A cue can be above them once scenes have been moved. */
+function isOutside({ page, startOffset, endOffset }, top, bottom) {
+  const below = page.order - bottom.page.order || startOffset - bottom.block.endOffset;
+  const above = top.page.order - page.order || top.block.startOffset - endOffset;
+  return below > 0 || above > 0;
+}
 
 /** The pages from `first` to `last` as one run of text, open at `place`, with `coming` in reach. */
-export default memo(function FollowedScenes({ runsheetId, first, last, place, coming, canSkip }) {
+export default memo(function FollowedScenes({
+  runsheetId,
+  first,
+  last,
+  place,
+  coming,
+  lineOf,
+  canSkip,
+}) {
   const allPages = useRows('pages');
   const pages = useMemo(() => allPages.slice(first, last + 1), [allPages, first, last]);
   const rows = useSceneRows(pages, runsheetId);
@@ -49,14 +47,16 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
   // Made of plain values, so that somebody's edit elsewhere does not move the page being read.
   const target = useMemo(() => ({ pageId, offset, depth }), [pageId, offset, depth]);
   const { scene } = pages.find((page) => page === inSight[0]?.item.page) ?? pages[0];
-  const lastInSight = inSight.at(-1)?.item;
   const isOutOfSight =
     coming &&
-    lastInSight &&
     shown !== coming &&
-    (coming.page.order - lastInSight.page.order ||
-      coming.startOffset - lastInSight.block.endOffset) > 0;
+    inSight.length > 0 &&
+    isOutside(coming, inSight[0].item, inSight.at(-1).item);
 
+  const renderMarks = useCallback(
+    (marks) => <FollowedMarks marks={marks} lineOf={lineOf} />,
+    [lineOf]
+  );
   const renderRow = useCallback(
     ({ item, index }) => (
       <>
@@ -73,7 +73,7 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
         />
       </>
     ),
-    [textSize, marginWidthOf]
+    [textSize, marginWidthOf, renderMarks]
   );
 
   const hasHeader = isWide && !isShort;
@@ -110,7 +110,6 @@ export default memo(function FollowedScenes({ runsheetId, first, last, place, co
 });
 
 const styles = StyleSheet.create({
-  jotting: { alignItems: 'flex-start', marginBottom: SPACE.sm },
   label: { paddingHorizontal: SPACE.md, paddingBottom: SPACE.xs },
   scene: { paddingTop: SPACE.xl },
   // Away from the margin, where a second tap could call the cue that the first brought into sight.

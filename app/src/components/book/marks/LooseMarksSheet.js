@@ -13,7 +13,12 @@ import MarkCard from './MarkCard.js';
 /** "Needs placing": the marks whose words were cut or rewritten, each with what it used to be on. */
 export default function LooseMarksSheet({ onPlace, onClose }) {
   const marks = inBookOrder(useLooseMarks(), useRows('pages'));
-  const book = { anchors: useAnchors(), beats: useTable('beats'), pages: useTable('pages') };
+  const book = {
+    anchors: useAnchors(),
+    beats: useTable('beats'),
+    pages: useTable('pages'),
+    members: useTable('members'),
+  };
   const remove = useDeleteMark();
 
   return (

@@ -1,7 +1,9 @@
+import { calledElsewhere } from '@wingcall/rules/book/calling.js';
 import { audienceOf, markTitle } from '@wingcall/rules/book/marks.js';
 import { quoted } from '@wingcall/rules/book/trigger.js';
 import { StyleSheet, View } from 'react-native';
 import { SIZE, SPACE } from '../../../constants/tokens.js';
+import { useAnchors } from '../../../hooks/scripts/useAnchors.js';
 import { useIsCramped } from '../../../hooks/useLayout.js';
 import { useDepartments, useRow, useTable } from '../../../hooks/useProduction.js';
 import { markTone, VISIBILITY_ICONS } from '../../../utils/book/markLook.js';
@@ -16,6 +18,7 @@ export default function MarkCard({ mark, onOpenCard, children }) {
   const page = useRow('pages', mark.pageId);
   const runsheets = useTable('runsheets');
   const runsheet = runsheets.size > 1 && runsheets.get(mark.runsheetId)?.title;
+  const elsewhere = calledElsewhere(mark, useAnchors().get(mark.beat?.bookAnchorId));
   const isCramped = useIsCramped();
   const CueRow = onOpenCard ? Touch : View;
   const formerly = mark.detached && `Was in ${page?.scene ?? 'a scene that has gone'}`;
@@ -48,6 +51,11 @@ export default function MarkCard({ mark, onOpenCard, children }) {
           )}
         </CueRow>
       ))}
+      {Boolean(elsewhere) && (
+        <Text variant="small" tone="warning">
+          {elsewhere}
+        </Text>
+      )}
       {Boolean(mark.body) && <Text selectable>{mark.body}</Text>}
       <Text variant="caption" tone="soft">
         {dotted(memberName(author), runsheet, formerly)}
