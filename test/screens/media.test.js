@@ -8,6 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer } from 'expo-video';
 import { NativeModules } from 'react-native';
 import { backoffMs } from '../../app/src/utils/backoff.js';
+import { deleteElsewhere } from './support/deleteElsewhere.js';
 import {
   API_URL,
   press,
@@ -216,9 +217,9 @@ test('a download resumes after a failure, plays from the disk, and goes on signi
   expect(latest(createAudioPlayer).release).toHaveBeenCalled();
 });
 
-test('a stream that breaks carries on from the download that finished meanwhile', async () => {
+test('a track passes between stream and download in place, and says why it stops', async () => {
   serveDownloads();
-  await renderApp({ path: `numbers/${number.id}`, rows: music, api });
+  const { services } = await renderApp({ path: `numbers/${number.id}`, rows: music, api });
   await press('Play');
   await report({ isLoaded: true, duration: 60 });
   await press('Download for offline', 'switch');
@@ -232,4 +233,40 @@ test('a stream that breaks carries on from the download that finished meanwhile'
     currentTime: 12,
     playing: true,
   });
+
+  await press('Download for offline', 'switch');
+  await report({ isLoaded: true });
+  expect(latest(createAudioPlayer)).toMatchObject({
+    source: { uri: `${API_URL}/media/${audio[0].id}` },
+    currentTime: 12,
+    playing: true,
+  });
+
+  await deleteElsewhere(services, 'tracks', tracks[0]);
+  expect(await screen.findByText(/^“Opening” stopped/)).toBeOnTheScreen();
+});
+
+test('a track that is restricted while its new audio uploads stays restricted', async () => {
+  let finish;
+  jest
+    .spyOn(File.prototype, 'upload')
+    .mockImplementation(() => new Promise((resolve) => (finish = resolve)));
+  getDocumentAsync.mockResolvedValueOnce({
+    assets: [{ name: 'new.m4a', size: 900, uri: 'file:///mock/cache/new.m4a' }],
+  });
+  const fresh = fileRow('new.m4a', 'audio/mp4', { purpose: 'track', durationSec: 45 });
+  await renderApp({ path: `numbers/${number.id}`, rows: { ...music, files: [...audio, fresh] } });
+  await press('Options for Full');
+  await press(/^Replace audio/);
+  await press('Options for Full');
+  await press(/^Who can see it/);
+  await press('Musician', 'checkbox');
+  await press('Save');
+
+  await settle(() => finish({ status: 201, body: JSON.stringify(fresh) }));
+  await press('Options for Full');
+  await screen.findByText('new.m4a');
+  expect(screen.getByRole('button', { name: /^Who can see it/ })).toHaveTextContent(
+    /Musician only/
+  );
 });

@@ -19,7 +19,8 @@ export default function NumberActions({ number, onDeleted, onClose }) {
   const [moveAfter] = useAction((other) => editor.move('numbers', number, other?.id ?? null));
   const remove = useDeleteRows('numbers', [number], {
     name: number.title,
-    message: 'Its tracks go with it, for everyone, and cannot be brought back.',
+    message:
+      'Its tracks go with it, including any hidden from your role, and cannot be brought back.',
     onDeleted,
   });
 

@@ -8,7 +8,7 @@ import { useDeleteRows } from '../../hooks/files/useDeleteRows.js';
 import { useShareItem } from '../../hooks/files/useShareFile.js';
 import { useTrackAudio } from '../../hooks/music/useTrackAudio.js';
 import { useAction } from '../../hooks/useAction.js';
-import { useAbilities, useEditor } from '../../hooks/useProduction.js';
+import { useAbilities } from '../../hooks/useProduction.js';
 import { useIsOffline } from '../../hooks/useStore.js';
 import { restrictionOf } from '../../utils/fileWording.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
@@ -18,7 +18,6 @@ import TrackSheet from './TrackSheet.js';
 
 /** A track's menu, and the sheets that it leads to. */
 export default function TrackActions({ track, file, onClose }) {
-  const editor = useEditor();
   const audio = useTrackAudio(track.numberId);
   const isOffline = useIsOffline();
   const { canEdit } = useAbilities();
@@ -33,10 +32,7 @@ export default function TrackActions({ track, file, onClose }) {
   const [replace] = useAction(async () => {
     const picked = await audio.pick();
     if (!picked) return;
-    audio.upload(picked, {
-      allowedRoles: file.allowedRoles,
-      onUploaded: ({ id }) => editor.update('tracks', track, { fileId: id }),
-    });
+    audio.replace(track, picked);
     onClose();
   });
 

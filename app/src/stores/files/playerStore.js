@@ -94,13 +94,26 @@ export function createPlayerStore({ services: { audio }, stores }) {
 
     /** What is deleted or hidden stops. A track whose audio was replaced waits at its start. */
     function followRows() {
-      const { productionId, id, recording: was } = get();
+      const { productionId, id, isPlaying, recording: was } = get();
       if (!id) return;
       const recording = tablesOf(productionId) && findRecording(tablesOf(productionId), id);
-      if (!recording) get().stop();
-      else if (recording.file.id !== was.file.id)
+      const explain = (why) =>
+        isPlaying &&
+        stores.feedback.getState().say(`“${was.title}” stopped. ${why}`, { tone: 'warning' });
+      if (!recording) {
+        get().stop();
+        explain('Its audio was deleted, or is no longer shared with you.');
+      } else if (recording.file.id !== was.file.id) {
         get().open(productionId, id, { isPlaying: false });
-      else if (Object.keys(was).some((key) => was[key] !== recording[key])) set({ recording });
+        explain('Its audio was replaced by a new version.');
+      } else if (Object.keys(was).some((key) => was[key] !== recording[key])) set({ recording });
+    }
+
+    /** A browser stalls, with no error, on a copy that is removed while it is open. */
+    function followCopies() {
+      if (!isLoaded || isStreaming || isHeld()) return;
+      set({ positionSec: position() });
+      load();
     }
 
     function rememberedStretch(productionId, id, durationSec) {
@@ -131,6 +144,7 @@ export function createPlayerStore({ services: { audio }, stores }) {
           audio.on('ended', handleEnd),
           audio.on('failed', handleFailure),
           stores.views.subscribe(followRows),
+          stores.copies.subscribe(followCopies),
           stores.feedback.subscribe(({ isPerforming }) => isPerforming && get().id && get().stop()),
           get().stop
         ),
