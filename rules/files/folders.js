@@ -14,6 +14,21 @@ export const isWithin = (path, folder) => !folder || `${path}/`.startsWith(`${fo
 /** Where a path ends up when the folder that holds it moves. */
 export const movedPath = (path, from, to) => tidyFolder(`${to}/${path.slice(from.length)}`);
 
+/**
+ * A folder's path now, given the files as they were `before` and a Map of them by id. It counts as
+ * renamed if all that it held went together to a folder that was not there.
+ */
+export function pathNow(path, before, filesById) {
+  const depth = folderNames(path).length;
+  const held = before.filter(({ id, folder }) => isWithin(folder, path) && filesById.has(id));
+  if (held.length === 0) return path;
+  const to = folderNames(filesById.get(held[0].id).folder).slice(0, depth).join('/');
+  const wentTogether = held.every(
+    ({ id, folder }) => filesById.get(id).folder === movedPath(folder, path, to)
+  );
+  return wentTogether && !before.some(({ folder }) => isWithin(folder, to)) ? to : path;
+}
+
 // "Scene 2" comes before "Scene 10". A collator is too slow for this on Android.
 const sortKey = (name) => fold(name).replace(/\d+/g, (digits) => digits.padStart(12, '0'));
 

@@ -6,6 +6,7 @@ import {
   isWithin,
   listFolder,
   movedPath,
+  pathNow,
   searchFiles,
   sortedByName,
   tidyFolder,
@@ -40,6 +41,16 @@ test('a tidy path stays as it is', () => {
     fc.property(path, (tidy) => tidyFolder(tidy) === tidy),
     SEEDED
   );
+});
+
+test('a folder is followed through a rename, but not when its files are moved out', () => {
+  const filesIn = (...folders) => folders.map((folder, id) => ({ id, folder }));
+  const before = filesIn('Design/Set', 'Design/Set/Old', 'Press');
+  const after = (...folders) =>
+    pathNow('Design/Set', before, new Map(filesIn(...folders).entries()));
+  assert.equal(after('Art/Set', 'Art/Set/Old'), 'Art/Set');
+  for (const folders of [['Art/Set', 'Design/Set/Old'], ['Press'], [''], ['Design/Set'], []])
+    assert.equal(after(...folders), 'Design/Set');
 });
 
 test('walking the folders reaches every file once, and each count is true', () => {

@@ -3,10 +3,8 @@ import { files } from '@wingcall/rules/files/resources.js';
 import { LIMITS } from '@wingcall/rules/limits.js';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Upload from 'lucide-react-native/icons/upload';
+import { useLibraryUpload } from '../../hooks/files/useLibraryUpload.js';
 import { useDraftForm } from '../../hooks/useDraftForm.js';
-import { useProductionId } from '../../hooks/useProduction.js';
-import { useActions, useFeedback } from '../../hooks/useStore.js';
-import { folderTrail } from '../../utils/fileWording.js';
 import { countOf, dotted } from '../../utils/wording.js';
 import { Banner, Button, FormField, Sheet } from '../kit/index.js';
 import FolderField from './FolderField.js';
@@ -16,9 +14,7 @@ const namesOf = (picked) => picked.map(({ name }) => name).join(', ');
 
 /** Settles folder and roles first, so that a restricted file is never seen by the wrong people. */
 export default function UploadSheet({ picked, folder, onClose }) {
-  const productionId = useProductionId();
-  const uploads = useActions('uploads');
-  const { say } = useFeedback();
+  const upload = useLibraryUpload(folder);
   const tooLarge = picked.filter(({ size }) => size > LIMITS.uploadBytes);
   const fitting = picked.filter((file) => !tooLarge.includes(file));
   const bytes = fitting.reduce((total, { size = 0 }) => total + size, 0);
@@ -27,12 +23,7 @@ export default function UploadSheet({ picked, folder, onClose }) {
     schema: files.patchSchema,
     defaultValues: { folder, allowedRoles: [] },
     onSubmit(values) {
-      uploads.add(fitting, {
-        place: productionId,
-        fields: { productionId, ...values },
-        onUploaded: (file) =>
-          file.folder === folder || say(`Uploaded to ${folderTrail(file.folder)}`),
-      });
+      upload(fitting, values);
       onClose();
     },
   });

@@ -8,13 +8,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import FileActions from '../../components/files/FileActions.js';
 import Preview from '../../components/files/Preview.js';
+import RestrictionChip from '../../components/files/RestrictionChip.js';
 import { Header, IconButton, Screen, Stack, Text } from '../../components/kit/index.js';
 import MissingScreen from '../../components/shell/MissingScreen.js';
 import { SPACE } from '../../constants/tokens.js';
 import { useFileOrder } from '../../hooks/files/useLibrary.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useProduction, useRow, useRowsWhere } from '../../hooks/useProduction.js';
-import { restrictionOf } from '../../utils/fileWording.js';
 import { dotted, memberName } from '../../utils/wording.js';
 
 /** One file, with steps to its neighbours in the folder, or among the Book's PDFs. */
@@ -42,16 +42,12 @@ export default function FilePreviewScreen({ route, navigation }) {
     <Screen fullWidth={!file.durationSec}>
       <Header
         title={file.name}
-        subtitle={dotted(
-          restrictionOf(file),
-          formatBytes(file.sizeBytes),
-          memberName(uploader),
-          day
-        )}
+        subtitle={dotted(formatBytes(file.sizeBytes), memberName(uploader), day)}
         onBack={navigator.back}
       >
         <IconButton icon={Ellipsis} label="File options" onPress={() => setIsMenuOpen(true)} />
       </Header>
+      <RestrictionChip file={file} style={styles.restriction} />
       <Stack grow gap="none">
         <Preview key={file.id} file={file} />
       </Stack>
@@ -71,4 +67,7 @@ export default function FilePreviewScreen({ route, navigation }) {
   );
 }
 
-const styles = StyleSheet.create({ steps: { justifyContent: 'center', padding: SPACE.sm } });
+const styles = StyleSheet.create({
+  restriction: { marginHorizontal: SPACE.md, marginTop: SPACE.sm, marginBottom: SPACE.sm },
+  steps: { justifyContent: 'center', padding: SPACE.sm },
+});
