@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NO_CONTENT } from '@wingcall/rules/chat/messages.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { randomUUID } from 'expo-crypto';
+import { deleteElsewhere } from './support/deleteElsewhere.js';
 import {
   answerRequests,
   press,
@@ -83,6 +84,37 @@ test('a long press reports and blocks with no network, and the list offers Unblo
   await press('Blocked people (1)');
   await press('Unblock Kofi Asante');
   expect(await screen.findByText('Nobody is blocked')).toBeOnTheScreen();
+});
+
+test('a queued message and a draft outlive their room, until they are discarded', async () => {
+  const { services } = await openChat('chat');
+  await press(/^Company, 1 unread/);
+  await type('Message', 'Mic 7 is dead');
+  await press('Send');
+  await type('Message', 'The spare is in');
+  await press('Back');
+  services.socket.request = () => Promise.reject(new Refusal('not_found'));
+  await settle(() => services.socket.emit('open'));
+  await screen.findByText(/^Your message was not sent/);
+  await deleteElsewhere(services, 'rooms', room);
+  expect(await screen.findByText('Mic 7 is dead')).toBeOnTheScreen();
+
+  await press(/^Message not sent/);
+  await press('Discard');
+  await press('Discard');
+  expect(screen.queryByText('Mic 7 is dead')).toBeNull();
+  expect(screen.getByText('The spare is in')).toBeOnTheScreen();
+});
+
+test("reporting an admin's direct message warns that they will know", async () => {
+  const direct = { ...room, kind: 'direct', memberIds: [USER.id, kofiId] };
+  await openChat(`chat/${room.id}`, {
+    rows: { rooms: [direct], members: [{ ...kofi, role: 'admin' }] },
+  });
+  const words = await screen.findByText(/^Packs are at/);
+  await settle(() => fireEvent(words, 'longPress'));
+  await press('Report message');
+  expect(await screen.findByText(/can tell that it is yours/)).toBeOnTheScreen();
 });
 
 test('Blocked people does not pass off a failed load as an empty list', async () => {

@@ -11,6 +11,7 @@ import { useAbilities } from '../../hooks/useProduction.js';
 import { Button, List, Row, SectionLabel, Stack } from '../kit/index.js';
 import ModerationNotices from './ModerationNotices.js';
 import RoomRow from './RoomRow.js';
+import StrandedWords from './StrandedWords.js';
 
 const { compare } = new Intl.Collator();
 const isCompany = ({ room }) => room.kind === 'company';
@@ -46,7 +47,12 @@ export default function RoomList({ selectedId, onNewDirect }) {
           <SectionLabel title={item.label} />
         )
       }
-      ListHeaderComponent={ModerationNotices}
+      ListHeaderComponent={
+        <>
+          <StrandedWords />
+          <ModerationNotices />
+        </>
+      }
       ListFooterComponent={
         <Stack style={styles.footer}>
           {canWrite && !underWay.some(isDirect) && (

@@ -20,6 +20,14 @@ export const useQueuedIn = (roomId) =>
     useShallow(({ entries }) => entries.filter((entry) => entry.roomId === roomId))
   );
 
+/** The queue's entries that the server refused, in this production. */
+export function useRefused() {
+  const productionId = useProductionId();
+  return useStore('chatQueue', (state) => state.entries).filter(
+    (entry) => entry.isRefused && entry.productionId === productionId
+  );
+}
+
 /** `{ readPosition, isMuted }`. */
 export function useRoomMark(roomId) {
   const confirmed = useChat(({ marks }) => marks[roomId] ?? NO_MARK);

@@ -10,6 +10,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Reply from 'lucide-react-native/icons/reply';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import Trash from 'lucide-react-native/icons/trash';
+import { DISCARDING } from '../../utils/chat/chatWording.js';
 import { memberName, NEEDS_CONNECTION } from '../../utils/wording.js';
 import { useConfirmedAction } from '../useConfirmedAction.js';
 import { useCopy } from '../useCopy.js';
@@ -40,7 +41,7 @@ export function useMessageActions({ room, message, canSpeak, onOpen }) {
 
   const asking = (verb, consequence, act) => () =>
     ask({ title: `${verb} this message?`, message: consequence, confirmLabel: verb }, act);
-  const handleDiscard = asking('Discard', 'What you wrote will be lost.', () => discard(queued));
+  const handleDiscard = () => ask(DISCARDING, () => discard(queued));
   const handleRemove = asking('Remove', 'It goes for everyone, and your decision is logged.', () =>
     api.post(`/messages/${id}/remove`)
   );

@@ -7,7 +7,7 @@ import { useMemo } from 'react';
 import { useRows, useViewer } from '../useProduction.js';
 import { useStore } from '../useStore.js';
 import { useBlockedIds } from './useBlocks.js';
-import { useChat } from './useChat.js';
+import { useChat, useRefused } from './useChat.js';
 import { useMayJudge, useOpenCases, useUnseenOutcomes } from './useModeration.js';
 
 function summarise(room, { chat, entries, blockedIds, userId }) {
@@ -43,12 +43,16 @@ export function useRoomSummaries() {
   );
 }
 
-/** The tab's count: unread messages (in a muted room, only mentions), reports to decide, and outcomes. */
+/**
+ * The tab's count: unread messages (in a muted room, only mentions), the person's own that were
+ * refused, reports to decide, and outcomes.
+ */
 export function useChatBadge() {
+  const refused = useRefused();
   const mayJudge = useMayJudge();
   const cases = useOpenCases().filter(({ reports }) => mayJudge(reports[0].authorId));
   return useRoomSummaries().reduce(
     (sum, { isMuted, unreadCount, mentionCount }) => sum + (isMuted ? mentionCount : unreadCount),
-    cases.length + useUnseenOutcomes().length
+    refused.length + cases.length + useUnseenOutcomes().length
   );
 }

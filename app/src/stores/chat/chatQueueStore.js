@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { together } from '../../utils/emitter.js';
 
 const TRY_AGAIN_SEC = 3;
+// A refusal can come hours later, on any screen, so it names what was refused.
+const FRAME_NOUNS = { message: 'Your message', react: 'Your reaction', report: 'Your report' };
 
 const keyOf = ({ number }) => String(number).padStart(10, '0');
 const isReadMark = ({ frame }) => frame.type === 'read';
@@ -57,7 +59,11 @@ export function createChatQueueStore({ services: { socket, clock }, stores, stor
         }
         if ('text' in entry.frame) amend(entry, { problem: refusal.message, isRefused: true });
         else discard(entry);
-        fail(refusal);
+        const what = FRAME_NOUNS[entry.frame.type] ?? 'A change in chat';
+        if (!isReadMark(entry))
+          stores.feedback
+            .getState()
+            .say(`${what} was not sent. ${refusal.message}`, { tone: 'danger' });
       }
       return true;
     }

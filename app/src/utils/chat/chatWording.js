@@ -13,3 +13,9 @@ export const gistOf = (message) =>
 
 export const roomTitle = (room, members, userId) =>
   room.kind === 'direct' ? memberName(members.get(partnerIdIn(room, userId))) : room.name;
+
+export const DISCARDING = {
+  title: 'Discard this message?',
+  message: 'What you wrote will be lost.',
+  confirmLabel: 'Discard',
+};
