@@ -25,10 +25,12 @@ export function markedLine(text, { startOffset, endOffset, quote }) {
   const words = lastWords(quote, QUOTED_WORDS);
   if (text.slice(startOffset, endOffset) !== quote || words.startsWith('…'))
     return { lead: '', words, stop: '' };
+  // The first marked letter tells a new line of verse from prose that was only wrapped.
   const sentence = text
-    .slice(Math.max(0, startOffset - 120), startOffset)
-    .split(/[[(]|[.!?:)\]]_?\s+|\n\s*(?=[^\p{Ll}\s]|$)/u)
-    .at(-1);
+    .slice(Math.max(0, startOffset - 120), startOffset + 1)
+    .split(/[[(]|[.!?:)\]]_?\s+|\n\s*(?=[^\p{Ll}\s])/u)
+    .at(-1)
+    .slice(0, -1);
   const [stop] = /^[\p{L}'’]*[.!?…]*/u.exec(text.slice(endOffset, endOffset + 40));
   return { lead: lastWords(sentence, LEAD_WORDS + 1), words, stop };
 }

@@ -109,6 +109,8 @@ describe('triggers', () => {
       stop: '.',
     });
     assert.equal(markedLine(text, placeOfWords(page, 'cat')).lead, 'Mind the ');
+    assert.equal(markedLine(text, placeOfWords(page, 'climb')).lead, '…I shall have to ');
+    assert.equal(markedLine(text, placeOfWords(page, 'Mind')).lead, '');
   });
 
   it('gives paper the marked words, unless they were cut', () => {

@@ -15,9 +15,9 @@ import FollowedMarks from './FollowedMarks.js';
 const MARGIN_WIDTH = 116;
 const DEPTH = { now: 0.2, ahead: 0.6 };
 
-/** Whether a place lies outside these rows. A cue can be above them once scenes have been moved. */
-function isOutside({ page, startOffset, endOffset }, top, bottom) {
-  const below = page.order - bottom.page.order || startOffset - bottom.block.endOffset;
+/** Whether a place may be off these rows, of which the last is cut short. Moved scenes put one above. */
+function isOutside({ page, endOffset }, top, bottom) {
+  const below = page.order - bottom.page.order || endOffset - bottom.block.startOffset;
   const above = top.page.order - page.order || top.block.startOffset - endOffset;
   return below > 0 || above > 0;
 }
