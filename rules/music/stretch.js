@@ -21,3 +21,10 @@ export function withEnd({ startSec }, seconds, durationSec) {
 
 export const stretchFrom = (seconds, durationSec) =>
   withStart({ endSec: seconds + FIRST_STRETCH_SEC }, seconds, durationSec);
+
+/** What is left of a remembered stretch, since the audio may have been replaced by something shorter. */
+export function fitStretch(kept, listedSec) {
+  if (!kept || kept.startSec > listedSec - SHORTEST_STRETCH_SEC) return null;
+  // A listed duration is rounded.
+  return { ...kept, ...withEnd(kept, kept.endSec, listedSec + 0.5) };
+}

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { filesToKeep, readChoices } from '@wingcall/rules/music/downloads.js';
 import {
+  fitStretch,
   SHORTEST_STRETCH_SEC,
   stretchFrom,
   withEnd,
@@ -92,5 +93,13 @@ test('a device keeps the Book’s attachments and the chosen numbers, and nothin
   assert.deepEqual(
     kept.map(({ id }) => id),
     ['script', 'two']
+  );
+});
+
+test('a remembered stretch is cut to shorter audio, or forgotten if it starts past the end', () => {
+  const kept = { startSec: 30, endSec: 40, isOn: true };
+  assert.deepEqual(
+    [60, 35, 20].map((seconds) => fitStretch(kept, seconds)),
+    [kept, { ...kept, endSec: 35.5 }, null]
   );
 });

@@ -1,3 +1,4 @@
+import { fitStretch } from '@wingcall/rules/music/stretch.js';
 import { useEffect, useEffectEvent } from 'react';
 import { stretchKey } from '../../utils/recordings.js';
 import { useProductionId } from '../useProduction.js';
@@ -11,12 +12,13 @@ export function usePlayback(id, durationSec) {
   const productionId = useProductionId();
   const { player } = useStores();
   const live = useStore('player', (state) => (state.id === id ? state : null));
-  const stretch = useStore('drafts', ({ values }) => values[stretchKey(productionId, id)]);
+  const kept = useStore('drafts', ({ values }) => values[stretchKey(productionId, id)]);
 
   function take() {
     if (player.getState().id !== id) player.getState().open(productionId, id, { isPlaying: false });
     return player.getState();
   }
+  const stretch = fitStretch(kept, durationSec);
   const atRest = { durationSec, stretch, positionSec: stretch?.isOn ? stretch.startSec : 0 };
   return { ...(live ?? atRest), id, take };
 }

@@ -1,5 +1,5 @@
 import { Refusal } from '@wingcall/rules/errors.js';
-import { withEnd } from '@wingcall/rules/music/stretch.js';
+import { fitStretch } from '@wingcall/rules/music/stretch.js';
 import { createStore } from 'zustand/vanilla';
 import { together } from '../../utils/emitter.js';
 import { findNeighbour, findRecording, stretchKey } from '../../utils/recordings.js';
@@ -116,12 +116,6 @@ export function createPlayerStore({ services: { audio }, stores }) {
       load();
     }
 
-    function rememberedStretch(productionId, id, durationSec) {
-      const kept = stores.drafts.getState().values[stretchKey(productionId, id)];
-      // The audio may have been replaced by something shorter. Its listed duration is rounded.
-      return kept ? { ...kept, ...withEnd(kept, kept.endSec, durationSec + 0.5) } : null;
-    }
-
     return {
       ...SILENT,
       rate: 1,
@@ -159,7 +153,8 @@ export function createPlayerStore({ services: { audio }, stores }) {
           id !== get().id &&
           recording.track &&
           recording.track.numberId === get().recording?.track?.numberId;
-        let stretch = rememberedStretch(productionId, id, durationSec);
+        const kept = stores.drafts.getState().values[stretchKey(productionId, id)];
+        let stretch = fitStretch(kept, durationSec);
         let positionSec = stretch?.isOn && !fromTop ? stretch.startSec : 0;
         if (isSwitch) {
           positionSec = position() < durationSec ? position() : 0;
