@@ -23,6 +23,7 @@ export default function VideoPlayer({ address, name, onError }) {
       <VideoView
         playsInline
         nativeControls
+        fullscreenOptions={{ enable: true }}
         player={player}
         contentFit="contain"
         style={styles.video}

@@ -28,7 +28,7 @@ import { usePreference } from '../../hooks/useKept.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useAbilities } from '../../hooks/useProduction.js';
 import { folderTrail } from '../../utils/fileWording.js';
-import { countOf } from '../../utils/wording.js';
+import { countOf, dotted } from '../../utils/wording.js';
 
 function whyEmpty(folder, canWrite) {
   if (folder)
@@ -76,11 +76,12 @@ export default function FilesScreen({ route, navigation }) {
     <Screen>
       <Header
         title={names.at(-1) ?? 'Files'}
-        subtitle={
+        subtitle={dotted(
+          !canWrite && 'Archived',
           folder
             ? folderTrail(names.slice(0, -1).join('/'))
             : files.length > 0 && countOf(files.length, 'file')
-        }
+        )}
         onBack={navigator.back}
       >
         <IconButton icon={Ellipsis} label="Folder options" onPress={() => setSheet('folder')} />
