@@ -45,6 +45,9 @@ describe('chat', () => {
     assert.deepEqual(textsOf(await read(admin, roomIds.wardrobe)), ['Hems by Friday']);
     const late = await admin.call('POST', messagesPath(roomIds.wardrobe), { text: 'Anyone?' });
     assert.equal(late.body.code, 'room_closed');
+
+    await admin.patch(at, { departments: departments.slice(1) });
+    assert.equal((await admin.get(`${at}/rooms/${roomIds.cast}`)).closed, true);
   });
 
   it('gives two people one direct conversation, which closes when one leaves', async () => {

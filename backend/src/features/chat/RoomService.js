@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { isInRoom } from '@wingcall/rules/chat/rooms.js';
 import { sameValue } from '@wingcall/rules/collections.js';
 import { isActive } from '@wingcall/rules/company/members.js';
-import { findDepartment } from '@wingcall/rules/departments.js';
+import { findDepartment, newDepartmentKey } from '@wingcall/rules/departments.js';
 import { Refusal, refuseField } from '@wingcall/rules/errors.js';
 import { Op } from 'sequelize';
 import { blockedBySql } from './BlockService.js';
@@ -23,10 +23,12 @@ export function createRoomService({ database, hub }, { log }) {
       [rooms.map(({ id }) => id)],
       change.transaction
     );
-    const isUsed = ({ id }) => used.some(({ room }) => room === id);
-    const closing = rooms.filter(isUsed).map((room) => [room, { closed: true }]);
+    // A renamed department's room is also what keeps its key from passing to a new department.
+    const isKept = ({ id, name, department }) =>
+      used.some(({ room }) => room === id) || newDepartmentKey([], name) !== department;
+    const closing = rooms.filter(isKept).map((room) => [room, { closed: true }]);
     await change.updateMany('rooms', closing);
-    const empty = rooms.filter((room) => !isUsed(room));
+    const empty = rooms.filter((room) => !isKept(room));
     await change.remove('rooms', empty, { keepInHistory: false });
   }
 
