@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Margin from '../../app/src/components/book/Margin.js';
 import { placeOfWords } from '../support/markedScenes.js';
 import { deleteElsewhere } from './support/deleteElsewhere.js';
@@ -128,6 +128,8 @@ test('a stage manager calls a whole beat on its own line, with no network', asyn
   });
   await press(/^Start performance/);
   await press('Show the Book');
+  // The list tells what is in sight a moment after it draws.
+  await act(() => new Promise((resolve) => setTimeout(resolve, 250)));
   expect(screen.getAllByRole('button', { name: /^Call / })).toHaveLength(1);
   expect(screen.getByText('Wait for the laugh')).toBeOnTheScreen();
   expect(screen.getByText('Not called here')).toBeOnTheScreen();
