@@ -4,7 +4,6 @@ export const chatErrors = {
   room_closed: [409, 'This conversation is closed, so nothing can be added to it.'],
   you_blocked: [409, 'You have blocked this person. Unblock them to write to them.'],
   message_withdrawn: [409, 'That message has been deleted, removed or hidden.'],
-  already_decided: [409, 'An admin has already decided this report.'],
   photo_not_cleaned: [
     422,
     'Wingcall could not remove the location from that picture. Save it as a JPEG or PNG, and add it again.',

@@ -74,7 +74,10 @@ export function createModerationService({ notifier }, { log, messages }) {
     async decide(change, reportId, status) {
       const report = await change.load(REPORTS, reportId);
       if (report.status === status) return report;
-      if (!isOpen(report)) throw new Refusal('already_decided');
+      if (!isOpen(report))
+        throw new Refusal('already_decided', {
+          message: 'An admin has already decided this report.',
+        });
       const turn = await log.takeTurn(change);
       await settle(change, turn, await log.find(report.messageId, change.transaction), status);
       return change.load(REPORTS, reportId);
