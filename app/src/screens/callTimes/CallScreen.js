@@ -8,7 +8,6 @@ export default function CallScreen({ route, navigation }) {
   const [form, setForm] = useState(null);
   return (
     <>
-      {' '}
       <DetailScreen kind="call-times" id={route.params.callId} noun="call">
         {(call, goBack) => <CallDetail call={call} onForm={setForm} onDeleted={goBack} />}
       </DetailScreen>
