@@ -1,5 +1,5 @@
 import { BAR_TEXT_SCALE } from '../../constants/tokens.js';
-import { useDeskText } from '../../hooks/show/useDeskText.js';
+import { DESK_TRIM_SCALE, useDeskText } from '../../hooks/show/useDeskText.js';
 import { dotted } from '../../utils/wording.js';
 import { Stack, Text } from '../kit/index.js';
 
@@ -14,20 +14,25 @@ function variantFor({ length }, isSmall) {
   return length <= (isSmall ? 23 : 44) ? 'title' : 'heading';
 }
 
-/** The large beat, which never scrolls away. */
-export default function BeatTitle({ outline, place, label }) {
+/** The large beat, which never scrolls away. On a desk that `isCrowded` it keeps to one line. */
+export default function BeatTitle({ outline, place, label, isCrowded }) {
   const { isSmall, largestScale } = useDeskText();
   const title = titleOf(place);
+  const mostLines = isSmall ? 2 : 3;
   return (
     <Stack gap="none">
-      <Text variant="label" tone="muted" maxFontSizeMultiplier={BAR_TEXT_SCALE}>
+      <Text
+        variant="label"
+        tone="muted"
+        maxFontSizeMultiplier={isCrowded ? DESK_TRIM_SCALE : BAR_TEXT_SCALE}
+      >
         {dotted(label, place.step && `Beat ${place.step.index + 1} of ${outline.steps.length}`)}
       </Text>
       <Text
         role="heading"
         aria-live="polite"
-        variant={variantFor(title, isSmall)}
-        numberOfLines={isSmall ? 2 : 3}
+        variant={isCrowded ? 'heading' : variantFor(title, isSmall)}
+        numberOfLines={isCrowded ? 1 : mostLines}
         maxFontSizeMultiplier={largestScale / BAR_TEXT_SCALE}
       >
         {title}

@@ -3,6 +3,7 @@ import { BAR_TEXT_SCALE, fade, SPACE } from '../../constants/tokens.js';
 import { LargestScaleContext } from '../../contexts/LargestScaleContext.js';
 import { createStyles } from '../../contexts/PaletteContext.js';
 import { DESK_TRIM_SCALE, useDeskText } from '../../hooks/show/useDeskText.js';
+import { MOST_LARGE_NUMBERS } from '../../utils/show/fitCues.js';
 import { dotted } from '../../utils/wording.js';
 import BeatTrigger from '../book/BeatTrigger.js';
 import { Card, Text } from '../kit/index.js';
@@ -10,7 +11,6 @@ import CueLine from './CueLine.js';
 import CueNumbers from './CueNumbers.js';
 
 const LONG_TRIGGER_CHARS = 60;
-const MOST_LARGE_NUMBERS = 4;
 
 /**
  * The beat that the caller works from: its trigger and cues, and the names of those after it. What
@@ -27,6 +27,7 @@ export default function NextBeat({ outline, step, noticeCount = 0, hasLamps, onO
   const isNumbersOnly = onOpen && cards.length > Math.max(0, mostDescribed - overrun - noticeCount);
   const isTight = isBrief || (isSmall && (hasLamps || noticeCount > 0));
   const hasMany = isSmall && cards.length > MOST_LARGE_NUMBERS;
+  const sizeOfMany = hasLamps && noticeCount > 0 ? 'small' : 'body';
   const isCrowded = hasMany || (isSmall && noticeCount > (hasLamps ? 0 : 1));
 
   return (
@@ -40,7 +41,7 @@ export default function NextBeat({ outline, step, noticeCount = 0, hasLamps, onO
           maxFontSizeMultiplier={overrun > 0 ? DESK_TRIM_SCALE : undefined}
         />
         {isNumbersOnly ? (
-          <CueNumbers step={step} variant={hasMany ? 'body' : 'heading'} onPress={onOpen} />
+          <CueNumbers step={step} variant={hasMany ? sizeOfMany : 'heading'} onPress={onOpen} />
         ) : (
           cards.map((card, position) => <CueLine key={position} card={card} numberOfLines={2} />)
         )}

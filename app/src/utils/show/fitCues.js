@@ -6,10 +6,13 @@ const CARD = { frame: 26, line: TYPE.body.lineHeight, inset: 38, charWidth: 7.6 
 const LINE = { frame: 14, line: TYPE.small.lineHeight };
 const NUMBERS = { perRow: 3, mostRows: 3 };
 
+/** On a small desk, any more next cues than this are set smaller. */
+export const MOST_LARGE_NUMBERS = 4;
+
 /** The height that a beat's cue numbers keep, however full the desk is. */
-export function roomForNumbers({ length }) {
+export function roomForNumbers({ length }, rowHeight = LABEL_HEIGHT) {
   const rows = Math.min(NUMBERS.mostRows, Math.ceil(length / NUMBERS.perRow));
-  return rows && Math.max(SIZE.target, rows * LABEL_HEIGHT);
+  return rows && Math.max(SIZE.target, rows * rowHeight);
 }
 
 /** The fullest `form` in which every card fits a room: whole `cards`, cut `lines`, or `numbers`. */

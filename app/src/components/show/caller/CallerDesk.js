@@ -1,12 +1,15 @@
+import { shownCards } from '@wingcall/rules/show/place.js';
 import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { useCallControl } from '../../../hooks/show/useCallControl.js';
 import { useCalls } from '../../../hooks/show/useCalls.js';
+import { useDeskText } from '../../../hooks/show/useDeskText.js';
 import { useHasJustMoved } from '../../../hooks/show/useHasJustMoved.js';
 import { useHasLasted } from '../../../hooks/show/useHasLasted.js';
 import { useIsWithin } from '../../../hooks/show/useIsWithin.js';
 import { useIsOffline, useStore } from '../../../hooks/useStore.js';
+import { MOST_LARGE_NUMBERS } from '../../../utils/show/fitCues.js';
 import { countOf } from '../../../utils/wording.js';
 import { Button } from '../../kit/index.js';
 import BeatTitle from '../BeatTitle.js';
@@ -29,6 +32,7 @@ export default function CallerDesk({ live }) {
   const { show, outline, place, unsent } = live;
   const calls = useCalls(live);
   const control = useCallControl(live);
+  const { isSmall } = useDeskText();
   const isOffline = useIsOffline();
   const followerCount = useStore('seat', ({ following }) => Object.keys(following).length);
   const [sheet, setSheet] = useState(null);
@@ -70,15 +74,18 @@ export default function CallerDesk({ live }) {
     place.step && wasRepositioned(show) && <RestoreTo key="restore" live={live} />,
     (!show.currentBeatId || isInterval) && <DeskCompanyCalls key="calls" />,
   ].filter(Boolean);
+  const noticeCount = [isUnheard, show.hold, hasToast, ...aids].filter(Boolean).length;
+  const hasManyNext = place.next && shownCards(place.next).length > MOST_LARGE_NUMBERS;
+  const isCrowded = isSmall && hasManyNext && (Boolean(show.standby) || noticeCount > 0);
   const now = (
     <>
-      <BeatTitle outline={outline} place={place} label="Now" />
+      <BeatTitle outline={outline} place={place} label="Now" isCrowded={isCrowded} />
       {aids.length > 0 && (
         <Pane kind="later" topic={show.currentBeatId}>
           {aids}
         </Pane>
       )}
-      <FittedCues step={place.step} onOpen={() => lookAt(place.step.beat)} />
+      <FittedCues step={place.step} isCrowded={isCrowded} onOpen={() => lookAt(place.step.beat)} />
     </>
   );
   const next = (
@@ -86,7 +93,7 @@ export default function CallerDesk({ live }) {
       <NextBeat
         outline={outline}
         step={place.next}
-        noticeCount={[isUnheard, show.hold, hasToast, ...aids].filter(Boolean).length}
+        noticeCount={noticeCount}
         hasLamps={Boolean(show.standby)}
         onOpen={() => lookAt(place.next.beat)}
       />

@@ -1,7 +1,8 @@
 import { shownCards } from '@wingcall/rules/show/place.js';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE } from '../../../constants/tokens.js';
+import { RADIUS, SPACE, TYPE } from '../../../constants/tokens.js';
+import { LargestScaleContext } from '../../../contexts/LargestScaleContext.js';
 import { useDeskText } from '../../../hooks/show/useDeskText.js';
 import { fitCues, roomForNumbers } from '../../../utils/show/fitCues.js';
 import { Card, Stack, Touch } from '../../kit/index.js';
@@ -14,18 +15,19 @@ import Pane from '../Pane.js';
  * The current beat's cues, as fully as the desk's spare room allows. That room never depends on
  * the form they take, so measuring it cannot loop.
  */
-export default function FittedCues({ step, onOpen }) {
-  const { isBrief, scale } = useDeskText();
+export default function FittedCues({ step, isCrowded, onOpen }) {
+  const { isBrief, scale, largestScale } = useDeskText();
   const [room, setRoom] = useState({ width: Infinity, height: Infinity });
   const cards = step ? shownCards(step) : [];
   const { form, numberOfLines } = fitCues(cards, room, scale);
+  const minHeight = roomForNumbers(cards, isCrowded ? TYPE.small.lineHeight : undefined);
 
   return (
     <View
       role="group"
       aria-label="Current cues"
       onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
-      style={[styles.room, { minHeight: roomForNumbers(cards) }]}
+      style={[styles.room, { minHeight }]}
     >
       <Pane topic={step?.beat.id}>
         {form === 'cards' && (
@@ -45,7 +47,13 @@ export default function FittedCues({ step, onOpen }) {
           </Touch>
         )}
         {form === 'numbers' && (
-          <CueNumbers step={step} variant={isBrief ? 'small' : 'heading'} onPress={onOpen} />
+          <LargestScaleContext value={isCrowded ? 1 : largestScale}>
+            <CueNumbers
+              step={step}
+              variant={isBrief || isCrowded ? 'small' : 'heading'}
+              onPress={onOpen}
+            />
+          </LargestScaleContext>
         )}
       </Pane>
     </View>

@@ -33,7 +33,13 @@ export default function CueLight({ light, ...standbyProps }) {
           {gone.length > 0 && `Straight after ${labels(gone)}`}
         </Alarm>
       )}
-      {standing.length > 0 && <StandbyCard cards={standing} {...standbyProps} />}
+      {standing.length > 0 && (
+        <StandbyCard
+          cards={standing}
+          isUnderNotice={passed.length + cancelled.length + going.length > 0}
+          {...standbyProps}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,8 @@
 import { shownCards } from '@wingcall/rules/show/place.js';
-import { useDeskText } from '../../../hooks/show/useDeskText.js';
+import { LargestScaleContext } from '../../../contexts/LargestScaleContext.js';
+import { DESK_TRIM_SCALE, useDeskText } from '../../../hooks/show/useDeskText.js';
+import { Stack } from '../../kit/index.js';
+import CueLabel from '../../runsheets/CueLabel.js';
 import BeatTitle from '../BeatTitle.js';
 import CueCard from '../CueCard.js';
 import CueChips from '../CueChips.js';
@@ -19,13 +22,26 @@ export default function FollowedBeat({
   const { step } = place;
   const emphasisOf = (card) =>
     own.length === 0 ? 'usual' : own.includes(card.department) ? 'own' : 'other';
-  const isTight = isBrief || (isSmall && isStoodBy);
-  const isNumberOnly = (card) => isTight && emphasisOf(card) === 'other';
-  const cards = step ? shownCards(step) : [];
+  const isCrowded = isSmall && isStoodBy;
+  const isNumberOnly = (card) => (isBrief || isCrowded) && emphasisOf(card) === 'other';
+  // A standby can squeeze the pane shut, so a follower's own numbers then stand outside it.
+  const isPinned = (card) => isCrowded && emphasisOf(card) === 'own';
+  const shown = step ? shownCards(step) : [];
+  const hasRoomForRest = !(isBrief && isStoodBy);
+  const cards = shown.filter((card) => hasRoomForRest && !isPinned(card));
 
   return (
     <>
-      <BeatTitle outline={outline} place={place} label={label} />
+      <BeatTitle outline={outline} place={place} label={label} isCrowded={isCrowded} />
+      {shown.some(isPinned) && (
+        <LargestScaleContext value={DESK_TRIM_SCALE}>
+          <Stack row wrap role="group" aria-label="Your cue">
+            {shown.filter(isPinned).map((card) => (
+              <CueLabel key={card.id} card={card} />
+            ))}
+          </Stack>
+        </LargestScaleContext>
+      )}
       <Pane kind="main" topic={step?.beat.id}>
         {step?.beat.isInterval && step.beat.id === show.currentBeatId && (
           <IntervalClock show={show} beat={step.beat} />

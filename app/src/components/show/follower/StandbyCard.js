@@ -4,7 +4,7 @@ import Check from 'lucide-react-native/icons/check';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { StyleSheet } from 'react-native';
 import { BAR_TEXT_SCALE, RADIUS, SIZE, SPACE } from '../../../constants/tokens.js';
-import { useDeskText } from '../../../hooks/show/useDeskText.js';
+import { DESK_TRIM_SCALE, useDeskText } from '../../../hooks/show/useDeskText.js';
 import { useSignalColours } from '../../../hooks/show/useSignalColours.js';
 import { useAction } from '../../../hooks/useAction.js';
 import { useLayout } from '../../../hooks/useLayout.js';
@@ -25,7 +25,7 @@ const BesideAnswer = ({ children }) => (
 );
 
 /** The `cards` that this follower is stood by for, and the one tap that answers. */
-export default function StandbyCard({ live, cards, isDocked }) {
+export default function StandbyCard({ live, cards, isDocked, isUnderNotice }) {
   const {
     show: { standby },
     outline,
@@ -33,7 +33,7 @@ export default function StandbyCard({ live, cards, isDocked }) {
     hearsCaller,
   } = live;
   const signal = useSignalColours('danger');
-  const { isBrief } = useDeskText();
+  const { isBrief, isSmall } = useDeskText();
   const { isShort } = useLayout();
   const viewer = useViewer();
   const { answerStandby } = useActions('seat');
@@ -44,7 +44,8 @@ export default function StandbyCard({ live, cards, isDocked }) {
     .filter((key) => mayAnswerFor(viewer, key));
   const owed = answerable.filter((key) => !standby.ready.includes(key));
   const [answer, isAnswering] = useAction(() => answerStandby(standby, owed));
-  const hasRoomForText = !isDocked && !(isBrief && isShort);
+  const hasRoomForText = !isDocked && !(isBrief && isShort) && !(isSmall && isUnderNotice);
+  const words = { maxFontSizeMultiplier: isBrief ? DESK_TRIM_SCALE : undefined };
   const Body = isDocked ? BesideAnswer : Pane;
   const away = index - place.index;
   const answerStyle = [styles.answer, isDocked && styles.dockedAnswer];
@@ -80,9 +81,11 @@ export default function StandbyCard({ live, cards, isDocked }) {
           ))}
         </Stack>
         {hasRoomForText && Boolean(first.text) && (
-          <Text numberOfLines={isBrief ? 1 : 3}>{first.text}</Text>
+          <Text numberOfLines={isBrief ? 1 : 3} {...words}>
+            {first.text}
+          </Text>
         )}
-        {!isDocked && <BeatTrigger beat={beat} tone="soft" />}
+        {!isDocked && <BeatTrigger beat={beat} tone="soft" {...words} />}
       </Body>
       {hearsCaller && owed.length > 0 && (
         <Touch onPress={() => answer()} style={[answerStyle, signal.face]}>
@@ -100,7 +103,13 @@ export default function StandbyCard({ live, cards, isDocked }) {
       {(!hearsCaller || (owed.length === 0 && answerable.length > 0)) && (
         <Stack style={answerStyle}>
           {!isDocked && <Icon icon={hearsCaller ? Check : WifiOff} tone="danger" size={24} />}
-          <Text variant={isDocked ? 'small' : 'body'} bold tone="danger" style={styles.status}>
+          <Text
+            variant={isDocked ? 'small' : 'body'}
+            bold
+            tone="danger"
+            style={styles.status}
+            {...words}
+          >
             {hearsCaller ? 'Ready. Wait for GO.' : 'No link. Listen for the cue.'}
           </Text>
         </Stack>
