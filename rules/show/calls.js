@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { isAdmin, isEditor } from '../roles.js';
 import { id, instant, line, text } from '../schemas.js';
+import { leftRunningSince } from './timing.js';
 
 export const MOST_STANDBY_BEATS = 8;
 export const HOLD_REASON = line(200);
@@ -44,8 +45,11 @@ export const numberedCall = z.discriminatedUnion(
 
 export const mayHandOver = (viewer, show) =>
   isAdmin(viewer) || (isEditor(viewer) && viewer.userId === show.callerId);
-export const mayTakeCall = (viewer, show) =>
-  mayHandOver(viewer, show) || (isEditor(viewer) && show.linkLost);
+
+const isUnattended = (show, now) =>
+  show.linkLost || !show.callerDeviceId || Boolean(leftRunningSince(show, now));
+export const mayTakeCall = (viewer, show, now) =>
+  mayHandOver(viewer, show) || (isEditor(viewer) && isUnattended(show, now));
 
 /** Crew cover for each other. Cast and musicians answer only for their own departments. */
 export const mayAnswerFor = (viewer, department) =>

@@ -21,6 +21,34 @@ export function arrivalEvents(show, { userId, deviceId }, at) {
 }
 
 /**
+ * Fits a batch between `since` and `now`. A device's clock can be set while it is offline, and the
+ * gaps between its calls are then truer than their times.
+ */
+function retimed(calls, since, now) {
+  const earliest = Date.parse(since) || 0;
+  let [previous, setBackMs] = [earliest, 0];
+  const times = calls.map(({ at }) => {
+    setBackMs += Math.max(0, previous - Date.parse(at));
+    previous = Date.parse(at);
+    return previous + setBackMs;
+  });
+  const aheadMs = Math.max(0, times.at(-1) - Date.parse(now));
+  return calls.map((call, index) => ({
+    ...call,
+    at: new Date(Math.max(earliest, times[index] - aheadMs)).toISOString(),
+  }));
+}
+
+/** A show that was ended without its caller stays ended, but takes what they really called. */
+function applyToEnded(ended, calls) {
+  const { endedAt } = ended;
+  if (calls[0].type === 'end' && calls[0].at > endedAt) return { show: ended, log: [] };
+  const { show, log } = applyEvents({ ...ended, endedAt: null }, calls);
+  const { at } = calls.at(-1);
+  return { show: applyEvent(show, { type: 'end', at: at > endedAt ? at : endedAt }), log };
+}
+
+/**
  * Judges one device's calls as a whole. Numbers seen before are skipped. Numbered calls that cannot
  * apply were still made, so they stay in the log as `ignored`, beside the `refusal`.
  *
@@ -30,9 +58,11 @@ export function arrivalEvents(show, { userId, deviceId }, at) {
 export function judgeCalls(session, { actor, calls, now, isBatch }) {
   const { deviceId, userId } = actor;
   const heard = session.numbers[deviceId] ?? 0;
-  const fresh = calls
-    .filter(({ n }) => !(n <= heard))
-    .map((call) => ({ ...call, userId, at: call.at < now ? call.at : now }));
+  const unheard = calls.filter(({ n }) => !(n <= heard)).map((call) => ({ ...call, userId }));
+  const { callerDeviceId, movedAt } = session.show;
+  const fresh = isBatch
+    ? retimed(unheard, callerDeviceId === deviceId ? movedAt : null, now)
+    : unheard.map((call) => ({ ...call, at: call.at < now ? call.at : now }));
   if (fresh.length === 0) return { ...session, log: [] };
   // A batch is all that its device still has, so only single calls wait for a missing one.
   if (!isBatch && fresh[0].n > heard + 1) throw new Refusal('out_of_step');
@@ -42,14 +72,15 @@ export function judgeCalls(session, { actor, calls, now, isBatch }) {
   try {
     const arrived = applyEvents(session.show, arrivalEvents(session.show, actor, now));
     if (arrived.show.callerDeviceId !== deviceId) throw new Refusal('not_caller');
-    const { show, log } = applyEvents(arrived.show, fresh);
+    const apply = isBatch && arrived.show.endedAt ? applyToEnded : applyEvents;
+    const { show, log } = apply(arrived.show, fresh);
     return { show: { ...show, lastNumber }, numbers, log: [...arrived.log, ...log] };
   } catch (refusal) {
     if (lastNumber === heard || !(refusal instanceof Refusal)) throw refusal;
     return {
       show: session.show,
       numbers,
-      log: fresh.map((call) => ({ ...call, ignored: true })),
+      log: fresh.map((call) => ({ ...call, deviceId, ignored: true })),
       refusal,
     };
   }

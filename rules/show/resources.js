@@ -15,9 +15,17 @@ export const sessions = defineResource({
 
 export const USUAL_COMPANY_CALLS = ['Half hour', 'Quarter', 'Five minutes', 'Beginners'];
 
-/** A call means nothing once a show has ended since, nor does a usual one once an act has gone up. */
-export const isOvertaken = ({ text, createdAt }, { startedAt, movedAt, endedAt }) =>
-  endedAt > createdAt || (USUAL_COMPANY_CALLS.includes(text) && (movedAt ?? startedAt) > createdAt);
+/**
+ * A call means nothing once its show has ended, nor does a usual one once an act has gone up. Of
+ * several shows, it is for the one that its author calls, or else for whichever is still waiting.
+ */
+export function isOvertaken({ text, createdAt, authorId }, shows) {
+  const live = shows.filter(({ endedAt }) => !endedAt || endedAt > createdAt);
+  const own = live.filter(({ callerId }) => callerId === authorId);
+  const hasGoneOn = ({ startedAt, movedAt, endedAt }) =>
+    endedAt || (USUAL_COMPANY_CALLS.includes(text) && (movedAt ?? startedAt) > createdAt);
+  return live.length > 0 && (own.length > 0 ? own : live).every(hasGoneOn);
+}
 
 /** A production keeps only its latest. */
 export const companyCalls = defineResource({

@@ -1,5 +1,6 @@
 import { pick, sameValue } from '../collections.js';
 import { Refusal } from '../errors.js';
+import { leftRunningSince } from './timing.js';
 
 const AT_THE_TOP = { currentBeatId: null, firstBeatId: null, startedAt: null, pickUp: null };
 
@@ -19,6 +20,9 @@ export const newShow = ({ userId, deviceId }) => ({
   linkLost: false,
   endedAt: null,
 });
+
+/** Going back to the top undoes a false start. A jump there, as a rehearsal makes, keeps the clock. */
+export const resetsClock = ({ beatId, kind }) => beatId === null && kind !== 'jump';
 
 function standbyAfter(standby, { kind, beatId }) {
   const called = kind === 'next' && standby ? standby.beatIds.indexOf(beatId) : -1;
@@ -42,7 +46,8 @@ function move(show, call) {
     firstBeatId: show.firstBeatId ?? beatId,
     pickUp: kind === 'jump' || !show.pickUp ? { beatId, at } : show.pickUp,
     standby: standbyAfter(show.standby, call),
-    ...(beatId === null && AT_THE_TOP),
+    ...(beatId === null && { pickUp: null }),
+    ...(resetsClock(call) && AT_THE_TOP),
   };
 }
 
@@ -58,7 +63,12 @@ const EFFECTS = {
   hold: ({ hold }, { reason, at }) => ({ hold: { at: hold?.at ?? at, reason } }),
   resume: () => ({ hold: null }),
   mark: () => ({}),
-  end: (show, { at }) => ({ endedAt: at, standby: null, hold: null, linkLost: false }),
+  end: (show, { at }) => ({
+    endedAt: leftRunningSince(show, at) ?? at,
+    standby: null,
+    hold: null,
+    linkLost: false,
+  }),
   handover: (show, { callerId, callerDeviceId }) => ({ callerId, callerDeviceId, linkLost: false }),
   linkLost: () => ({ linkLost: true }),
   linkBack: () => ({ linkLost: false }),

@@ -1,5 +1,9 @@
 import { groupBy } from '../collections.js';
+import { asPlayed } from './asPlayed.js';
+import { resetsClock } from './showState.js';
 import { secondsBetween } from './timing.js';
+
+const LONGEST_SLIP_SEC = 60;
 
 const sum = (spans) =>
   spans.reduce((total, span) => total + secondsBetween(span.startedAt, span.endedAt), 0);
@@ -14,40 +18,54 @@ export const plotOf = ({ steps }) =>
     ])
   );
 
-/** A mark moves nobody, so it stands even if its device had lost the call by then. */
-export const counts = ({ type, ignored }) => !ignored || type === 'mark';
-
 // Calls that were ignored reach the log late, so the place then is not the latest one.
 function placeAt(log, plot, moment) {
   const { beatId = null } = log.findLast(({ type, at }) => type === 'next' && at <= moment) ?? {};
   return { beatId, beatTitle: plot[beatId]?.title ?? '' };
 }
 
+/** The stays on each beat after one more move. A slip that is taken straight back leaves none. */
+function addMove(stays, move, plot, until) {
+  const { kind, beatId, at } = move;
+  const [before, current] = [stays.at(-2), stays.at(-1)];
+  if (
+    kind === 'back' &&
+    before?.beatId === beatId &&
+    secondsBetween(current.startedAt, at) < LONGEST_SLIP_SEC
+  ) {
+    stays.pop();
+    before.endedAt = until;
+    return;
+  }
+  if (current) current.endedAt = at;
+  stays.push({ act: current?.act ?? '', ...plot[beatId], beatId, startedAt: at, endedAt: until });
+}
+
 function replay(log, plot, until) {
   let stays = [];
   const holds = [];
   const marks = new Map();
-  const closeHold = (at) =>
-    holds.at(-1)?.isOpen && Object.assign(holds.at(-1), { endedAt: at, isOpen: false });
+  let openedBy = null;
 
-  for (const { type, at, ...event } of log.filter(counts)) {
-    const { beatId = null, title: beatTitle = '', act = '', isInterval } = stays.at(-1) ?? {};
-    if (type === 'next') {
-      if (stays.length > 0) stays.at(-1).endedAt = at;
-      if (event.beatId === null) stays = [];
-      else
-        stays.push({
-          act,
-          ...plot[event.beatId],
-          beatId: event.beatId,
-          startedAt: at,
-          endedAt: until,
-        });
+  for (const event of asPlayed(log)) {
+    const { type, at } = event;
+    const { beatId = null, title: beatTitle = '', isInterval } = stays.at(-1) ?? {};
+    if (type === 'next' && event.beatId) addMove(stays, event, plot, until);
+    if (type === 'next' && resetsClock(event)) {
+      stays = [];
+      for (const hold of holds) hold.stopsPlay = false;
     }
-    if (type === 'hold' && !holds.at(-1)?.isOpen)
-      holds.push({ beatTitle, isInterval, startedAt: at, endedAt: until, isOpen: true });
+    if (type === 'hold' && !openedBy) {
+      openedBy = event;
+      const stopsPlay = Boolean(beatId) && !isInterval;
+      holds.push({ beatTitle, stopsPlay, startedAt: at, endedAt: until });
+    }
     if (type === 'hold') holds.at(-1).reason = event.reason;
-    if (type === 'resume') closeHold(at);
+    // A new caller cannot resume a hold that never reached them.
+    if (openedBy && (type === 'resume' || (type === 'handover' && openedBy.ignored))) {
+      openedBy = null;
+      holds.at(-1).endedAt = at < until ? at : until;
+    }
     if (type === 'mark') {
       const key = event.markedAt ?? at;
       const place = event.ignored ? placeAt(log, plot, at) : { beatId, beatTitle };
@@ -72,10 +90,7 @@ export function summariseRun(log, plot, until) {
   return {
     startedAt: stays[0]?.startedAt ?? null,
     totalSec: Math.round(sum(stays)),
-    playingSec: Math.max(
-      0,
-      Math.round(sum(playing) - sum(holds.filter((hold) => hold.isInterval === false)))
-    ),
+    playingSec: Math.max(0, Math.round(sum(playing) - sum(holds.filter((hold) => hold.stopsPlay)))),
     acts: totals(
       playing,
       ({ act }) => act,
@@ -86,7 +101,7 @@ export function summariseRun(log, plot, until) {
       ({ beatId }) => beatId,
       ({ title }) => title
     ),
-    holds: holds.map(({ isOpen, isInterval, ...hold }) => timed(hold)),
+    holds: holds.map(({ stopsPlay, ...hold }) => timed(hold)),
     marks,
   };
 }

@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '../time.js';
+import { HOUR_MS, MINUTE_MS } from '../time.js';
 
 export const SHOW_TIMING = {
   doubleTapMs: 250,
@@ -13,6 +13,8 @@ export const SHOW_TIMING = {
   callerAwayMs: 3_400,
   linkLostMs: 30_000,
   companyCallMs: 10 * MINUTE_MS,
+  /** Longer than any act goes without a cue. */
+  leftRunningMs: 3 * HOUR_MS,
 };
 
 export const secondsBetween = (from, to) => (new Date(to) - new Date(from)) / 1000;
@@ -20,6 +22,12 @@ export const secondsBetween = (from, to) => (new Date(to) - new Date(from)) / 10
 /** The show clock. Neither a hold nor a lost link stops it. */
 export const elapsedSec = ({ startedAt, endedAt }, now) =>
   startedAt ? Math.max(0, secondsBetween(startedAt, endedAt ?? now)) : 0;
+
+/** When the last call was made in a show that somebody forgot to end, or null for any other show. */
+export function leftRunningSince({ movedAt, priorMovedAt, hold, standby }, now) {
+  const lastCallAt = [movedAt, priorMovedAt, hold?.at, standby?.at].filter(Boolean).sort().at(-1);
+  return new Date(now) - new Date(lastCallAt) > SHOW_TIMING.leftRunningMs ? lastCallAt : null;
+}
 
 /** Negative once the interval has overrun. */
 export const intervalLeftSec = ({ movedAt }, beat, now) =>

@@ -3,17 +3,19 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { outlineRunsheet } from '../../rules/runsheets/outline.js';
 import { beats, cards } from '../../rules/runsheets/resources.js';
+import { mayTakeCall } from '../../rules/show/calls.js';
 import { judgeCalls } from '../../rules/show/judgeCalls.js';
 import { closeRun, comingCues, cuesToRestore, placeOf } from '../../rules/show/place.js';
 import { isOvertaken } from '../../rules/show/resources.js';
 import { applyEvent, newShow } from '../../rules/show/showState.js';
 import { plotOf, summariseRun } from '../../rules/show/summary.js';
-import { intervalLeftSec, secondsOverPlan } from '../../rules/show/timing.js';
+import { intervalLeftSec, secondsBetween, secondsOverPlan } from '../../rules/show/timing.js';
 import { formatDuration, parseDuration } from '../../rules/time.js';
 
 const actor = { userId: 'sam', deviceId: 'phone' };
 const at = (seconds) => new Date(Date.UTC(2027, 2, 1, 23, 30, seconds)).toISOString();
 const go = (beatId, seconds, kind = 'next') => ({ type: 'next', kind, beatId, at: at(seconds) });
+const end = (seconds) => ({ type: 'end', at: at(seconds) });
 const after = (...events) => events.reduce(applyEvent, newShow(actor));
 
 const outline = outlineRunsheet(
@@ -140,8 +142,16 @@ describe('places and times', () => {
   it('lets the interval’s five-minute call stand until the next act goes up', () => {
     const call = { text: 'Five minutes', createdAt: at(100) };
     const interval = after(go('a', 0), go('interval', 50));
-    assert.equal(isOvertaken(call, interval), false);
-    assert.equal(isOvertaken(call, applyEvent(interval, go('c', 400))), true);
+    assert.equal(isOvertaken(call, [interval]), false);
+    assert.equal(isOvertaken(call, [applyEvent(interval, go('c', 400))]), true);
+  });
+
+  it('lets the half stand while a band call on another runsheet moves and ends', () => {
+    const half = { text: 'Half hour', createdAt: at(100), authorId: 'sam' };
+    const bandCall = { ...after(go('a', 110), end(120)), callerId: 'dee' };
+    const idle = { ...after(), callerId: 'dee' };
+    assert.equal(isOvertaken(half, [after(), bandCall]), false);
+    assert.equal(isOvertaken(half, [after(go('a', 200)), idle]), true);
   });
 
   it('leaves the interval out of its act’s planned length', () => {
@@ -160,6 +170,83 @@ describe('places and times', () => {
       NaN,
       NaN,
     ]);
+  });
+});
+
+describe('a run that does not go to plan', () => {
+  const hold = (seconds) => ({ type: 'hold', reason: 'Hold', at: at(seconds) });
+  const resume = (seconds) => ({ type: 'resume', at: at(seconds) });
+  const unheard = (...calls) =>
+    calls.map((call) => ({ ...call, deviceId: 'phone', ignored: true }));
+  const taken = (seconds) => ({ type: 'handover', callerDeviceId: 'spare', at: at(seconds) });
+
+  function spansOf(log, until) {
+    const { acts, intervals, holds } = summariseRun(log, plotOf(outline), at(until));
+    return [...acts, ...intervals, ...holds].map(
+      ({ title, reason, startedAt, endedAt }) =>
+        `${title ?? reason} ${secondsBetween(at(0), startedAt)}-${secondsBetween(at(0), endedAt)}`
+    );
+  }
+
+  it('does not take an act up on a slip in the interval', () => {
+    const log = [go('interval', 0), go('c', 100), go('interval', 102, 'back'), go('c', 900)];
+    assert.deepEqual(spansOf(log, 1000), ['Act 2 900-1000', 'interval 0-900']);
+  });
+
+  it('times what an offline caller called until the call was taken', () => {
+    const log = [
+      ...[go('a', 0), hold(10), taken(500), resume(501), go('b', 502), go('interval', 503)],
+      ...unheard(resume(20), go('b', 100), go('interval', 200), hold(450), go('c', 600)),
+      go('c', 900),
+    ];
+    assert.deepEqual(spansOf(log, 1000), [
+      'Act 1 0-200',
+      'Act 2 900-1000',
+      'interval 200-900',
+      'Hold 10-20',
+      'Hold 450-500',
+    ]);
+  });
+
+  it('keeps the clock for a jump to the top, and resets it for Back', () => {
+    for (const [kind, start] of [
+      ['jump', 0],
+      ['back', 600],
+    ]) {
+      const log = [go('a', 0), go(null, 500, kind), go('a', 600)];
+      assert.deepEqual(
+        [after(...log).startedAt, spansOf(log, 700)],
+        [at(start), [`Act 1 ${start}-700`]]
+      );
+    }
+  });
+
+  it('ends a show that was left running overnight at its last call', () => {
+    const endedAt = (seconds) => after(go('a', 0), go('c', 50), end(seconds)).endedAt;
+    assert.deepEqual([endedAt(9000), endedAt(80_000)], [at(9000), at(50)]);
+  });
+
+  it('lets any stage manager take a call that is unclaimed or left running', () => {
+    const mayTake = (show, seconds) =>
+      mayTakeCall({ userId: 'dee', role: 'stageManager' }, show, at(seconds));
+    const show = after(go('a', 0));
+    assert.deepEqual(
+      [mayTake(show, 60), mayTake({ ...show, callerDeviceId: null }, 60), mayTake(show, 80_000)],
+      [false, true, true]
+    );
+  });
+
+  it('keeps the gaps between offline calls from a clock that is fast, or is set back', () => {
+    function timesOf(...seconds) {
+      const calls = seconds.map((second, index) => ({ ...go('abc'[index], second), n: index + 1 }));
+      const { log } = judgeCalls(
+        { show: after(), numbers: {} },
+        { actor, calls, now: at(1000), isBatch: true }
+      );
+      return log.map((call) => secondsBetween(at(0), call.at));
+    }
+    assert.deepEqual(timesOf(3600, 3700, 3900), [700, 800, 1000]);
+    assert.deepEqual(timesOf(100, -3000, -2800), [100, 100, 300]);
   });
 });
 

@@ -4,31 +4,34 @@ import { SHOW_ROUTES } from '../../constants/routes/show.js';
 import { SIZE } from '../../constants/tokens.js';
 import { useLiveSessions } from '../../hooks/show/useLivePlace.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useRow } from '../../hooks/useProduction.js';
+import { useRow, useTable } from '../../hooks/useProduction.js';
 import { memberName } from '../../utils/wording.js';
 import { Button, EmptyState, Header, Stack } from '../kit/index.js';
 import RunTimings from './RunTimings.js';
 
 /** Performance mode once the show has ended: its timings, and the way to a show that is still on. */
-export default function CurtainDown({ run: { session, show } }) {
+export default function CurtainDown({ run: { session, lostCall } }) {
   const navigator = useNavigator();
-  const runsheet = useRow('runsheets', session.runsheetId);
-  const other = useLiveSessions().find(({ runsheetId }) => runsheetId === session.runsheetId);
+  const runsheets = useTable('runsheets');
+  const titleOf = ({ runsheetId }) => runsheets.get(runsheetId)?.title;
+  const liveSessions = useLiveSessions();
+  const other = liveSessions.find(({ runsheetId }) => runsheetId === session.runsheetId);
   const otherCaller = useRow('members', other?.callerId);
-  const follow = other && (
+  const follow = liveSessions.map((live) => (
     <Button
+      key={live.id}
       kind="go"
-      title="Follow the live show"
-      onPress={() => navigator.open(SHOW_ROUTES.performance, { sessionId: other.id })}
+      title={live === other ? 'Follow the live show' : `Follow “${titleOf(live)}”`}
+      onPress={() => navigator.open(SHOW_ROUTES.performance, { sessionId: live.id })}
     />
-  );
+  ));
 
-  if (other && !show.startedAt) {
+  if (other && lostCall) {
     return (
       <EmptyState
         icon={Hand}
         title={`${memberName(otherCaller)} is calling`}
-        message="Their show was already live. Any calls made here are kept in a log of their own, and moved nobody."
+        message="Everyone is following their show. What you called here is kept under Past runs."
       >
         {follow}
         <Button kind="secondary" title="Leave" onPress={navigator.back} />
@@ -39,7 +42,7 @@ export default function CurtainDown({ run: { session, show } }) {
     <Stack grow gap="none" style={styles.column}>
       <Header
         title={`The ${session.kind} has ended`}
-        subtitle={runsheet?.title}
+        subtitle={titleOf(session)}
         onBack={navigator.back}
       />
       <RunTimings session={session}>{follow}</RunTimings>

@@ -1,5 +1,5 @@
 import { departmentName } from '@wingcall/rules/departments.js';
-import { counts } from '@wingcall/rules/show/summary.js';
+import { counts } from '@wingcall/rules/show/asPlayed.js';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import Check from 'lucide-react-native/icons/check';

@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Pause from 'lucide-react-native/icons/pause';
 import { BAR_TEXT_SCALE } from '../../constants/tokens.js';
 import { useRunSummary } from '../../hooks/show/useRunSummary.js';
+import { useProduction } from '../../hooks/useProduction.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted } from '../../utils/wording.js';
 import { Banner, HeroCard, Loaded, Row, Scroll, SectionLabel, Text } from '../kit/index.js';
@@ -16,6 +17,7 @@ const withHours = (seconds) => formatDuration(seconds, { withHours: true });
 /** How long a run took, by act, interval and hold, with the caller's marks. */
 export default function RunTimings({ session, children }) {
   const request = useRunSummary(session);
+  const { archived } = useProduction();
   const { time, exactTime } = useVenueTime();
 
   const renderSpan = ({ startedAt, endedAt, durationSec, beatTitle, ...look }, index) => (
@@ -44,7 +46,8 @@ export default function RunTimings({ session, children }) {
           {request.isUnsent && (
             <Banner
               icon={CloudOff}
-              message="Kept on this device. The log is sent when the server answers."
+              title={request.isPartial && 'Only the part called here'}
+              message={`Kept on this device. The log is sent when ${archived ? 'the production is reopened' : 'the server answers'}.`}
             />
           )}
           <HeroCard>

@@ -1,13 +1,15 @@
-import { mayHandOver, mayTakeCall } from '@wingcall/rules/show/calls.js';
+import { mayHandOver } from '@wingcall/rules/show/calls.js';
 import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Hand from 'lucide-react-native/icons/hand';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import { useCallControl } from '../../hooks/show/useCallControl.js';
 import { useAbilities, useViewer } from '../../hooks/useProduction.js';
+import { useIsOffline } from '../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
 import { Menu } from '../kit/index.js';
 import NoteSheet from '../notes/NoteSheet.js';
@@ -18,9 +20,10 @@ import LightSheet from './LightSheet.js';
 
 /** The menu that caller and followers share, after their own `items`, and the sheets it leads to. */
 export default function ShowMenu({ live, sheet, setSheet, items, onEnd }) {
-  const { show, place, isCalling, isCurrent } = live;
+  const { session, show, place, isCalling, isCurrent } = live;
   const viewer = useViewer();
   const { canEdit, canWrite } = useAbilities();
+  const isOffline = useIsOffline();
   const control = useCallControl(live);
   const onClose = () => setSheet(null);
 
@@ -34,7 +37,7 @@ export default function ShowMenu({ live, sheet, setSheet, items, onEnd }) {
 
   const opens = (name) => () => setSheet({ name, beatId: place.step?.beat.id });
   const online = { disabled: !isCurrent, hint: !isCurrent && NEEDS_CONNECTION };
-  const mayTake = canEdit && !isCalling && mayTakeCall(viewer, show);
+  const mayTake = canEdit && !isCalling && control.mayTake();
   const shared = [
     canEdit && { label: 'Call the company', icon: Megaphone, ...online, onPress: opens('company') },
     canEdit && { label: 'Fix a cue or add a beat', icon: Pencil, onPress: opens('fix') },
@@ -46,6 +49,13 @@ export default function ShowMenu({ live, sheet, setSheet, items, onEnd }) {
       ...online,
       onPress: control.take,
     },
+    canEdit &&
+      !isCalling &&
+      isOffline && {
+        label: `Start a new ${session.kind} here`,
+        icon: Play,
+        onPress: control.startAnother,
+      },
     canEdit &&
       mayHandOver(viewer, show) && {
         label: 'Hand over the call',

@@ -15,10 +15,16 @@ export function useCalls({ session, show, place }) {
 
   const move = (kind, beatId) => call('next', { kind, beatId, fromBeatId: show.currentBeatId });
 
+  function back() {
+    if (!show.currentBeatId || place.isUnknown) return;
+    if (place.previous) move('back', place.previous.beat.id);
+    // A rehearsal that goes from the top again is still the same rehearsal, so its clock runs on.
+    else move(session.kind === 'rehearsal' ? 'jump' : 'back', null);
+  }
+
   const calls = {
     next: () => place.next && move('next', place.next.beat.id),
-    back: () =>
-      show.currentBeatId && !place.isUnknown && move('back', place.previous?.beat.id ?? null),
+    back,
     jump: (beatId) => move('jump', beatId),
     standby: (steps) => call('standby', { beatIds: steps.map(({ beat }) => beat.id) }),
     hold: (reason = '') => call('hold', { reason }),

@@ -9,6 +9,10 @@ const newest = (views) =>
     .flatMap(({ tables }) => [...tables['company-calls'].values()])
     .reduce((latest, call) => (latest?.createdAt > call.createdAt ? latest : call), undefined);
 
+// A row hears of no moves, and a run hears nothing while the socket is in another show.
+const showsOf = (sessions, runs) =>
+  [...sessions.values()].map((row) => (row.endedAt ? row : (runs[row.id]?.show ?? row)));
+
 /** `[call, dismiss]`: someone else's latest call to the company, in any production, while it is news. */
 export function useCompanyCall() {
   const call = useStore('views', newest);
@@ -16,13 +20,10 @@ export function useCompanyCall() {
   const [seenId, setSeenId] = usePreference('seenCompanyCall');
   const isRecent = useIsWithin(call && Date.parse(call.createdAt), SHOW_TIMING.companyCallMs);
   const sessions = useStore('views', (views) => views[call?.productionId]?.tables.sessions);
-  const hasGoneUp = useStore('runs', ({ runs }) =>
-    Object.values(runs).some(
-      ({ session, show }) =>
-        show && session.productionId === call?.productionId && isOvertaken(call, show)
-    )
+  const isUnread = isRecent && call.id !== seenId && call.authorId !== userId;
+  const isNews = useStore(
+    'runs',
+    ({ runs }) => isUnread && !isOvertaken(call, showsOf(sessions, runs))
   );
-  const isSpent = () => hasGoneUp || [...sessions.values()].some((show) => isOvertaken(call, show));
-  const isNews = isRecent && !isSpent() && call.id !== seenId && call.authorId !== userId;
   return [isNews ? call : null, () => setSeenId(call.id)];
 }

@@ -6,6 +6,7 @@ import MissingScreen from '../../components/shell/MissingScreen.js';
 import RunLog from '../../components/show/RunLog.js';
 import RunTimings from '../../components/show/RunTimings.js';
 import { SPACE } from '../../constants/tokens.js';
+import { timeOfRun, usePastRuns } from '../../hooks/show/usePastRuns.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useRow } from '../../hooks/useProduction.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
@@ -18,7 +19,9 @@ const VIEWS = optionsFrom({ timings: 'Timings', log: 'Log' });
 export default function RunScreen({ route }) {
   const navigator = useNavigator();
   const venueTime = useVenueTime();
-  const session = useRow('sessions', route.params.sessionId);
+  const { sessionId } = route.params;
+  const row = useRow('sessions', sessionId);
+  const session = usePastRuns().find(({ id }) => id === sessionId) ?? row;
   const [view, setView] = useState('timings');
 
   if (!session) return <MissingScreen noun="run" />;
@@ -26,10 +29,7 @@ export default function RunScreen({ route }) {
     <Screen>
       <Header
         title={SESSION_KINDS[session.kind]}
-        subtitle={dotted(
-          venueTime.dayAndTime(session.startedAt ?? session.createdAt),
-          session.title
-        )}
+        subtitle={dotted(venueTime.dayAndTime(timeOfRun(session)), session.title)}
         onBack={navigator.back}
       />
       <Segments options={VIEWS} value={view} onChange={setView} style={styles.views} />

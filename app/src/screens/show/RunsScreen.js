@@ -5,8 +5,9 @@ import Timer from 'lucide-react-native/icons/timer';
 import { EmptyState, Header, List, Row, Screen, Text } from '../../components/kit/index.js';
 import { SHOW_ROUTES } from '../../constants/routes/show.js';
 import { BAR_TEXT_SCALE } from '../../constants/tokens.js';
+import { timeOfRun, usePastRuns } from '../../hooks/show/usePastRuns.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
-import { useRow, useRows, useTable } from '../../hooks/useProduction.js';
+import { useRow, useTable } from '../../hooks/useProduction.js';
 import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted, memberName } from '../../utils/wording.js';
 
@@ -16,15 +17,13 @@ export default function RunsScreen({ route }) {
   const venueTime = useVenueTime();
   const members = useTable('members');
   const runsheet = useRow('runsheets', route.params.runsheetId);
-  const runs = useRows('sessions')
-    .filter(({ endedAt, runsheetId }) => endedAt && (!runsheet || runsheetId === runsheet.id))
-    .reverse();
+  const runs = usePastRuns().filter(({ runsheetId }) => !runsheet || runsheetId === runsheet.id);
 
   const renderRun = ({ item: run }) => (
     <Row
       icon={Timer}
       tone={run.kind === 'performance' ? 'title' : 'sound'}
-      title={venueTime.dayAndTime(run.startedAt ?? run.createdAt)}
+      title={venueTime.dayAndTime(timeOfRun(run))}
       subtitle={dotted(
         SESSION_KINDS[run.kind],
         !runsheet && run.title,

@@ -1,6 +1,6 @@
 import { Refusal } from '@wingcall/rules/errors.js';
 import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
-import { deliveredNumber, owesServer } from './run.js';
+import { deliveredNumber } from './run.js';
 
 const ANSWER_WITHIN_MS = 10_000;
 const RETRY_MS = 1_500;
@@ -24,6 +24,14 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
       ...rest,
     }));
   const markStalled = (id) => change(id, () => ({ isStalled: true }));
+
+  // An archived production has no view until it is opened.
+  const productionOf = ({ productionId }) =>
+    stores.views.getState()[productionId]?.tables.productions.get(productionId) ??
+    stores.directory.getState().productions?.find(({ id }) => id === productionId);
+  /** A show that was begun offline waits on the device while its production is archived. */
+  const canStart = (run) => run.needsStart && !productionOf(run.session)?.archived;
+  const isDue = (run) => (run.needsStart ? canStart(run) : run.unsent.length > 0);
 
   async function sendBatch({
     session: { id, productionId, runsheetId, kind },
@@ -49,7 +57,7 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
       if (ignoredBecause === 'wrong_place')
         stores.feedback.getState().fail(new Refusal(ignoredBecause));
     } catch (error) {
-      if (error.isTemporary !== false || mayBeInOutbox) throw error;
+      if (error.isTemporary !== false || mayBeInOutbox || error.code === 'archived') throw error;
       markAnswered(id, lastNumber, {
         needsStart: false,
         ...(needsStart && { refusal: error.message }),
@@ -64,7 +72,7 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
 
   async function sendAllBatches() {
     // Oldest first, so that last night's End frees the runsheet for tonight's start.
-    const nextRun = () => isRunning && Object.values(runs()).find(owesServer);
+    const nextRun = () => isRunning && Object.values(runs()).find(isDue);
     // `catchingUp` must be set before this can clear it.
     await Promise.resolve();
     for (let run = nextRun(); run; run = nextRun()) {
@@ -106,7 +114,11 @@ export function createCallSender({ services: { api, socket }, stores }, { runs, 
     start() {
       isRunning = true;
       catchUp();
+      const stopWatching = stores.views.subscribe(
+        () => Object.values(runs()).some(canStart) && catchUp()
+      );
       return () => {
+        stopWatching();
         isRunning = false;
         inFlight?.abort();
         clearTimeout(retryTimer);

@@ -52,8 +52,7 @@ export function createRunStore(given) {
         const heard = hearBeat(run.heard, frame, clock.now());
         const after = withShow({ ...run, heard }, deviceId);
         const hasLostCall =
-          run.holdsCall &&
-          (!after.holdsCall || (heard.confirmed.endedAt && after.unsent.length > 0));
+          run.holdsCall && (!after.holdsCall || (after.show.endedAt && !run.show.endedAt));
         if (hasLostCall)
           return { heard, lostCall: run.lostCall ?? { beatId: run.show.currentBeatId } };
         return after.holdsCall && !after.show.endedAt ? { heard, lostCall: null } : { heard };
@@ -118,7 +117,7 @@ export function createRunStore(given) {
       begin(session) {
         const id = newId();
         open(
-          { id, ...session },
+          { ...session, id },
           {
             needsStart: true,
             heard: { ...NOTHING_HEARD, confirmed: newShow({ userId, deviceId }) },

@@ -1,8 +1,10 @@
 import { SHOW_TIMING } from '@wingcall/rules/show/timing.js';
 
 /** The desk button behind a call, or null for a call made some other way. */
-function buttonOf({ type, kind, reason, text, beatIds }) {
-  if (type === 'end' || kind === 'jump' || reason || text || beatIds?.length > 1) return null;
+function buttonOf({ type, kind, beatId, reason, text, beatIds }) {
+  // A jump to the top is a rehearsal's Back.
+  if (type === 'end' || (kind === 'jump' && beatId) || reason || text || beatIds?.length > 1)
+    return null;
   return type === 'resume' ? 'hold' : type;
 }
 

@@ -1,4 +1,4 @@
-import { counts } from '@wingcall/rules/show/summary.js';
+import { counts } from '@wingcall/rules/show/asPlayed.js';
 
 /** A run's log in order of time. Words given later to a hold or a mark join the tap that made it. */
 export function logLines(log) {

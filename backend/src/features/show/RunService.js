@@ -9,7 +9,8 @@ export const readPlot = async (sync, runsheetId, transaction) =>
 export function createRunService({ sync, clock }, records) {
   async function read(viewer, id) {
     const session = await sync.get(viewer, 'sessions', id);
-    const plot = (await records.plot(id)) ?? (await readPlot(sync, session.runsheetId));
+    // Beats that were added offline can arrive after the End that kept the plot.
+    const plot = { ...(await readPlot(sync, session.runsheetId)), ...(await records.plot(id)) };
     // Marks are the caller's notes for the report, and may name an injury.
     const log = (await records.log(id)).filter(({ type }) => type !== 'mark' || isEditor(viewer));
     return { session, plot, log };

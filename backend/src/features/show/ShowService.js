@@ -5,6 +5,7 @@ import { mayHandOver, mayTakeCall } from '@wingcall/rules/show/calls.js';
 import { applyEvents, arrivalEvents, judgeCalls } from '@wingcall/rules/show/judgeCalls.js';
 import { sessions } from '@wingcall/rules/show/resources.js';
 import { applyEvent, newShow } from '@wingcall/rules/show/showState.js';
+import { leftRunningSince } from '@wingcall/rules/show/timing.js';
 import { createShowWriter } from './showWriter.js';
 
 /** Everything that starts, moves, hands over or ends a show. */
@@ -27,21 +28,38 @@ export function createShowService(context, { records, rooms }) {
       };
     });
 
-  /** A show that was started offline while another ran is stored as ended, to keep its log. */
+  /**
+   * A show that was started offline may find another one live, or its runsheet deleted. It is then
+   * stored as ended, to keep its log.
+   */
   async function start(change, input, { keepIfLate = false } = {}) {
-    const { title } = await change.load('runsheets', input.runsheetId);
-    const [live] = await change.list('sessions', { runsheetId: input.runsheetId, endedAt: null });
+    const { runsheetId } = input;
+    const deleted =
+      keepIfLate &&
+      !(await change.find('runsheets', runsheetId)) &&
+      (await change.findDeleted('runsheets', runsheetId));
+    const { title } = deleted || (await change.load('runsheets', runsheetId));
+    const [live] = await change.list('sessions', { runsheetId, endedAt: null });
     if (live && !keepIfLate) throw new Refusal('show_is_live', { sessionId: live.id });
     const ready = newShow(change.viewer);
-    const show = live ? applyEvent(ready, { type: 'end', at: change.now }) : ready;
+    const show = live || deleted ? applyEvent(ready, { type: 'end', at: change.now }) : ready;
     const row = await change.insert('sessions', {
       ...sessions.build(input),
       title,
       ...pick(show, ['callerId', 'state', 'revision', 'endedAt']),
     });
-    await records.set(row.id, 'show', show, change.transaction);
+    await records.begin(row.id, show, change.transaction);
     await records.hearCallers([row.id], change.now, change.transaction);
     return row;
+  }
+
+  /** A show that nobody ended gives way to one that is being called. */
+  async function endIfLeftRunning(viewer, runsheetId, { except }) {
+    const [live] = await sync.list(viewer, 'sessions', { runsheetId, endedAt: null });
+    if (!live || live.id === except) return;
+    await happen(live.id, ({ show }) =>
+      leftRunningSince(show, now()) ? [{ type: 'end', userId: viewer.userId }] : []
+    );
   }
 
   const call = (actor, sessionId, calls, options) =>
@@ -65,6 +83,7 @@ export function createShowService(context, { records, rooms }) {
     async catchUp(viewer, id, { start: started, calls }) {
       const { productionId } = viewer;
       if (started) {
+        await endIfLeftRunning(viewer, started.runsheetId, { except: id });
         await sync.write(
           { productionId, actor: viewer },
           async (change) =>
@@ -80,7 +99,7 @@ export function createShowService(context, { records, rooms }) {
       const isTaking = callerId === viewer.userId;
       const [heir] = await sync.list(viewer, 'members', { id: callerId, status: 'active' });
       await happen(sessionId, ({ show }) => {
-        if (!(isTaking ? mayTakeCall : mayHandOver)(viewer, show)) {
+        if (!(isTaking ? mayTakeCall : mayHandOver)(viewer, show, now())) {
           throw new Refusal('forbidden', {
             message: 'While the caller is connected, only they or an admin can pass the call on.',
           });
@@ -102,7 +121,7 @@ export function createShowService(context, { records, rooms }) {
     /** For a show that its caller left running. */
     close: (viewer, sessionId) =>
       happen(sessionId, ({ show }) => {
-        if (!mayTakeCall(viewer, show)) throw new Refusal('not_caller');
+        if (!mayTakeCall(viewer, show, now())) throw new Refusal('not_caller');
         return [{ type: 'end', userId: viewer.userId }];
       }),
   };

@@ -48,10 +48,18 @@ export const createSessionRecords = ({ database, bus }) => ({
 
   plot: async (id) => (await database.sql('SELECT plot FROM sessions WHERE id = $1', [id]))[0].plot,
 
-  set: (id, column, value, transaction) =>
+  /** Adds to the plot that a run has kept, and changes none of it. */
+  keepPlot: (id, plot, transaction) =>
     database.sql(
-      `UPDATE sessions SET ${column} = $2 WHERE id = $1`,
-      [id, JSON.stringify(value)],
+      `UPDATE sessions SET plot = $2::jsonb || coalesce(plot, '{}') WHERE id = $1`,
+      [id, JSON.stringify(plot)],
+      transaction
+    ),
+
+  begin: (id, show, transaction) =>
+    database.sql(
+      'UPDATE sessions SET show = $2 WHERE id = $1',
+      [id, JSON.stringify(show)],
       transaction
     ),
 

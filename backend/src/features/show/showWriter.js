@@ -18,7 +18,7 @@ export function createShowWriter({ sync }, { records, rooms }) {
       const { transaction } = change;
       if (!(await records.save(news, log, { transaction }))) return false;
       if (show.endedAt)
-        await records.set(id, 'plot', await readPlot(sync, runsheetId, transaction), transaction);
+        await records.keepPlot(id, await readPlot(sync, runsheetId, transaction), transaction);
       await records.hearCallers([id], change.now, transaction);
       return change.update('sessions', await change.load('sessions', id), {});
     });
@@ -29,8 +29,7 @@ export function createShowWriter({ sync }, { records, rooms }) {
     const { show, numbers, log, refusal } = decide(before);
     if (log.length === 0 && sameValue(numbers, before.numbers)) return null;
     const news = { record: { ...before, show, numbers, version: before.version + 1 }, caughtUp };
-    const concernsEveryone =
-      show.endedAt !== before.show.endedAt || log.some(({ type }) => type === 'handover');
+    const concernsEveryone = show.endedAt || log.some(({ type }) => type === 'handover');
     const isSaved = await (concernsEveryone
       ? saveAndStamp(news, log)
       : records.save(news, log, { requiredBeatId }));

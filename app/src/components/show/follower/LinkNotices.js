@@ -1,4 +1,4 @@
-import { mayTakeCall } from '@wingcall/rules/show/calls.js';
+import { isEditor } from '@wingcall/rules/roles.js';
 import Hand from 'lucide-react-native/icons/hand';
 import RadioOff from 'lucide-react-native/icons/radio-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
@@ -14,6 +14,14 @@ import TimeSince from '../TimeSince.js';
 
 const JOINING_MS = 1_000;
 
+/** The reason that waiting for the caller's link would be no use, if there is one. */
+function whyNobodyCalls({ callerDeviceId }, caller) {
+  const name = memberName(caller);
+  if (caller?.status !== 'active' || !isEditor(caller))
+    return `${name} can no longer call. A stage manager must take over.`;
+  return callerDeviceId ? null : `${name} was handed the call, and has not opened the show.`;
+}
+
 /** Says in words why this screen may be behind: our link, the caller's, or a change of caller. */
 export default function LinkNotices({ live }) {
   const { session, show, outline, lostCall, hearsCaller } = live;
@@ -23,9 +31,11 @@ export default function LinkNotices({ live }) {
   const control = useCallControl(live);
   const heardAt = useActions('link').lastHeardAt();
   const { dismissLostCall } = useActions('runs');
-  const callerName = memberName(useRow('members', show.callerId));
+  const caller = useRow('members', show.callerId);
+  const callerName = memberName(caller);
   const isOwnCall = show.callerId === viewer.userId;
   const isCallerAway = live.isCurrent && !hearsCaller;
+  const vacancy = isCallerAway && whyNobodyCalls(show, caller);
   const ownLastBeat =
     lostCall?.beatId !== show.currentBeatId && outline.stepByBeatId.get(lostCall?.beatId)?.beat;
 
@@ -42,14 +52,19 @@ export default function LinkNotices({ live }) {
           )}
         </Alarm>
       )}
-      {isCallerAway && (
+      {vacancy && (
+        <Alarm icon={RadioOff} title="Nobody is calling">
+          {vacancy}
+        </Alarm>
+      )}
+      {isCallerAway && !vacancy && (
         <Alarm icon={RadioOff} title="The caller is offline">
           {show.linkLost
             ? `Paused until ${callerName} is back.`
             : 'Your own link is fine. The show may be ahead of this screen.'}
         </Alarm>
       )}
-      {lostCall && (
+      {lostCall && !vacancy && (
         <DeskNotice
           icon={Hand}
           tone="accent"
@@ -62,11 +77,9 @@ export default function LinkNotices({ live }) {
           action={{ label: 'OK', run: () => dismissLostCall(session.id) }}
         />
       )}
-      {live.isCurrent &&
-        (isCallerAway || (isOwnCall && !lostCall)) &&
-        mayTakeCall(viewer, show) && (
-          <Button compact icon={Hand} title="Take the call" onPress={control.take} />
-        )}
+      {live.isCurrent && (isCallerAway || (isOwnCall && !lostCall)) && control.mayTake() && (
+        <Button compact icon={Hand} title="Take the call" onPress={control.take} />
+      )}
     </>
   );
 }
