@@ -44,6 +44,21 @@ describe('a device’s outbox and cache', () => {
     assert.equal(device.rows('conflicts').length, 1);
   });
 
+  it('forgets a read mark on a note that was deleted meanwhile', async () => {
+    const { admin, at, stageManager } = company;
+    const { id } = await admin.post(`${at}/notes`, {
+      text: 'Later',
+      toUserIds: [stageManager.userId],
+    });
+    await eventually(() => device.rows('notes').length === 1);
+    device.link.cut();
+    await device.editor.update('notes', device.rows('notes')[0], { isRead: true });
+    assert.equal(device.state('outbox').waiting.length, 1);
+    await admin.delete(`${at}/notes/${id}`);
+    await device.reconnect();
+    assert.deepEqual(device.state('outbox').refused, []);
+  });
+
   it('refuses an edit that a full device cannot keep, and recovers its cache afterwards', async () => {
     device.disk.isFull = true;
     await assert.rejects(device.editor.update('beats', sheet.beats[0], { title: 'Unsaved' }), {

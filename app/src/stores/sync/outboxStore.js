@@ -1,3 +1,4 @@
+import { RESOURCES } from '@wingcall/rules/resources.js';
 import { hasReached } from '@wingcall/rules/sync/cursor.js';
 import { createStore } from 'zustand/vanilla';
 import { backoffMs } from '../../utils/backoff.js';
@@ -82,7 +83,11 @@ export function createOutboxStore({
         if (error.name === 'AbortError') return;
         if (error.isTemporary !== false || error.code === 'signed_out') throw error;
         const isAlreadyGone = entry.verb === 'delete' && error.status === 404;
-        if (isAlreadyGone) drop('waiting', (other) => other === entry);
+        // An answer holds no words to rescue, and its row shows what is asked now.
+        const isAnswer = entry.verb === 'update' && RESOURCES[entry.kind].isAnswer?.(entry.body);
+        if (isAnswer && error.status !== 404)
+          feedback.getState().say(error.message, { tone: 'warning' });
+        if (isAlreadyGone || isAnswer) drop('waiting', (other) => other === entry);
         else await setAside(entry, error);
       }
     }
