@@ -248,6 +248,8 @@ test('edits arrive mid-run, and deleting the stood-by beat cancels its standby',
   await admin.delete(`${at}/beats/${beats[2].id}`);
   await expect(words(caller, 'Beat 1 of 7')).toBeVisible();
   await expect(button(caller, 'Next')).toContainText('Overture');
+  await admin.post(`${at}/beats/${beats[1].id}/move`, { afterId: beats[3].id });
+  await expect(button(caller, /^Standby is for “Overture”/)).toBeVisible();
   await admin.delete(`${at}/beats/${beats[1].id}`);
   await expect(button(caller, 'Next')).toContainText('Lull');
   for (const page of [caller, follower]) await expect(words(page, 'Cancelled')).toBeVisible();

@@ -19,11 +19,11 @@ const LATE = { lateMs: 2_000 };
 
 /** What a sound operator's cue light says after each call or edit, as card ids by word. */
 function lightsAfter(events) {
-  let [now, plot, stoodBy] = [0, CARDS, []];
+  let [now, plot, stoodBy, givenAt] = [0, CARDS, [], null];
   let show = newShow({ userId: 'sam', deviceId: 'phone' });
   let heard = hearBeat(NOTHING_HEARD, beatFrame('s', show), now);
 
-  return events.map(({ cardId, values, lateMs = 0, caughtUp, ...call }) => {
+  return events.map(({ cardId, values, order = BEATS, lateMs = 0, caughtUp, ...call }) => {
     const before = show;
     now += 300;
     if (call.type) show = applyEvent(show, { ...call, at: new Date(now - lateMs).toISOString() });
@@ -31,10 +31,13 @@ function lightsAfter(events) {
     plot = plot.map((card) => (card.id === cardId ? { ...card, ...values } : card));
 
     const outline = outlineRunsheet(
-      BEATS,
+      order,
       groupBy(plot, ({ beatId }) => beatId)
     );
-    const { gos, ...light } = cueLightOf({ outline, vacated: {}, heard, stoodBy }, ['sound']);
+    const { gos, ...light } = cueLightOf({ outline, vacated: {}, heard, stoodBy, givenAt }, [
+      'sound',
+    ]);
+    givenAt = gos[0]?.at;
     stoodBy = [...light.standing, ...light.cancelled];
     return Object.fromEntries(
       Object.entries({ ...light, go: gos.flatMap((go) => go.cards) })
@@ -65,6 +68,21 @@ describe('a cue light', () => {
       'says that its cue was cut',
       [standby('a'), edit('SQ1', { isCut: true })],
       { cancelled: ['SQ1'] },
+    ],
+    [
+      'cancels a cue that is moved onto a beat that has gone',
+      [next('a'), standby('b'), edit('SQ2', { beatId: 'a' })],
+      { cancelled: ['SQ2'], go: ['SQ1', 'SQ2'] },
+    ],
+    [
+      'does not cancel a moved cue as it goes on its new beat',
+      [standby('a'), edit('SQ1', { beatId: 'b' }), next('a'), next('b')],
+      { go: ['SQ1', 'SQ2'] },
+    ],
+    [
+      'does not call a GO passed because the beats were reordered since',
+      [standby('a'), next('a'), { order: BEATS.toReversed() }],
+      { go: ['SQ1'] },
     ],
     [
       'says that a GO was taken back',

@@ -11,6 +11,7 @@ import { useVenueTime } from '../../hooks/useVenueTime.js';
 import { dotted } from '../../utils/wording.js';
 import { Banner, HeroCard, Loaded, Row, Scroll, SectionLabel, Text } from '../kit/index.js';
 import ReportFromRunButton from '../reports/ReportFromRunButton.js';
+import LateCallsBanner from './LateCallsBanner.js';
 
 const withHours = (seconds) => formatDuration(seconds, { withHours: true });
 
@@ -50,6 +51,7 @@ export default function RunTimings({ session, children }) {
               message={`Kept on this device. The log is sent when ${archived ? 'the production is reopened' : 'the server answers'}.`}
             />
           )}
+          <LateCallsBanner sessionId={session.id} />
           <HeroCard>
             <Text variant="label" tone="soft">
               Running time

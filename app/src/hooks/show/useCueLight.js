@@ -23,10 +23,14 @@ function useBuzz(buzz, moment) {
 export function useCueLight({ outline, vacated, heard, show }, departments) {
   const { haptics } = useServices();
   const [stoodBy, setStoodBy] = useState([]);
-  const { gos, ...light } = cueLightOf({ outline, vacated, heard, stoodBy }, departments);
+  const [givenAt, setGivenAt] = useState(null);
+  const { gos, ...light } = cueLightOf({ outline, vacated, heard, stoodBy, givenAt }, departments);
   const { standing } = light;
   if (standing.some((card) => !stoodBy.includes(card)))
     setStoodBy([...standing, ...light.cancelled]);
+  // Otherwise a cut cue would be cancelled afresh each time that its sequence is rehearsed.
+  const isDark = [gos, standing, light.cancelled].every(({ length }) => length === 0);
+  if (isDark && stoodBy.length > 0) setStoodBy([]);
 
   // What was called before this screen opened is old news.
   const [heardBefore] = useState(heard.gos);
@@ -37,6 +41,7 @@ export function useCueLight({ outline, vacated, heard, show }, departments) {
   const [cutShortAt, setCutShortAt] = useState(null);
   if (go && standbyAt && standbyAt > go.movedAt && cutShortAt !== go.at) setCutShortAt(go.at);
   const isGoing = useIsWithin(go?.at, cutShortAt === go?.at ? goGlimpseMs : goShownMs);
+  if (go && !isGoing && givenAt !== go.at) setGivenAt(go.at);
   const bunched = isGoing ? earlier.filter(({ at }) => go.at - at < goGlimpseMs) : [];
 
   useBuzz(haptics.thump, isGoing && go.at);

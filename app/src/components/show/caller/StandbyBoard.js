@@ -44,7 +44,7 @@ function Lamp({ name, icon, tone, status, isNarrow, ...props }) {
 }
 
 /** Each stood-by department's answer, and the offer to take in the beats that follow closely. */
-export default function StandbyBoard({ live: { show, outline, isCurrent }, onStandby }) {
+export default function StandbyBoard({ live: { show, outline, place, isCurrent }, onStandby }) {
   const departments = useDepartments();
   const following = useStore('seat', (seat) => seat.following);
   if (!show.standby) return null;
@@ -53,6 +53,21 @@ export default function StandbyBoard({ live: { show, outline, isCurrent }, onSta
     return (
       <Stack row>
         <Lamp name="Standby for a deleted beat" icon={BellOff} tone="warning" status="Cancelled" />
+      </Stack>
+    );
+
+  // After an edit, a green lamp would be read as an answer for whichever beat is now next.
+  if (place.next && !steps.includes(place.next))
+    return (
+      <Stack row>
+        <Lamp
+          role="button"
+          name={`Standby is for “${steps[0].beat.title}”`}
+          icon={BellRing}
+          tone="warning"
+          status="Stand by the next beat instead"
+          onPress={() => onStandby([place.next])}
+        />
       </Stack>
     );
 

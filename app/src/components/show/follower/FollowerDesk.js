@@ -6,6 +6,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useState } from 'react';
 import { useCueLight } from '../../../hooks/show/useCueLight.js';
+import { useDeskText } from '../../../hooks/show/useDeskText.js';
 import { useOwnPlace } from '../../../hooks/show/useOwnPlace.js';
 import { useDepartments } from '../../../hooks/useProduction.js';
 import { departmentOptions } from '../../../utils/options.js';
@@ -36,6 +37,8 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
   const allDepartments = useDepartments();
   const view = useOwnPlace(live);
   const light = useCueLight(live, departments);
+  const isStoodBy = light.standing.length > 0;
+  const { isBrief } = useDeskText();
   const [sheet, setSheet] = useState(null);
   // Someone whose departments have no cues, such as an actor, sees every cue alike.
   const own = useMemo(
@@ -67,13 +70,13 @@ export default function FollowerDesk({ live, departments, setDepartments }) {
       place={view.shown}
       label={labelOf(view, hearsCaller)}
       own={own}
-      isStoodBy={light.standing.length > 0}
+      isStoodBy={isStoodBy}
     >
       {!view.isAway && <RestoreTo live={live} own={own} />}
       {!view.isAway && !show.currentBeatId && <BeforeTheShow show={show} />}
     </FollowedBeat>
   );
-  const next = (
+  const next = !(isBrief && isStoodBy) && (
     <Pane kind="later" topic={view.shown.index}>
       {own.length > 0 ? (
         <AfterPaint>
