@@ -59,7 +59,7 @@ export function judgeCalls(session, { actor, calls, now, isBatch }) {
   const { deviceId, userId } = actor;
   const heard = session.numbers[deviceId] ?? 0;
   const unheard = calls.filter(({ n }) => !(n <= heard)).map((call) => ({ ...call, userId }));
-  const { callerDeviceId, movedAt } = session.show;
+  const { callerDeviceId, movedAt, endedAt } = session.show;
   const fresh = isBatch
     ? retimed(unheard, callerDeviceId === deviceId ? movedAt : null, now)
     : unheard.map((call) => ({ ...call, at: call.at < now ? call.at : now }));
@@ -69,11 +69,14 @@ export function judgeCalls(session, { actor, calls, now, isBatch }) {
   const lastNumber = fresh.at(-1).n ?? heard;
   const numbers = { ...session.numbers, [deviceId]: lastNumber };
 
+  // Someone who took the call only to end the show has moved nothing since this device did.
+  const calledLast = callerDeviceId === deviceId || (heard > 0 && movedAt <= fresh[0].at);
+
   try {
+    if (isBatch && endedAt && calledLast) return { ...applyToEnded(session.show, fresh), numbers };
     const arrived = applyEvents(session.show, arrivalEvents(session.show, actor, now));
     if (arrived.show.callerDeviceId !== deviceId) throw new Refusal('not_caller');
-    const apply = isBatch && arrived.show.endedAt ? applyToEnded : applyEvents;
-    const { show, log } = apply(arrived.show, fresh);
+    const { show, log } = applyEvents(arrived.show, fresh);
     return { show: { ...show, lastNumber }, numbers, log: [...arrived.log, ...log] };
   } catch (refusal) {
     if (lastNumber === heard || !(refusal instanceof Refusal)) throw refusal;

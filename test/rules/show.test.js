@@ -226,6 +226,19 @@ describe('a run that does not go to plan', () => {
     assert.deepEqual([endedAt(9000), endedAt(80_000)], [at(9000), at(50)]);
   });
 
+  it('takes last night’s calls after someone took the call only to end the show', () => {
+    const show = after(go('a', 0), taken(80_000), end(80_005));
+    const calls = [
+      { ...go('c', 100), n: 2 },
+      { ...end(200), n: 3 },
+    ];
+    const judged = judgeCalls(
+      { show, numbers: { phone: 1 } },
+      { actor, calls, now: at(90_000), isBatch: true }
+    );
+    assert.deepEqual([judged.show.state, judged.show.endedAt], ['ended', at(200)]);
+  });
+
   it('lets any stage manager take a call that is unclaimed or left running', () => {
     const mayTake = (show, seconds) =>
       mayTakeCall({ userId: 'dee', role: 'stageManager' }, show, at(seconds));
