@@ -14,6 +14,13 @@ const NOT_THE_SERVER = {
   message: 'The app and the server share only rules/.',
 };
 
+const VIEWS =
+  'JSXFragment:not(JSXElement *), JSXElement[openingElement.name.name=/^(View|Stack|Card|Screen|Page|Scroll|Sheet|Touch)$/]';
+const LOOSE_TEXT = {
+  selector: `:matches(${VIEWS}) > :matches(JSXText[value=/\\S|^ +$/], [expression.type=/Literal/])`,
+  message: 'A phone shows text only inside <Text>.',
+};
+
 const mayNotImport = (files, ...patterns) => ({
   files,
   rules: { 'no-restricted-imports': ['error', { patterns: [NEVER_SHIPPED, ...patterns] }] },
@@ -97,6 +104,7 @@ export default defineConfig([
     message: 'Plumbing knows no feature, and nothing of the app.',
   }),
   mayNotImport(['app/**'], NOT_THE_SERVER),
+  { files: ['app/**'], rules: { 'no-restricted-syntax': ['error', LOOSE_TEXT] } },
   layer(['constants', 'utils'], ['services', 'stores', ...REACT]),
   layer(['services'], ['stores', ...REACT]),
   layer(['stores'], ['services', ...REACT], {
