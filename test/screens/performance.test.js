@@ -54,6 +54,18 @@ test('a stage manager calls and ends a show with no network, on a screen that st
   expect(deactivateKeepAwake).toHaveBeenCalledWith(activateKeepAwakeAsync.mock.calls[0][0]);
 });
 
+test('with no network, a show left running does not stop the next, which Past runs then lists', async () => {
+  const { services } = await renderApp({ path: 'show', rows: { ...rows, sessions: [session] } });
+  await settle(() => services.socket.emit('link', 'stale'));
+  await press(/^Performance live/);
+  for (const name of ['Start a new performance here', 'Start']) await press(name);
+  await nextArmed();
+  for (const name of ['Next', 'Show options', 'End the show', 'End', 'Back']) await press(name);
+  await press(/^Past runs/);
+  await press(/Sam Stage/);
+  expect(await screen.findByText(/^Kept on this device/)).toBeOnTheScreen();
+});
+
 test('a thumb that Next arrives under, as the keyboard closes, gives no GO', async () => {
   await renderApp({ path: `show/${runsheet.id}`, rows });
   KeyboardEvents.addListener.mockClear();

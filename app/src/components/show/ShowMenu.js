@@ -3,13 +3,12 @@ import ArrowRightLeft from 'lucide-react-native/icons/arrow-right-left';
 import Hand from 'lucide-react-native/icons/hand';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import Pencil from 'lucide-react-native/icons/pencil';
-import Play from 'lucide-react-native/icons/play';
 import Square from 'lucide-react-native/icons/square';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
 import SunDim from 'lucide-react-native/icons/sun-dim';
 import { useCallControl } from '../../hooks/show/useCallControl.js';
+import { useStartAnother } from '../../hooks/show/useStartAnother.js';
 import { useAbilities, useViewer } from '../../hooks/useProduction.js';
-import { useIsOffline } from '../../hooks/useStore.js';
 import { NEEDS_CONNECTION } from '../../utils/wording.js';
 import { Menu } from '../kit/index.js';
 import NoteSheet from '../notes/NoteSheet.js';
@@ -23,7 +22,7 @@ export default function ShowMenu({ live, sheet, setSheet, items, onEnd }) {
   const { session, show, place, isCalling, isCurrent } = live;
   const viewer = useViewer();
   const { canEdit, canWrite } = useAbilities();
-  const isOffline = useIsOffline();
+  const startAnother = useStartAnother(session);
   const control = useCallControl(live);
   const onClose = () => setSheet(null);
 
@@ -49,13 +48,7 @@ export default function ShowMenu({ live, sheet, setSheet, items, onEnd }) {
       ...online,
       onPress: control.take,
     },
-    canEdit &&
-      !isCalling &&
-      isOffline && {
-        label: `Start a new ${session.kind} here`,
-        icon: Play,
-        onPress: control.startAnother,
-      },
+    !isCalling && startAnother,
     canEdit &&
       mayHandOver(viewer, show) && {
         label: 'Hand over the call',

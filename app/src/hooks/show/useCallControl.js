@@ -1,19 +1,15 @@
 import { mayTakeCall } from '@wingcall/rules/show/calls.js';
 import { leftRunningSince } from '@wingcall/rules/show/timing.js';
-import { SHOW_ROUTES } from '../../constants/routes/show.js';
 import { memberName } from '../../utils/wording.js';
 import { useConfirmedAction } from '../useConfirmedAction.js';
-import { useNavigator } from '../useNavigator.js';
 import { useProductionApi, useRow, useViewer } from '../useProduction.js';
-import { useActions, useServices } from '../useStore.js';
+import { useServices } from '../useStore.js';
 import { useVenueTime } from '../useVenueTime.js';
 
-/** Taking the call, handing it over, ending the show and starting another. Each asks first. */
+/** Taking the call, handing it over and ending the show. Each asks first. */
 export function useCallControl({ session, show }) {
   const api = useProductionApi();
-  const navigator = useNavigator();
   const { clock } = useServices();
-  const { begin } = useActions('runs');
   const { dayAndTime } = useVenueTime();
   const viewer = useViewer();
   const { userId } = viewer;
@@ -32,18 +28,6 @@ export function useCallControl({ session, show }) {
   const stopsCalling = `${show.callerId === userId ? 'Your other device' : memberName(caller)} will stop moving the show.`;
   return {
     mayTake: () => mayTakeCall(viewer, show, clock.now()),
-    /** With no server to pass the call on, this is the only way to call from here. */
-    startAnother: () =>
-      ask(
-        {
-          title: `Start a new ${session.kind}?`,
-          message:
-            'You call it from this device. If the other is still live when you reconnect, yours ends and keeps its timings.',
-          confirmLabel: 'Start',
-          isDestructive: false,
-        },
-        () => navigator.open(SHOW_ROUTES.performance, { sessionId: begin(session) })
-      ),
     take: () =>
       ask({ title: 'Take the call?', message: stopsCalling, confirmLabel: 'Take the call' }, () =>
         patch({ callerId: userId })

@@ -8,6 +8,7 @@ import CurtainDown from '../../components/show/CurtainDown.js';
 import FollowerDesk from '../../components/show/follower/FollowerDesk.js';
 import StageLight from '../../components/show/StageLight.js';
 import { useShow } from '../../hooks/show/useShow.js';
+import { useStartAnother } from '../../hooks/show/useStartAnother.js';
 import { useDraft } from '../../hooks/useKept.js';
 import { useNavigator } from '../../hooks/useNavigator.js';
 import { useRow, useViewer } from '../../hooks/useProduction.js';
@@ -22,6 +23,7 @@ function Run({ session, following }) {
   const navigator = useNavigator();
   const isOffline = useIsOffline();
   const run = useStore('runs', ({ runs }) => runs[session.id]);
+  const startAnother = useStartAnother(session);
 
   if (run?.refusal || (!run?.show && isOffline)) {
     const message =
@@ -33,6 +35,9 @@ function Run({ session, following }) {
         title={run?.refusal ? 'This show could not start' : 'Reconnecting'}
         message={message}
       >
+        {startAnother && !run?.refusal && (
+          <Button kind="secondary" title={startAnother.label} {...startAnother} />
+        )}
         <Button kind="secondary" title="Go back" onPress={navigator.back} />
       </EmptyState>
     );
