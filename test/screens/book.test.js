@@ -1,7 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import Margin from '../../app/src/components/book/Margin.js';
 import { placeOfWords } from '../support/markedScenes.js';
-import { deleteElsewhere } from './support/deleteElsewhere.js';
+import { deleteElsewhere } from './support/elsewhere.js';
 import { press, renderApp, row, settle, type } from './support/renderApp.js';
 
 const page = row('pages', { scene: 'The attic', text: 'IDA\nWho left the window open all night?' });

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { NO_CONTENT } from '@wingcall/rules/chat/messages.js';
 import { Refusal } from '@wingcall/rules/errors.js';
 import { randomUUID } from 'expo-crypto';
-import { deleteElsewhere } from './support/deleteElsewhere.js';
+import { deleteElsewhere } from './support/elsewhere.js';
 import {
   answerRequests,
   press,

@@ -4,6 +4,7 @@ import { Refusal } from '@wingcall/rules/errors.js';
 import { DAY_MS } from '@wingcall/rules/time.js';
 import { randomUUID } from 'expo-crypto';
 import { Linking, Platform, Share } from 'react-native';
+import { changeElsewhere } from './support/elsewhere.js';
 import {
   API_URL,
   press,
@@ -34,18 +35,6 @@ const call = row('call-times', {
 const rows = { members: [rosa], 'call-times': [call] };
 
 const sentTo = (requests, route) => requests.find((request) => request.route === route)?.body;
-
-/** Someone else's change, arriving live. */
-const hear = ({ socket }, changes) =>
-  settle(() =>
-    socket.emit('changes', {
-      productionId: PRODUCTION_ID,
-      from: 'epoch.1',
-      cursor: 'epoch.2',
-      rows: {},
-      ...changes,
-    })
-  );
 
 /** Chooses in the platform's own picker, which speaks in the phone's local time. */
 async function pick(label, mode, date) {
@@ -110,7 +99,7 @@ test('an edit put aside does not move the call once the time zone has changed', 
   await type('Note', 'Bring pads');
   await press('Close');
   const abroad = row('productions', { id: PRODUCTION_ID, name: 'Tour', timeZone: 'Asia/Tokyo' });
-  await hear(services, { rows: { productions: [abroad] } });
+  await changeElsewhere(services, { rows: { productions: [abroad] } });
   await press('Edit call');
   expect(screen.getByText('Changed since you began')).toBeOnTheScreen();
   await press('Save');
@@ -127,7 +116,7 @@ test('an edit can be started again, and outlives its call as a new one', async (
   await press('Edit call');
   await press('Start again');
   await type('Note', 'Bring pads');
-  await hear(services, { gone: { 'call-times': [call.id] } });
+  await changeElsewhere(services, { gone: { 'call-times': [call.id] } });
   expect(screen.getByText('Someone has just deleted this call.')).toBeOnTheScreen();
   await press('Add as a new call');
   await waitFor(() =>

@@ -8,7 +8,7 @@ import { shareAsync } from 'expo-sharing';
 import { createVideoPlayer } from 'expo-video';
 import { NativeModules } from 'react-native';
 import { backoffMs } from '../../app/src/utils/backoff.js';
-import { deleteElsewhere } from './support/deleteElsewhere.js';
+import { deleteElsewhere } from './support/elsewhere.js';
 import {
   API_URL,
   press,

@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
-import { deleteElsewhere } from './support/deleteElsewhere.js';
+import { deleteElsewhere } from './support/elsewhere.js';
 import { answerRequests, press, renderApp, row, type, USER } from './support/renderApp.js';
 
 const page = row('pages', { scene: 'The harbour', text: 'WREN. Row me over.' });
