@@ -11,6 +11,7 @@ import {
   installedOffline,
   question,
   sheet,
+  storedValue,
   test,
   words,
 } from './fixtures.js';
@@ -136,6 +137,13 @@ test('offline, “lx47” or half a line finds the place, where a restart and th
   await button(sheet(page), /Rung 30/).click();
   await expect(lineWith(page, 'Rung 30,')).toBeInViewport();
 
+  // The top line in sight, a few above the one found, is stored once the list has come to rest.
+  const foundAt = Number(await lineWith(page, 'Rung 30,').getAttribute('data-at'));
+  await expect(async () => {
+    const { offset } = await storedValue(page, 'book:place');
+    expect(foundAt - offset).toBeGreaterThan(30);
+    expect(foundAt - offset).toBeLessThan(250);
+  }).toPass();
   await page.goto(book);
   await expect(lineWith(page, 'Rung 30,')).toBeInViewport();
 

@@ -88,23 +88,32 @@ export async function signInOnScreen(page, server, email) {
 }
 
 /** Runs in the page. IndexedDB answers it only after every write that was begun earlier. */
-function storedKeys() {
+function readStorage(key) {
   const answer = (request) =>
     new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-  return answer(indexedDB.open('keyval-store')).then((store) =>
-    answer(store.transaction('keyval').objectStore('keyval').getAllKeys())
-  );
+  return answer(indexedDB.open('keyval-store')).then((database) => {
+    const store = database.transaction('keyval').objectStore('keyval');
+    return answer(key ? store.get(key) : store.getAllKeys());
+  });
+}
+
+const storedKeys = (page) => page.evaluate(readStorage);
+
+/** What the app has stored under the key that holds `name`, if anything. */
+export async function storedValue(page, name) {
+  const key = (await storedKeys(page)).find((each) => each.includes(name));
+  return key && JSON.parse(await page.evaluate(readStorage, key));
 }
 
 /** Resolves once the app and a production are stored, to open with no network. */
 export async function installedOffline(page) {
   await eventually(() => page.evaluate(() => Boolean(navigator.serviceWorker.controller)));
-  await eventually(async () => /replicas\S*head/.test(await page.evaluate(storedKeys)));
+  await eventually(async () => /replicas\S*head/.test(await storedKeys(page)));
 }
 
 /** Reloads once the app has saved what it is saving: a person is never quicker than that. */
 export async function restart(page) {
-  await page.evaluate(storedKeys);
-  await page.evaluate(storedKeys);
+  await storedKeys(page);
+  await storedKeys(page);
   await page.reload();
 }
