@@ -56,7 +56,10 @@ export default defineConfig([
     rules: {
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-unused-expressions': ['error', { allowShortCircuit: true }],
+      'no-extend-native': 'error',
+      'no-extra-bind': 'error',
       'no-var': 'error',
+      'unicode-bom': 'error',
       'prefer-const': 'error',
       eqeqeq: ['error', 'smart'],
       'import/first': 'error',
